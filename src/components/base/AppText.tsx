@@ -1,0 +1,16 @@
+import { Text, type TextProps } from 'react-native';
+import { colors, typography, type ColorName, type TextVariant } from '../../config/theme';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  style,
+  ...textProps
+}: AppTextProps): React.JSX.Element {
+  return <Text style={[typography[variant], { color: colors[color] }, style]} {...textProps} />;
+}

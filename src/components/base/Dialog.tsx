@@ -1,0 +1,130 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, spacing } from '../../config/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export interface DialogProps {
+  title: string;
+  message?: string;
+  onClose: () => void;
+  /** Buttons, with the primary one last. */
+  actions?: React.ReactNode;
+  /** True by default; a dialog can also be mounted only while it is open. */
+  isVisible?: boolean;
+  /** False when the content scrolls by itself, as a FlatList does. */
+  isScrollable?: boolean;
+  maxWidth?: number;
+  /** Called on iOS once the dialog has left the screen. */
+  onDismiss?: () => void;
+}
+
+/**
+ * A centred dialog on a tablet and a bottom sheet on a phone. A tap outside closes it only when it
+ * has no `actions`, so that a stray tap cannot discard typed text.
+ */
+export function Dialog({
+  title,
+  message,
+  onClose,
+  actions,
+  isVisible = true,
+  isScrollable = true,
+  maxWidth = 480,
+  onDismiss,
+  children,
+}: React.PropsWithChildren<DialogProps>): React.JSX.Element {
+  const { isPhone } = useLayout();
+  const insets = useSafeAreaInsets();
+  const content = (
+    <>
+      {message !== undefined && <AppText color="label">{message}</AppText>}
+      {children}
+    </>
+  );
+  return (
+    <Modal
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+      aria-label={title}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View
+          style={[
+            isPhone ? styles.bottomAligned : styles.centered,
+            { paddingTop: insets.top + spacing.lg },
+          ]}
+        >
+          {!actions && (
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={onClose}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+          <View
+            style={[
+              styles.panel,
+              isPhone ? [styles.sheet, { paddingBottom: insets.bottom }] : { maxWidth },
+            ]}
+          >
+            <View style={styles.header}>
+              <AppText variant="heading" color="primary" role="heading" style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
+            </View>
+            {isScrollable ? (
+              <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+                {content}
+              </ScrollView>
+            ) : (
+              <View style={[styles.body, styles.fixedBody]}>{content}</View>
+            )}
+            {Boolean(actions) && <View style={styles.actions}>{actions}</View>}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const PADDING = 20;
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  centered: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  bottomAligned: { flex: 1, justifyContent: 'flex-end' },
+  panel: {
+    width: '100%',
+    flexShrink: 1,
+    borderRadius: radii.dialog,
+    backgroundColor: colors.surface,
+  },
+  sheet: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.sm,
+    paddingLeft: PADDING,
+    paddingRight: spacing.sm,
+  },
+  title: { flex: 1, paddingVertical: spacing.sm },
+  body: { gap: spacing.lg, padding: PADDING, paddingTop: spacing.xs },
+  fixedBody: { flexShrink: 1, gap: spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.md,
+    padding: PADDING,
+    paddingTop: spacing.xs,
+  },
+});

@@ -1,0 +1,77 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../../config/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { AppText } from './AppText';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: React.ReactNode;
+  /** Shown beside the title, such as a Badge. */
+  titleAccessory?: React.ReactNode;
+  leading?: React.ReactNode;
+  actions?: React.ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  titleAccessory,
+  leading,
+  actions,
+}: ScreenHeaderProps): React.JSX.Element {
+  const { isPhone, gutter } = useLayout();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { paddingTop: insets.top }]}>
+      <View style={[styles.row, isPhone && styles.phoneRow, { paddingHorizontal: gutter }]}>
+        {leading}
+        <View style={styles.text}>
+          <View style={styles.titleRow}>
+            <AppText
+              variant={isPhone && subtitle ? 'heading' : 'screenTitle'}
+              color="primary"
+              role="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.5}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            {titleAccessory}
+          </View>
+          {typeof subtitle === 'string' ? (
+            <AppText variant="caption" color="muted" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          ) : (
+            subtitle
+          )}
+        </View>
+        {Boolean(actions) && (
+          <View style={[styles.actions, isPhone && styles.phoneActions]}>{actions}</View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  row: {
+    minHeight: 76,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  phoneRow: { minHeight: 68 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flexShrink: 1, fontWeight: '800' },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  phoneActions: { gap: spacing.xs },
+});
