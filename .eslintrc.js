@@ -13,8 +13,12 @@ const deviceLibraries = [
   'react-native-share',
 ];
 
+function getRelativeImportGlobs(directories) {
+  return directories.flatMap(directory => [`./${directory}/**`, `**/../${directory}/**`]);
+}
+
 const outsideAppPattern = {
-  regex: '^(\\.\\./)+(dev|web|server|e2e|__tests__)/',
+  group: getRelativeImportGlobs(['dev', 'web', 'server', 'e2e', '__tests__']),
   message: 'src/ must not import from dev/, web/, server/ or tests.',
 };
 
@@ -24,13 +28,13 @@ const devicePattern = {
 };
 
 const reactPattern = {
-  regex: '^(react|react-native|@react-navigation/.*)$',
+  group: ['/react', '/react-native', '@react-navigation/*'],
   message: 'Services must not depend on React.',
 };
 
 function createLayerPattern(layers) {
   return {
-    regex: `^(\\.\\./)+(${layers.join('|')})/`,
+    group: getRelativeImportGlobs(layers),
     allowTypeImports: true,
     message: 'Imports point one way: screens → hooks → services → platform interfaces and engine.',
   };
@@ -74,7 +78,7 @@ module.exports = {
       ['web/**/*.{ts,tsx}'],
       [
         {
-          regex: '^(\\.\\./)+(dev|server)/',
+          group: getRelativeImportGlobs(['dev', 'server']),
           message: 'web/ must not import from dev/ or server/.',
         },
       ],
