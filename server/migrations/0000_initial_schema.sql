@@ -1,0 +1,213 @@
+CREATE TYPE "public"."form_status" AS ENUM('draft', 'assigned', 'submitted', 'awaitingApproval', 'approved', 'rejected', 'distributed');--> statement-breakpoint
+CREATE TYPE "public"."template_status" AS ENUM('draft', 'published', 'retired');--> statement-breakpoint
+CREATE TYPE "public"."user_role" AS ENUM('field', 'manager', 'office', 'admin');--> statement-breakpoint
+CREATE TABLE "attachments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"form_id" uuid NOT NULL,
+	"field_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"content" "bytea" NOT NULL,
+	"byte_count" integer NOT NULL,
+	"sha256" text NOT NULL,
+	"uploaded_by_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "account_codes" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" uuid NOT NULL,
+	"form_id" uuid NOT NULL,
+	"sync_rev" integer NOT NULL,
+	"sequence" integer NOT NULL,
+	"kind" text NOT NULL,
+	"field_id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"lat" double precision,
+	"lon" double precision,
+	"accuracy_m" double precision,
+	"old_value" jsonb,
+	"new_value" jsonb,
+	"note" text,
+	CONSTRAINT "audit_entries_form_id_id_pk" PRIMARY KEY("form_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "form_events" (
+	"id" bigint GENERATED ALWAYS AS IDENTITY (sequence name "form_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"form_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"user_id" uuid,
+	"target_user_id" uuid,
+	"comment" text,
+	"details" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "form_events_form_id_id_pk" PRIMARY KEY("form_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "form_operations" (
+	"form_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sync_rev" integer NOT NULL,
+	"status" "form_status" NOT NULL,
+	CONSTRAINT "form_operations_form_id_id_pk" PRIMARY KEY("form_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "form_participants" (
+	"form_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"submitted_at" timestamp (3) with time zone,
+	CONSTRAINT "form_participants_form_id_user_id_pk" PRIMARY KEY("form_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "forms" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"template_id" uuid NOT NULL,
+	"template_version" integer NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"assignee_id" uuid NOT NULL,
+	"status" "form_status" NOT NULL,
+	"values" jsonb NOT NULL,
+	"title" text,
+	"work_order" text,
+	"work_order_key" text GENERATED ALWAYS AS (nullif(lower(btrim(work_order)), '')) STORED,
+	"signed_at" timestamp (3) with time zone,
+	"sync_rev" integer DEFAULT 1 NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"source_form_id" uuid,
+	"source_kind" text,
+	"original_form_id" uuid,
+	"duplicate_status" text,
+	"sent_by_id" uuid,
+	"note" text,
+	"assigned_by_id" uuid,
+	"assigned_at" timestamp (3) with time zone,
+	"due_date" date,
+	"started_at" timestamp (3) with time zone,
+	"rejection_comment" text,
+	"rejected_by_id" uuid,
+	"rejected_at" timestamp (3) with time zone,
+	"submitted_by_id" uuid,
+	"submitted_at" timestamp (3) with time zone,
+	"route_id" uuid,
+	"distributed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "organisation_logos" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"png" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "organisations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
+	"phone" text DEFAULT '' NOT NULL,
+	"email" text DEFAULT '' NOT NULL,
+	"tax_number" text DEFAULT '' NOT NULL,
+	"time_zone" text DEFAULT 'UTC' NOT NULL,
+	"currency" text DEFAULT 'USD' NOT NULL,
+	"locale" text DEFAULT 'en-US' NOT NULL,
+	"logo_updated_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "template_versions" (
+	"template_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"name" text NOT NULL,
+	"definition" jsonb NOT NULL,
+	"published_by_id" uuid NOT NULL,
+	"published_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "template_versions_template_id_version_pk" PRIMARY KEY("template_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "templates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"status" "template_status" DEFAULT 'draft' NOT NULL,
+	"definition" jsonb NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"latest_version" integer,
+	"has_unpublished_changes" boolean DEFAULT true NOT NULL,
+	"updated_by_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text NOT NULL,
+	"role" "user_role" NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"password_hash" text,
+	"last_sync_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_uploaded_by_id_users_id_fk" FOREIGN KEY ("uploaded_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "account_codes" ADD CONSTRAINT "account_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "form_events" ADD CONSTRAINT "form_events_form_id_forms_id_fk" FOREIGN KEY ("form_id") REFERENCES "public"."forms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "form_events" ADD CONSTRAINT "form_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "form_events" ADD CONSTRAINT "form_events_target_user_id_users_id_fk" FOREIGN KEY ("target_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "form_operations" ADD CONSTRAINT "form_operations_form_id_forms_id_fk" FOREIGN KEY ("form_id") REFERENCES "public"."forms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "form_participants" ADD CONSTRAINT "form_participants_form_id_forms_id_fk" FOREIGN KEY ("form_id") REFERENCES "public"."forms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "form_participants" ADD CONSTRAINT "form_participants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forms" ADD CONSTRAINT "forms_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forms" ADD CONSTRAINT "forms_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forms" ADD CONSTRAINT "forms_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forms" ADD CONSTRAINT "forms_sent_by_id_users_id_fk" FOREIGN KEY ("sent_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forms" ADD CONSTRAINT "forms_assigned_by_id_users_id_fk" FOREIGN KEY ("assigned_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forms" ADD CONSTRAINT "forms_rejected_by_id_users_id_fk" FOREIGN KEY ("rejected_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forms" ADD CONSTRAINT "forms_submitted_by_id_users_id_fk" FOREIGN KEY ("submitted_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forms" ADD CONSTRAINT "forms_template_version_fk" FOREIGN KEY ("template_id","template_version") REFERENCES "public"."template_versions"("template_id","version") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "organisation_logos" ADD CONSTRAINT "organisation_logos_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "template_versions" ADD CONSTRAINT "template_versions_template_id_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."templates"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "template_versions" ADD CONSTRAINT "template_versions_published_by_id_users_id_fk" FOREIGN KEY ("published_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "templates" ADD CONSTRAINT "templates_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "templates" ADD CONSTRAINT "templates_updated_by_id_users_id_fk" FOREIGN KEY ("updated_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "attachments_form_id_index" ON "attachments" USING btree ("form_id");--> statement-breakpoint
+CREATE INDEX "account_codes_user_id_index" ON "account_codes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "form_participants_by_submit_time" ON "form_participants" USING btree ("user_id","submitted_at","form_id");--> statement-breakpoint
+CREATE INDEX "forms_open_by_assignee" ON "forms" USING btree ("assignee_id") WHERE (status in ('draft', 'assigned') and not deleted);--> statement-breakpoint
+CREATE INDEX "forms_open_by_owner" ON "forms" USING btree ("owner_id") WHERE (status in ('draft', 'assigned') and not deleted);--> statement-breakpoint
+CREATE INDEX "forms_by_submit_time" ON "forms" USING btree ("org_id","submitted_at","id");--> statement-breakpoint
+CREATE INDEX "forms_by_template" ON "forms" USING btree ("template_id","submitted_at","id");--> statement-breakpoint
+CREATE INDEX "forms_by_work_order" ON "forms" USING btree ("org_id","work_order_key" text_pattern_ops) WHERE work_order_key is not null;--> statement-breakpoint
+CREATE INDEX "forms_assigned_by_due_date" ON "forms" USING btree ("org_id","due_date","id") WHERE status = 'assigned' and not deleted;--> statement-breakpoint
+CREATE INDEX "forms_by_original" ON "forms" USING btree ("original_form_id") WHERE original_form_id is not null;--> statement-breakpoint
+CREATE INDEX "forms_possible_duplicates" ON "forms" USING btree ("org_id") WHERE duplicate_status = 'held';--> statement-breakpoint
+CREATE INDEX "templates_org_id_index" ON "templates" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "users_org_id_index" ON "users" USING btree ("org_id");

@@ -1,0 +1,4 @@
+import type { Dependencies } from '../dependencies';
+import type { App } from '../http/route';
+
+export function registerAttachmentRoutes(_app: App, _dependencies: Dependencies): void {}

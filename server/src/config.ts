@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { deliveryConfigShape } from './delivery/config';
+
+const configSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(20),
+  SECRET_KEY: z.string().min(32),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, '')),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().min(3),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
+  WORKER_CONCURRENCY: z.coerce.number().int().min(1).default(8),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  ...deliveryConfigShape,
+});
+
+export type Config = z.infer<typeof configSchema>;
+
+export class ConfigError extends Error {}
+
+/** Validates environment variables. A variable that is set to an empty string counts as unset. */
+export function parseConfig(environment: Record<string, string | undefined>): Config {
+  const variables = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = configSchema.safeParse(Object.fromEntries(variables));
+  if (!result.success) {
+    throw new ConfigError(
+      `Invalid configuration; see .env.example\n${z.prettifyError(result.error)}`,
+    );
+  }
+  return result.data;
+}

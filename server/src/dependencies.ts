@@ -1,0 +1,24 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Config } from './config';
+import { createDatabase, createPool, type Database } from './database/connection';
+import { createLogger } from './logger';
+import { createSmtpMailer, type Mailer } from './mail/mailer';
+
+export interface Dependencies {
+  config: Config;
+  logger: Logger;
+  pool: Pool;
+  db: Database;
+  mailer: Mailer;
+}
+
+/** Opens no connection until a dependency is used. */
+export function createDependencies(config: Config, logger = createLogger(config)): Dependencies {
+  const pool = createPool(config, logger);
+  return { config, logger, pool, db: createDatabase(pool), mailer: createSmtpMailer(config) };
+}
+
+export async function closeDependencies({ pool }: Dependencies): Promise<void> {
+  await pool.end();
+}

@@ -1,0 +1,114 @@
+import { createRoute, z, type OpenAPIHono, type RouteConfig } from '@hono/zod-openapi';
+import type { MiddlewareHandler } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import type { SessionUser } from '../auth/sessions';
+import type { Role } from '../users/roles';
+import { ApiError, errorSchema, ForbiddenError } from './errors';
+
+const DEFAULT_MAX_BODY_BYTES = 256 * 1024;
+
+export interface AppEnv {
+  Variables: {
+    /** The user of a valid bearer token, if the request has one. */
+    sessionUser: SessionUser | null;
+    /** Set on every route that is not public. */
+    user: SessionUser;
+  };
+}
+
+export type App = OpenAPIHono<AppEnv>;
+
+/** `public` needs no token; a list names the roles that may call the operation. */
+export type AccessRule = 'public' | readonly Role[];
+
+interface RouteDeclaration extends RouteConfig {
+  operationId: string;
+  summary: string;
+  access: AccessRule;
+  maxBodyBytes?: number;
+}
+
+interface JsonContent<Schema> {
+  content: { 'application/json': { schema: Schema } };
+}
+
+function requireRole(roles: readonly Role[]): MiddlewareHandler<AppEnv> {
+  return (context, next) => {
+    const user = context.var.sessionUser;
+    if (!user) {
+      throw new ApiError(401, 'unauthorized', 'The bearer token is missing, expired or revoked');
+    }
+    if (!roles.includes(user.role)) {
+      throw new ForbiddenError(`Role ${user.role} is not one of: ${roles.join(', ')}`);
+    }
+    context.set('user', user);
+    return next();
+  };
+}
+
+function limitBody(maxBytes: number): MiddlewareHandler {
+  return bodyLimit({
+    maxSize: maxBytes,
+    onError: () => {
+      throw new ApiError(413, 'bodyTooLarge', `The body exceeds ${maxBytes} bytes`, { maxBytes });
+    },
+  });
+}
+
+/** Declares an operation for `app.openapi`, with its access rule, body limit and error shape. */
+export function defineRoute<const Declaration extends RouteDeclaration>(
+  declaration: Declaration,
+): Omit<Declaration, 'access' | 'maxBodyBytes'> & { getRoutingPath(): string } {
+  const { access, maxBodyBytes = DEFAULT_MAX_BODY_BYTES, ...config } = declaration;
+  const hasBody = declaration.request?.body !== undefined;
+  const route: RouteConfig = {
+    ...config,
+    'x-access': access,
+    ...(hasBody && { 'x-max-body-bytes': maxBodyBytes }),
+    security: access === 'public' ? [] : [{ bearerToken: [] }],
+    middleware: [
+      ...(access === 'public' ? [] : [requireRole(access)]),
+      ...(hasBody ? [limitBody(maxBodyBytes)] : []),
+    ],
+    responses: { ...config.responses, default: jsonResponse(errorSchema, 'Error') },
+  };
+  // Handlers throw their errors, so the added response stays out of their return type.
+  return createRoute(route) as unknown as ReturnType<typeof defineRoute<Declaration>>;
+}
+
+export function jsonBody<Schema extends z.ZodType>(
+  schema: Schema,
+): JsonContent<Schema> & { required: true } {
+  return { required: true, content: { 'application/json': { schema } } };
+}
+
+export function jsonResponse<Schema extends z.ZodType>(
+  schema: Schema,
+  description = 'Success',
+): JsonContent<Schema> & { description: string } {
+  return { description, content: { 'application/json': { schema } } };
+}
+
+function getBinaryContent(contentTypes: string[]): Record<string, { schema: object }> {
+  return Object.fromEntries(
+    contentTypes.map(type => [type, { schema: { type: 'string', format: 'binary' } }]),
+  );
+}
+
+/** A raw upload; read it with `context.req.arrayBuffer()`. */
+export function binaryBody(...contentTypes: string[]): {
+  required: true;
+  content: ReturnType<typeof getBinaryContent>;
+} {
+  return { required: true, content: getBinaryContent(contentTypes) };
+}
+
+/** A download. The return type omits `content`, so that a handler may return any `Response`. */
+export function binaryResponse(...contentTypes: string[]): { description: string } {
+  const response = { description: 'File content', content: getBinaryContent(contentTypes) };
+  return response;
+}
+
+export const noContentResponse = { description: 'Success' };
+
+export const idParamsSchema = z.object({ id: z.uuid().toLowerCase() });

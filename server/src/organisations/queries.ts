@@ -1,0 +1,19 @@
+import { eq } from 'drizzle-orm';
+import type { Database } from '../database/connection';
+import { organisationLogos, organisations } from './tables';
+
+export type OrganisationRow = typeof organisations.$inferSelect;
+
+export async function getOrganisation(db: Database, orgId: string): Promise<OrganisationRow> {
+  const [organisation] = await db.select().from(organisations).where(eq(organisations.id, orgId));
+  return organisation;
+}
+
+/** Returns the logo as a PNG. */
+export async function findOrganisationLogo(db: Database, orgId: string): Promise<Buffer | null> {
+  const [logo] = await db
+    .select()
+    .from(organisationLogos)
+    .where(eq(organisationLogos.orgId, orgId));
+  return logo?.png ?? null;
+}
