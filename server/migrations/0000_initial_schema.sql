@@ -135,6 +135,64 @@ CREATE TABLE "organisations" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "invoice_counters" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"last_sequence" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"form_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"number" text NOT NULL,
+	"content" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "invoices_formId_unique" UNIQUE("form_id"),
+	CONSTRAINT "invoices_orgId_sequence_unique" UNIQUE("org_id","sequence")
+);
+--> statement-breakpoint
+CREATE TABLE "output_files" (
+	"output_id" uuid NOT NULL,
+	"file_index" integer NOT NULL,
+	"file_name" text NOT NULL,
+	"content_type" text NOT NULL,
+	"byte_count" integer NOT NULL,
+	"content" "bytea" NOT NULL,
+	CONSTRAINT "output_files_output_id_file_index_pk" PRIMARY KEY("output_id","file_index")
+);
+--> statement-breakpoint
+CREATE TABLE "output_formats" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"template_id" uuid,
+	"merge_by_work_order" boolean DEFAULT false NOT NULL,
+	"extra_data" jsonb NOT NULL,
+	"settings" jsonb NOT NULL,
+	"file_type" text,
+	"template_text" text,
+	"invoice_mapping" jsonb,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "outputs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"form_id" uuid NOT NULL,
+	"format_id" uuid NOT NULL,
+	"recipient_address" text,
+	"form_ids" uuid[] NOT NULL,
+	"work_order_key" text,
+	"revision" integer,
+	"base_name" text NOT NULL,
+	"rendered_at" timestamp (3) with time zone,
+	"error_code" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "template_versions" (
 	"template_id" uuid NOT NULL,
 	"version" integer NOT NULL,
@@ -192,6 +250,14 @@ ALTER TABLE "forms" ADD CONSTRAINT "forms_rejected_by_id_users_id_fk" FOREIGN KE
 ALTER TABLE "forms" ADD CONSTRAINT "forms_submitted_by_id_users_id_fk" FOREIGN KEY ("submitted_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "forms" ADD CONSTRAINT "forms_template_version_fk" FOREIGN KEY ("template_id","template_version") REFERENCES "public"."template_versions"("template_id","version") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "organisation_logos" ADD CONSTRAINT "organisation_logos_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_counters" ADD CONSTRAINT "invoice_counters_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_form_id_forms_id_fk" FOREIGN KEY ("form_id") REFERENCES "public"."forms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "output_files" ADD CONSTRAINT "output_files_output_id_outputs_id_fk" FOREIGN KEY ("output_id") REFERENCES "public"."outputs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "output_formats" ADD CONSTRAINT "output_formats_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "output_formats" ADD CONSTRAINT "output_formats_template_id_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outputs" ADD CONSTRAINT "outputs_form_id_forms_id_fk" FOREIGN KEY ("form_id") REFERENCES "public"."forms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outputs" ADD CONSTRAINT "outputs_format_id_output_formats_id_fk" FOREIGN KEY ("format_id") REFERENCES "public"."output_formats"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "template_versions" ADD CONSTRAINT "template_versions_template_id_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."templates"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "template_versions" ADD CONSTRAINT "template_versions_published_by_id_users_id_fk" FOREIGN KEY ("published_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "templates" ADD CONSTRAINT "templates_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -209,5 +275,8 @@ CREATE INDEX "forms_by_work_order" ON "forms" USING btree ("org_id","work_order_
 CREATE INDEX "forms_assigned_by_due_date" ON "forms" USING btree ("org_id","due_date","id") WHERE status = 'assigned' and not deleted;--> statement-breakpoint
 CREATE INDEX "forms_by_original" ON "forms" USING btree ("original_form_id") WHERE original_form_id is not null;--> statement-breakpoint
 CREATE INDEX "forms_possible_duplicates" ON "forms" USING btree ("org_id") WHERE duplicate_status = 'held';--> statement-breakpoint
+CREATE INDEX "output_formats_org_id_index" ON "output_formats" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "outputs_form_id_index" ON "outputs" USING btree ("form_id");--> statement-breakpoint
+CREATE INDEX "outputs_format_id_work_order_key_index" ON "outputs" USING btree ("format_id","work_order_key");--> statement-breakpoint
 CREATE INDEX "templates_org_id_index" ON "templates" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "users_org_id_index" ON "users" USING btree ("org_id");

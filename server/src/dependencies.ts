@@ -4,6 +4,7 @@ import type { Config } from './config';
 import { createDatabase, createPool, type Database } from './database/connection';
 import { createLogger } from './logger';
 import { createSmtpMailer, type Mailer } from './mail/mailer';
+import { createWorkerPool, type WorkerPool } from './workers/WorkerPool';
 
 export interface Dependencies {
   config: Config;
@@ -11,14 +12,23 @@ export interface Dependencies {
   pool: Pool;
   db: Database;
   mailer: Mailer;
+  workerPool: WorkerPool;
 }
 
 /** Opens no connection until a dependency is used. */
 export function createDependencies(config: Config, logger = createLogger(config)): Dependencies {
   const pool = createPool(config, logger);
-  return { config, logger, pool, db: createDatabase(pool), mailer: createSmtpMailer(config) };
+  return {
+    config,
+    logger,
+    pool,
+    db: createDatabase(pool),
+    mailer: createSmtpMailer(config),
+    workerPool: createWorkerPool(),
+  };
 }
 
-export async function closeDependencies({ pool }: Dependencies): Promise<void> {
+export async function closeDependencies({ pool, workerPool }: Dependencies): Promise<void> {
+  await workerPool.close();
   await pool.end();
 }

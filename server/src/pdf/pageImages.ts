@@ -1,0 +1,57 @@
+import { PDFiumLibrary } from '@hyzyla/pdfium';
+import sharp from 'sharp';
+
+export interface PageImageRequest {
+  pdfBytes: Uint8Array;
+  format: 'png' | 'jpeg';
+  /** The length of each image's longer edge, in pixels. */
+  longEdge: number;
+  firstPageIndex?: number;
+  maxPageCount?: number;
+}
+
+export interface PageImage {
+  width: number;
+  height: number;
+  content: Uint8Array;
+}
+
+export interface PageImages {
+  /** The page count of the whole document. */
+  pageCount: number;
+  images: PageImage[];
+}
+
+let libraryPromise: Promise<PDFiumLibrary> | undefined;
+
+/** Rasterises pages as displayed, that is, cropped and rotated. */
+export async function renderPageImages({
+  pdfBytes,
+  format,
+  longEdge,
+  firstPageIndex = 0,
+  maxPageCount = Infinity,
+}: PageImageRequest): Promise<PageImages> {
+  libraryPromise ??= PDFiumLibrary.init();
+  const document = await (await libraryPromise).loadDocument(pdfBytes);
+  try {
+    const pageCount = document.getPageCount();
+    const endIndex = Math.min(pageCount, firstPageIndex + maxPageCount);
+    const images: PageImage[] = [];
+    for (let pageIndex = firstPageIndex; pageIndex < endIndex; pageIndex++) {
+      const page = document.getPage(pageIndex);
+      const { originalWidth, originalHeight } = page.getOriginalSize();
+      const { width, height, data } = await page.render({
+        scale: longEdge / Math.max(originalWidth, originalHeight),
+        render: 'bitmap',
+      });
+      const bitmap = sharp(data, { raw: { width, height, channels: 4 } }).removeAlpha();
+      const encoder =
+        format === 'png' ? bitmap.png() : bitmap.jpeg({ quality: 85, chromaSubsampling: '4:4:4' });
+      images.push({ width, height, content: await encoder.toBuffer() });
+    }
+    return { pageCount, images };
+  } finally {
+    document.destroy();
+  }
+}

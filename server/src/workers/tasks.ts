@@ -1,0 +1,3 @@
+// The functions that `WorkerPool.run` can call. Each takes one argument, and both the argument
+// and the result must survive structured cloning: a Buffer arrives as a Uint8Array.
+export { renderPageImages } from '../pdf/pageImages';
