@@ -1,3 +1,4 @@
+import { AxiosError, type AxiosAdapter } from 'axios';
 import type { Connectivity } from '../../src/platform/PlatformAdapters';
 import type { SwitchStore } from './switches';
 
@@ -11,5 +12,18 @@ export function createStandInConnectivity(switches: SwitchStore): Connectivity {
         }
       });
     },
+  };
+}
+
+/** Fails requests in airplane mode, and otherwise passes them to `httpAdapter`. */
+export function createStandInHttpAdapter(
+  switches: SwitchStore,
+  httpAdapter: AxiosAdapter,
+): AxiosAdapter {
+  return async config => {
+    if (switches.getState().isAirplaneMode) {
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    }
+    return httpAdapter(config);
   };
 }

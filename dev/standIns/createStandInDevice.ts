@@ -1,3 +1,4 @@
+import type { AxiosAdapter } from 'axios';
 import type {
   DocumentFile,
   Documents,
@@ -5,7 +6,7 @@ import type {
   PlatformAdapters,
 } from '../../src/platform/PlatformAdapters';
 import { createStandInCamera } from './camera';
-import { createStandInConnectivity } from './connectivity';
+import { createStandInConnectivity, createStandInHttpAdapter } from './connectivity';
 import { createSampleJpeg, SAMPLE_JPEG_SIZE } from './createSampleJpeg';
 import { createStandInLocation } from './location';
 import {
@@ -63,9 +64,9 @@ function createStandInDocuments(queues: PickerQueues, outputs: DeviceOutputs): D
 
 /** A whole device in memory, for Jest and for plain Node. */
 export function createStandInDevice(
-  options: { serverUrl?: string } & Partial<Switches> = {},
+  options: { serverUrl?: string; httpAdapter?: AxiosAdapter } & Partial<Switches> = {},
 ): StandInDevice {
-  const { serverUrl = null, ...switchOverrides } = options;
+  const { serverUrl = null, httpAdapter, ...switchOverrides } = options;
   const switches = createSwitchStore(switchOverrides);
   const memory: DeviceMemory = {
     entries: new Map(),
@@ -116,6 +117,7 @@ export function createStandInDevice(
       documents: createStandInDocuments(pickerQueues, outputs),
       instanceLock: { acquireLock: async () => {} },
       serverAddress: { defaultUrl: serverUrl, isEditable: true },
+      httpAdapter: httpAdapter && createStandInHttpAdapter(switches, httpAdapter),
     };
   }
 

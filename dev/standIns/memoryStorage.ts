@@ -4,7 +4,7 @@ import type {
   KeyValueStorage,
   TokenStorage,
 } from '../../src/platform/PlatformAdapters';
-import type { SwitchStore } from './switches';
+import { assertStorageHasSpace, type SwitchStore } from './switches';
 
 /** What a device keeps when the app's process ends. */
 export interface DeviceMemory {
@@ -32,9 +32,7 @@ async function runWrite<T>(context: StorageContext, write: () => T): Promise<T> 
     await new Promise(resolve => setTimeout(resolve, writeDelayMs));
   }
   return runOperation(context, () => {
-    if (context.switches.getState().isStorageFull) {
-      throw new Error('ENOSPC: no space left on device');
-    }
+    assertStorageHasSpace(context.switches);
     return write();
   });
 }

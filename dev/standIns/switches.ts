@@ -29,3 +29,9 @@ export const DEFAULT_SWITCHES: Switches = {
 export function createSwitchStore(overrides: Partial<Switches> = {}): SwitchStore {
   return createStore(() => ({ ...DEFAULT_SWITCHES, ...overrides }));
 }
+
+export function assertStorageHasSpace(switches: SwitchStore): void {
+  if (switches.getState().isStorageFull) {
+    throw new Error('ENOSPC: no space left on device');
+  }
+}

@@ -1,3 +1,5 @@
+import type { AxiosAdapter } from 'axios';
+
 export type Unsubscribe = () => void;
 
 export interface KeyValueStorage {
@@ -18,6 +20,7 @@ export interface TokenStorage {
 export interface FileStorage {
   /** Moves a file that a picker returned into durable storage. */
   importFile(sourceUri: string, path: string): Promise<{ byteCount: number }>;
+  /** Creates parent directories, and never leaves a partly written file at `path`. */
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   readBytes(path: string): Promise<Uint8Array>;
   hasFile(path: string): Promise<boolean>;
@@ -62,7 +65,7 @@ export interface LocationProvider {
 }
 
 export interface Connectivity {
-  /** Reports changes of the network link, which do not prove that the server answers. */
+  /** Reports the network link now and on each change. A link does not prove that the server answers. */
   subscribe(onChange: (isConnected: boolean) => void): Unsubscribe;
 }
 
@@ -87,8 +90,7 @@ export interface DocumentFile {
 export type DocumentKind = 'pdf' | 'image' | 'spreadsheet' | 'json';
 
 export type DocumentResult =
-  | { status: 'picked'; file: DocumentFile }
-  | { status: 'cancelled' | 'tooLarge' };
+  { status: 'picked'; file: DocumentFile } | { status: 'cancelled' | 'tooLarge' };
 
 export interface Documents {
   pickDocument(options: { kinds: DocumentKind[]; maxByteCount: number }): Promise<DocumentResult>;
@@ -123,4 +125,6 @@ export interface PlatformAdapters {
   documents: Documents;
   instanceLock: InstanceLock;
   serverAddress: ServerAddress;
+  /** Carries the API requests. When omitted, axios uses the platform's network stack. */
+  httpAdapter?: AxiosAdapter;
 }

@@ -1,0 +1,32 @@
+@import '../../web/page.css';
+
+/* A row of the page, below the app, so that it covers nothing. */
+#switch-panel {
+  display: flex;
+  flex: none;
+  gap: 16px;
+  align-items: center;
+  height: 28px;
+  padding: 0 12px;
+  overflow-x: auto;
+  scrollbar-width: none;
+  background: #111827;
+  color: #d1d5db;
+  font:
+    12px system-ui,
+    sans-serif;
+  white-space: nowrap;
+}
+
+#switch-panel label {
+  display: flex;
+  gap: 4px;
+  align-items: center;
+}
+
+#switch-panel select {
+  border: 0;
+  background: inherit;
+  color: inherit;
+  font: inherit;
+}

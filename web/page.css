@@ -1,0 +1,29 @@
+@font-face {
+  font-family: 'MaterialIcons-Regular';
+  font-display: block;
+  src: url('../node_modules/@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf');
+}
+
+html,
+body {
+  height: 100%;
+}
+
+body {
+  display: flex;
+  flex-direction: column;
+  margin: 0;
+  overflow: hidden;
+  color-scheme: light;
+}
+
+#root {
+  display: flex;
+  flex: 1;
+  min-height: 0;
+}
+
+/* The launch screen, shown until the app has rendered. */
+#root:empty {
+  background: #1a237e url('/icon.svg') center / 144px no-repeat;
+}
