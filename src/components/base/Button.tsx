@@ -24,6 +24,8 @@ export interface ButtonProps {
   /** Shown after the label when above zero. */
   count?: number;
   isLoading?: boolean;
+  /** A loading button ignores presses, unless a repeat is harmless and must not be lost. */
+  isPressableWhileLoading?: boolean;
   disabled?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
@@ -36,6 +38,7 @@ export function Button({
   icon,
   count = 0,
   isLoading = false,
+  isPressableWhileLoading = false,
   disabled,
   'aria-label': ariaLabel = label,
   style,
@@ -46,7 +49,7 @@ export function Button({
       aria-label={ariaLabel}
       aria-busy={isLoading}
       disabled={disabled}
-      onPress={isLoading ? undefined : () => onPress()}
+      onPress={isLoading && !isPressableWhileLoading ? undefined : () => onPress()}
       style={[
         styles.button,
         variant === 'link' && styles.link,

@@ -1,0 +1,69 @@
+import { useNavigationState, type ParamListBase } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import { RecoveryBoundary } from '../components/status/RecoveryBoundary';
+import { findScreen } from './screenRegistry';
+import type { ScreenDefinition, ScreenName } from './types';
+
+const Stack = createNativeStackNavigator();
+
+/** Unmounts a menu screen under a later one, so that each visit starts with current data. */
+function MenuScreenLayout({
+  routeKey,
+  children,
+}: React.PropsWithChildren<{ routeKey: string }>): React.ReactNode {
+  const isSuperseded = useNavigationState(({ routes }) =>
+    routes
+      .slice(routes.findIndex(route => route.key === routeKey) + 1)
+      .some(route => route.key !== routeKey && findScreen(route.name)?.menuItem),
+  );
+  return isSuperseded ? null : children;
+}
+
+function renderScreenLayout({
+  route,
+  navigation,
+  children,
+}: NativeStackScreenProps<ParamListBase> & { children: React.ReactNode }): React.JSX.Element {
+  return (
+    <RecoveryBoundary onRecover={() => navigation.canGoBack() && navigation.goBack()}>
+      {findScreen(route.name)?.menuItem ? (
+        <MenuScreenLayout routeKey={route.key}>{children}</MenuScreenLayout>
+      ) : (
+        children
+      )}
+    </RecoveryBoundary>
+  );
+}
+
+interface ScreenStackProps {
+  screens: ScreenDefinition[];
+  initialRouteName: ScreenName;
+}
+
+export function ScreenStack({ screens, initialRouteName }: ScreenStackProps): React.JSX.Element {
+  return (
+    <Stack.Navigator
+      initialRouteName={initialRouteName}
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenLayout}
+    >
+      {screens.map(({ name, title, component, menuItem, isFullScreen }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          // ScreenDefinition has already matched each component to its name.
+          component={component as React.ComponentType}
+          options={{
+            title,
+            animation: menuItem ? 'none' : 'default',
+            // A swipe from the edge opens the drawer, or draws on a full-screen surface.
+            gestureEnabled: !menuItem && !isFullScreen,
+          }}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,46 @@
+import { useInboxCount } from '../../hooks/useWorkspaceState';
+import { InboxScreen } from '../../screens/InboxScreen';
+import { NewFormScreen } from '../../screens/NewFormScreen';
+import { SettingsScreen } from '../../screens/SettingsScreen';
+import { SignInScreen } from '../../screens/SignInScreen';
+import type { ScreenDefinition } from '../types';
+
+export type FormsParams = {
+  SignIn: undefined;
+  Inbox: undefined;
+  NewForm: undefined;
+  Settings: undefined;
+};
+
+export const formsScreens: ScreenDefinition[] = [
+  {
+    name: 'SignIn',
+    title: 'Sign in',
+    path: 'sign-in',
+    component: SignInScreen,
+    access: 'signedOut',
+  },
+  {
+    name: 'Inbox',
+    title: 'Inbox',
+    path: 'inbox',
+    component: InboxScreen,
+    access: 'everyone',
+    menuItem: { icon: 'inbox', group: 'work', order: 10, useBadgeCount: useInboxCount },
+  },
+  {
+    name: 'NewForm',
+    title: 'New form',
+    path: 'new-form',
+    component: NewFormScreen,
+    access: 'everyone',
+  },
+  {
+    name: 'Settings',
+    title: 'Settings',
+    path: 'settings',
+    component: SettingsScreen,
+    access: 'everyone',
+    menuItem: { icon: 'settings', group: 'footer', order: 10 },
+  },
+];

@@ -1,0 +1,5 @@
+import type { ScreenDefinition } from '../types';
+
+export type OfficeParams = Record<never, undefined>;
+
+export const officeScreens: ScreenDefinition[] = [];

@@ -1,0 +1,5 @@
+import type { ScreenDefinition } from '../types';
+
+export type TemplatesParams = Record<never, undefined>;
+
+export const templatesScreens: ScreenDefinition[] = [];

@@ -1,0 +1,5 @@
+import type { ScreenDefinition } from '../types';
+
+export type WorkflowParams = Record<never, undefined>;
+
+export const workflowScreens: ScreenDefinition[] = [];

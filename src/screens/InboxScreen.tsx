@@ -1,0 +1,128 @@
+import { useCallback, useMemo, useState } from 'react';
+import {
+  ConfirmDialog,
+  EmptyState,
+  Screen,
+  ScreenList,
+  showToast,
+  Skeleton,
+  type ButtonProps,
+} from '../components/base';
+import { InboxCard } from '../components/forms/InboxCard';
+import { InboxFilterBar } from '../components/forms/InboxFilterBar';
+import { NotSavedBanner } from '../components/status/NotSavedBanner';
+import { OfflineBanner } from '../components/status/OfflineBanner';
+import { SyncButton } from '../components/status/SyncButton';
+import { SyncProgressBanner } from '../components/status/SyncProgressBanner';
+import { useLayout } from '../hooks/useLayout';
+import { useWorkspace } from '../hooks/useWorkspace';
+import { useForms, useSyncStatus } from '../hooks/useWorkspaceState';
+import type { ScreenProps } from '../navigation/types';
+import type { FormSummary } from '../services/forms/FormSummary';
+import { getFormHeading } from '../utils/describeForm';
+import { formatRelativeDateTime } from '../utils/format';
+import { EMPTY_INBOX_FILTERS, filterInbox, sortInbox } from '../utils/inboxFilters';
+
+export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): React.JSX.Element {
+  const workspace = useWorkspace();
+  const { isPhone } = useLayout();
+  const forms = useForms(state => state.inbox);
+  const isOffline = useSyncStatus(status => status.isOffline);
+  const lastSyncAt = useSyncStatus(status => status.lastSyncAt);
+  const isFirstSync = useSyncStatus(status => !status.lastSyncAt && !status.lastResult);
+  const [filters, setFilters] = useState(EMPTY_INBOX_FILTERS);
+  const [formToDelete, setFormToDelete] = useState<FormSummary | null>(null);
+  const visibleForms = useMemo(() => sortInbox(filterInbox(forms, filters)), [forms, filters]);
+  const isEmpty = forms.length === 0;
+
+  const openForm = useCallback(
+    (form: FormSummary) => navigation.navigate('FormEditor', { formId: form.id }),
+    [navigation],
+  );
+
+  const newFormAction: ButtonProps = {
+    label: 'New form',
+    icon: 'add',
+    onPress: () => navigation.navigate('NewForm'),
+  };
+
+  async function deleteForm(form: FormSummary): Promise<void> {
+    setFormToDelete(null);
+    const { status } = await workspace.deleteForm(form.id);
+    if (status === 'queued') {
+      showToast('success', 'Draft deleted');
+    } else {
+      showToast('warning', 'This form can no longer be deleted');
+    }
+  }
+
+  function renderEmptyList(): React.JSX.Element {
+    if (!isEmpty) {
+      return (
+        <EmptyState
+          icon="search-off"
+          title="No forms match"
+          message="Try other words, or clear the filters."
+          action={{
+            label: 'Clear filters',
+            variant: 'secondary',
+            onPress: () => setFilters(EMPTY_INBOX_FILTERS),
+          }}
+        />
+      );
+    }
+    return isFirstSync ? (
+      <Skeleton />
+    ) : (
+      <EmptyState
+        icon="inbox"
+        title="No forms to process"
+        message="Forms that you start, or that are sent to you, appear here."
+        action={newFormAction}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title="Inbox"
+      subtitle={!isPhone && lastSyncAt && `Last synced ${formatRelativeDateTime(lastSyncAt)}`}
+      actions={<SyncButton />}
+      primaryAction={!isEmpty && newFormAction}
+      banner={
+        <>
+          <NotSavedBanner />
+          <OfflineBanner />
+          <SyncProgressBanner />
+        </>
+      }
+    >
+      <ScreenList
+        data={visibleForms}
+        keyExtractor={form => form.id}
+        renderItem={({ item }) => (
+          <InboxCard
+            form={item}
+            isOffline={isOffline}
+            onOpen={openForm}
+            onDelete={setFormToDelete}
+          />
+        )}
+        ListHeaderComponent={
+          isEmpty ? null : <InboxFilterBar forms={forms} filters={filters} onChange={setFilters} />
+        }
+        ListEmptyComponent={renderEmptyList()}
+      />
+      {formToDelete && (
+        <ConfirmDialog
+          title="Delete this draft?"
+          message={`“${getFormHeading(formToDelete)}” and its photos will be removed from all your devices.`}
+          confirmLabel="Delete"
+          isDestructive
+          onConfirm={() => deleteForm(formToDelete)}
+          onClose={() => setFormToDelete(null)}
+        />
+      )}
+    </Screen>
+  );
+}
