@@ -19,16 +19,12 @@ const configSchema = z.object({
 
 export type Config = z.infer<typeof configSchema>;
 
-export class ConfigError extends Error {}
-
 /** Validates environment variables. A variable that is set to an empty string counts as unset. */
 export function parseConfig(environment: Record<string, string | undefined>): Config {
   const variables = Object.entries(environment).filter(([, value]) => value !== '');
   const result = configSchema.safeParse(Object.fromEntries(variables));
   if (!result.success) {
-    throw new ConfigError(
-      `Invalid configuration; see .env.example\n${z.prettifyError(result.error)}`,
-    );
+    throw new Error(`Invalid configuration; see .env.example\n${z.prettifyError(result.error)}`);
   }
   return result.data;
 }

@@ -4,6 +4,7 @@ import { bodyLimit } from 'hono/body-limit';
 import type { SessionUser } from '../auth/sessions';
 import type { Role } from '../users/roles';
 import { ApiError, errorSchema, ForbiddenError } from './errors';
+import { idSchema } from './schemas';
 
 const DEFAULT_MAX_BODY_BYTES = 256 * 1024;
 
@@ -111,4 +112,4 @@ export function binaryResponse(...contentTypes: string[]): { description: string
 
 export const noContentResponse = { description: 'Success' };
 
-export const idParamsSchema = z.object({ id: z.uuid().toLowerCase() });
+export const idParamsSchema = z.object({ id: idSchema });

@@ -1,4 +1,5 @@
 import { run, type Runner, type RunnerOptions } from 'graphile-worker';
+import { createAuthTasks } from '../auth/tasks';
 import { createDeliveryTasks } from '../delivery/tasks';
 import type { Dependencies } from '../dependencies';
 import { createOutputTasks } from '../outputs/tasks';
@@ -11,6 +12,7 @@ export function getRunnerOptions(dependencies: Dependencies): RunnerOptions {
     logger: createJobLogger(dependencies.logger),
     noHandleSignals: true,
     taskList: {
+      ...createAuthTasks(dependencies),
       ...createWorkflowTasks(dependencies),
       ...createOutputTasks(dependencies),
       ...createDeliveryTasks(dependencies),

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../database/connection';
+import type { Organisation, OrganisationDetails } from './schemas';
 import { organisationLogos, organisations } from './tables';
 
 export type OrganisationRow = typeof organisations.$inferSelect;
@@ -16,4 +17,22 @@ export async function findOrganisationLogo(db: Database, orgId: string): Promise
     .from(organisationLogos)
     .where(eq(organisationLogos.orgId, orgId));
   return logo?.png ?? null;
+}
+
+export function toOrganisation(row: OrganisationRow): Organisation {
+  const { createdAt, logoUpdatedAt, ...details } = row;
+  return { ...details, logoUpdatedAt: logoUpdatedAt?.toISOString() ?? null };
+}
+
+export async function updateOrganisation(
+  db: Database,
+  orgId: string,
+  details: OrganisationDetails,
+): Promise<OrganisationRow> {
+  const [organisation] = await db
+    .update(organisations)
+    .set(details)
+    .where(eq(organisations.id, orgId))
+    .returning();
+  return organisation;
 }

@@ -1,4 +1,68 @@
+import { z } from '@hono/zod-openapi';
+import { issueAccountCode } from '../auth/accountCodes';
 import type { Dependencies } from '../dependencies';
-import type { App } from '../http/route';
+import { ConflictError } from '../http/errors';
+import { defineRoute, idParamsSchema, jsonBody, jsonResponse, type App } from '../http/route';
+import { getUser, insertUser, listUsers, toManagedUser } from './queries';
+import { ADMIN_ROLES } from './roles';
+import { accountCodeSchema, invitationRequestSchema, managedUserSchema } from './schemas';
 
-export function registerUserRoutes(_app: App, _dependencies: Dependencies): void {}
+export function registerUserRoutes(app: App, { db, config }: Dependencies): void {
+  app.openapi(
+    defineRoute({
+      method: 'get',
+      path: '/users',
+      operationId: 'listUsers',
+      summary: "List the organisation's users, deactivated ones included",
+      access: ADMIN_ROLES,
+      responses: { 200: jsonResponse(z.object({ users: z.array(managedUserSchema) })) },
+    }),
+    async context => {
+      const users = await listUsers(db, context.var.user.orgId);
+      return context.json({ users: users.map(toManagedUser) }, 200);
+    },
+  );
+
+  app.openapi(
+    defineRoute({
+      method: 'post',
+      path: '/users',
+      operationId: 'inviteUser',
+      summary: 'Create a user and email an invitation',
+      access: ADMIN_ROLES,
+      request: { body: jsonBody(invitationRequestSchema) },
+      responses: { 201: jsonResponse(accountCodeSchema) },
+    }),
+    async context => {
+      const { orgId } = context.var.user;
+      const invitation = await db.transaction(async transaction => {
+        const user = await insertUser(transaction, { ...context.req.valid('json'), orgId });
+        return {
+          user: toManagedUser(user),
+          ...(await issueAccountCode(transaction, config, user)),
+        };
+      });
+      return context.json(invitation, 201);
+    },
+  );
+
+  app.openapi(
+    defineRoute({
+      method: 'post',
+      path: '/users/{id}/account-code',
+      operationId: 'issueAccountCode',
+      summary: "Replace a user's invitation or password reset code, and email one",
+      access: ADMIN_ROLES,
+      request: { params: idParamsSchema },
+      responses: { 201: jsonResponse(accountCodeSchema) },
+    }),
+    async context => {
+      const user = await getUser(db, context.var.user.orgId, context.req.valid('param').id);
+      if (!user.active) {
+        throw new ConflictError('userDeactivated', `User ${user.id} is deactivated`);
+      }
+      const code = await db.transaction(transaction => issueAccountCode(transaction, config, user));
+      return context.json({ user: toManagedUser(user), ...code }, 201);
+    },
+  );
+}
