@@ -1,0 +1,39 @@
+import type { Field } from '../types';
+import { hasValue, isLockingSignature } from './fields';
+import type { GraphNode, TemplateGraph } from './graph';
+
+/** Signatures and submit timestamps are set after signing, so a signature cannot cover them. */
+export function isLockable(field: Field): boolean {
+  const isSubmitTimestamp = field.type === 'timestamp' && field.timestampTrigger === 'submit';
+  return field.type !== 'signature' && !isSubmitTimestamp && hasValue(field);
+}
+
+/** The listed fields, all that they depend on, and all that decide a signature's visibility. */
+export function findLockedFieldIds(
+  graph: TemplateGraph,
+  signLockedFieldIds: readonly string[],
+): Set<string> {
+  const listedIds = new Set(signLockedFieldIds);
+  const reachedNodes = new Set<GraphNode>();
+  for (const node of graph.fieldNodes) {
+    if (isLockingSignature(node.input)) {
+      reachedNodes.add(node.sectionNode);
+    } else if (listedIds.has(node.input.id) && isLockable(node.input)) {
+      reachedNodes.add(node);
+    }
+  }
+  const addNode = (node: GraphNode): unknown => reachedNodes.add(node);
+  // `forEach` also visits the nodes that are added during the iteration.
+  reachedNodes.forEach(node => {
+    node.dependencies.forEach(addNode);
+    if (node.kind === 'field' && isLockable(node.input)) {
+      node.columnNodes.forEach(addNode);
+      node.requirement?.dependencies.forEach(addNode);
+    }
+  });
+  return new Set(
+    graph.fieldNodes
+      .filter(node => reachedNodes.has(node) && isLockable(node.input))
+      .map(node => node.input.id),
+  );
+}
