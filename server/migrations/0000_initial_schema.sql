@@ -48,7 +48,6 @@ CREATE TABLE "audit_entries" (
 	"accuracy_m" double precision,
 	"old_value" jsonb,
 	"new_value" jsonb,
-	"note" text,
 	CONSTRAINT "audit_entries_form_id_id_pk" PRIMARY KEY("form_id","id")
 );
 --> statement-breakpoint
@@ -69,13 +68,13 @@ CREATE TABLE "form_operations" (
 	"id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"sync_rev" integer NOT NULL,
-	"status" "form_status" NOT NULL,
 	CONSTRAINT "form_operations_form_id_id_pk" PRIMARY KEY("form_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "form_participants" (
 	"form_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
+	"has_handled" boolean DEFAULT false NOT NULL,
 	"submitted_at" timestamp (3) with time zone,
 	CONSTRAINT "form_participants_form_id_user_id_pk" PRIMARY KEY("form_id","user_id")
 );
@@ -267,11 +266,11 @@ CREATE INDEX "attachments_form_id_index" ON "attachments" USING btree ("form_id"
 CREATE INDEX "account_codes_user_id_index" ON "account_codes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "form_participants_by_submit_time" ON "form_participants" USING btree ("user_id","submitted_at","form_id");--> statement-breakpoint
-CREATE INDEX "forms_open_by_assignee" ON "forms" USING btree ("assignee_id") WHERE (status in ('draft', 'assigned') and not deleted);--> statement-breakpoint
-CREATE INDEX "forms_open_by_owner" ON "forms" USING btree ("owner_id") WHERE (status in ('draft', 'assigned') and not deleted);--> statement-breakpoint
+CREATE INDEX "forms_open_by_assignee" ON "forms" USING btree ("assignee_id") WHERE (forms.status in ('draft', 'assigned') and not forms.deleted);--> statement-breakpoint
+CREATE INDEX "forms_open_by_owner" ON "forms" USING btree ("owner_id") WHERE (forms.status in ('draft', 'assigned') and not forms.deleted);--> statement-breakpoint
 CREATE INDEX "forms_by_submit_time" ON "forms" USING btree ("org_id","submitted_at","id");--> statement-breakpoint
 CREATE INDEX "forms_by_template" ON "forms" USING btree ("template_id","submitted_at","id");--> statement-breakpoint
-CREATE INDEX "forms_by_work_order" ON "forms" USING btree ("org_id","work_order_key" text_pattern_ops) WHERE work_order_key is not null;--> statement-breakpoint
+CREATE INDEX "forms_by_work_order" ON "forms" USING btree ("org_id","work_order_key") WHERE work_order_key is not null;--> statement-breakpoint
 CREATE INDEX "forms_assigned_by_due_date" ON "forms" USING btree ("org_id","due_date","id") WHERE status = 'assigned' and not deleted;--> statement-breakpoint
 CREATE INDEX "forms_by_original" ON "forms" USING btree ("original_form_id") WHERE original_form_id is not null;--> statement-breakpoint
 CREATE INDEX "forms_possible_duplicates" ON "forms" USING btree ("org_id") WHERE duplicate_status = 'held';--> statement-breakpoint

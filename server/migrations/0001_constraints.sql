@@ -15,3 +15,20 @@ FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
 --> statement-breakpoint
 -- JPEG, PNG and PDF content is compressed already.
 ALTER TABLE attachments ALTER COLUMN content SET STORAGE EXTERNAL;
+--> statement-breakpoint
+-- Whichever code moves a form to another user, its previous assignee stays a participant.
+CREATE FUNCTION keep_previous_assignee() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO form_participants (form_id, user_id) VALUES (OLD.id, OLD.assignee_id)
+  ON CONFLICT DO NOTHING;
+  RETURN NULL;
+END;
+$$;
+--> statement-breakpoint
+CREATE TRIGGER forms_keep_previous_assignee AFTER UPDATE OF assignee_id ON forms
+FOR EACH ROW WHEN (OLD.assignee_id <> NEW.assignee_id) EXECUTE FUNCTION keep_previous_assignee();
+--> statement-breakpoint
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+--> statement-breakpoint
+CREATE INDEX forms_by_work_order_text ON forms USING gin (work_order_key gin_trgm_ops)
+WHERE work_order_key IS NOT NULL;

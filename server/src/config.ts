@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { deliveryConfigShape } from './delivery/config';
+import { DEFAULT_CONSOLE_DIRECTORY } from './paths';
 
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -13,6 +14,7 @@ const configSchema = z.object({
   PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
   WORKER_CONCURRENCY: z.coerce.number().int().min(1).default(8),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  CONSOLE_DIRECTORY: z.string().default(DEFAULT_CONSOLE_DIRECTORY),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   ...deliveryConfigShape,
 });

@@ -1,18 +1,23 @@
-import { serve } from '@hono/node-server';
-import { createApp } from './app';
+import { runCommand } from './commands/runCommand';
 import { parseConfig } from './config';
-import { migrateDatabase } from './database/migrate';
 import { createDependencies } from './dependencies';
-import { startWorker } from './jobs/worker';
+import { startServer } from './server';
 
-const config = parseConfig(process.env);
-const dependencies = createDependencies(config);
-await migrateDatabase(dependencies);
-if (config.PROCESS_ROLE !== 'api') {
-  await startWorker(dependencies);
-}
-if (config.PROCESS_ROLE !== 'worker') {
-  serve({ fetch: createApp(dependencies).fetch, hostname: config.HOST, port: config.PORT }, info =>
-    dependencies.logger.info({ port: info.port }, 'Listening'),
-  );
-}
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+await runCommand(async () => {
+  const dependencies = createDependencies(parseConfig(process.env));
+  const { logger } = dependencies;
+  const server = await startServer(dependencies);
+
+  const signal = await new Promise(resolve => {
+    process.on('SIGTERM', resolve).on('SIGINT', resolve);
+  });
+  logger.info({ signal }, 'Shutting down');
+  setTimeout(() => {
+    logger.error(`Requests or jobs still running after ${SHUTDOWN_TIMEOUT_MS} ms; exiting`);
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS);
+  await server.stopServer();
+  process.exit(0);
+});

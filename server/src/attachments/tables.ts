@@ -27,3 +27,6 @@ export const attachments = pgTable(
   },
   table => [index().on(table.formId)],
 );
+
+export type AttachmentKind = (typeof ATTACHMENT_KINDS)[number];
+export type AttachmentRow = typeof attachments.$inferSelect;

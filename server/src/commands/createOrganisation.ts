@@ -3,22 +3,28 @@ import { z } from 'zod';
 import { createAccountCode } from '../auth/accountCodes';
 import { hashPassword } from '../auth/passwords';
 import { newPasswordSchema } from '../auth/schemas';
-import { parseConfig } from '../config';
+import { parseConfig, type Config } from '../config';
 import { migrateDatabase } from '../database/migrate';
-import { closeDependencies, createDependencies, type Dependencies } from '../dependencies';
+import { createDatabase, createPool, type Database } from '../database/connection';
 import { nameSchema } from '../http/schemas';
+import { createLogger } from '../logger';
+import { organisationDetailsSchema } from '../organisations/schemas';
 import { organisations } from '../organisations/tables';
 import { insertUser } from '../users/queries';
 import { emailSchema } from '../users/schemas';
 import { runCommand } from './runCommand';
 
 const USAGE = `Usage: create-organisation --name NAME --admin-email EMAIL --admin-name NAME
+  [--time-zone Europe/London] [--currency GBP] [--locale en-GB]
 Prints a link that sets the administrator's password, unless ADMIN_PASSWORD is set.`;
 
 const argumentsSchema = z.object({
   name: nameSchema,
   'admin-email': emailSchema,
   'admin-name': nameSchema,
+  'time-zone': organisationDetailsSchema.shape.timeZone.optional(),
+  currency: organisationDetailsSchema.shape.currency.optional(),
+  locale: organisationDetailsSchema.shape.locale.optional(),
   ADMIN_PASSWORD: newPasswordSchema.optional(),
 });
 
@@ -27,7 +33,14 @@ type CommandArguments = z.infer<typeof argumentsSchema>;
 function readArguments(): CommandArguments {
   const option = { type: 'string' } as const;
   const { values } = parseArgs({
-    options: { name: option, 'admin-email': option, 'admin-name': option },
+    options: {
+      name: option,
+      'admin-email': option,
+      'admin-name': option,
+      'time-zone': option,
+      currency: option,
+      locale: option,
+    },
   });
   const result = argumentsSchema.safeParse({ ...process.env, ...values });
   if (!result.success) {
@@ -38,13 +51,19 @@ function readArguments(): CommandArguments {
 
 /** Returns the text to print. */
 function createOrganisation(
-  { db, config }: Dependencies,
+  db: Database,
+  config: Config,
   input: CommandArguments,
 ): Promise<string> {
   return db.transaction(async transaction => {
     const [organisation] = await transaction
       .insert(organisations)
-      .values({ name: input.name })
+      .values({
+        name: input.name,
+        timeZone: input['time-zone'],
+        currency: input.currency,
+        locale: input.locale,
+      })
       .returning();
     const admin = await insertUser(transaction, {
       orgId: organisation.id,
@@ -64,11 +83,13 @@ function createOrganisation(
 
 await runCommand(async () => {
   const input = readArguments();
-  const dependencies = createDependencies(parseConfig(process.env));
+  const config = parseConfig(process.env);
+  const logger = createLogger(config);
+  const pool = createPool(config, logger);
   try {
-    await migrateDatabase(dependencies);
-    console.log(await createOrganisation(dependencies, input));
+    await migrateDatabase({ pool, logger });
+    console.log(await createOrganisation(createDatabase(pool), config, input));
   } finally {
-    await closeDependencies(dependencies);
+    await pool.end();
   }
 });

@@ -6,7 +6,10 @@ import { createJobLogger } from '../jobs/jobLogger';
 import { MIGRATIONS_DIRECTORY } from '../paths';
 
 /** Applies pending migrations. An advisory lock serialises processes that start together. */
-export async function migrateDatabase({ pool, logger }: Dependencies): Promise<void> {
+export async function migrateDatabase({
+  pool,
+  logger,
+}: Pick<Dependencies, 'pool' | 'logger'>): Promise<void> {
   const client = await pool.connect();
   try {
     await client.query(`select pg_advisory_lock(hashtext('triplicate_migrations'))`);

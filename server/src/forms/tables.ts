@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
+  customType,
   date,
   doublePrecision,
   foreignKey,
@@ -21,6 +22,12 @@ import { templateVersions } from '../templates/tables';
 import { users } from '../users/tables';
 import { FORM_STATUSES } from '../workflows/formStateMachine';
 
+/** drizzle's `jsonb` parses a string value a second time, which would turn "54.00" into 54. */
+const fieldValue = customType<{ data: FieldValue; driverData: string }>({
+  dataType: () => 'jsonb',
+  toDriver: value => JSON.stringify(value),
+});
+
 export const formStatus = pgEnum('form_status', FORM_STATUSES);
 
 export const DUPLICATE_STATUSES = ['held', 'released', 'dismissed'] as const;
@@ -28,7 +35,7 @@ export const DUPLICATE_STATUSES = ['held', 'released', 'dismissed'] as const;
 export const FORM_SOURCE_KINDS = ['followUp', 'conflictCopy'] as const;
 
 /** Literal SQL, so that prepared statements can use the partial indexes with this predicate. */
-export const isOpenForm = sql`(status in ('draft', 'assigned') and not deleted)`;
+export const isOpenForm = sql`(forms.status in ('draft', 'assigned') and not forms.deleted)`;
 
 export const forms = pgTable(
   'forms',
@@ -93,7 +100,7 @@ export const forms = pgTable(
     index('forms_by_submit_time').on(table.orgId, table.submittedAt, table.id),
     index('forms_by_template').on(table.templateId, table.submittedAt, table.id),
     index('forms_by_work_order')
-      .on(table.orgId, table.workOrderKey.op('text_pattern_ops'))
+      .on(table.orgId, table.workOrderKey)
       .where(sql`work_order_key is not null`),
     index('forms_assigned_by_due_date')
       .on(table.orgId, table.dueDate, table.id)
@@ -107,7 +114,7 @@ export const forms = pgTable(
   ],
 );
 
-/** The users who have handled a form. `submittedAt` is copied here to index their archive. */
+/** The users who have written a form or were once its assignee. */
 export const formParticipants = pgTable(
   'form_participants',
   {
@@ -117,6 +124,9 @@ export const formParticipants = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
+    /** False for a user from whom the form was taken before they wrote it. */
+    hasHandled: boolean().notNull().default(false),
+    /** Copied from the form if `hasHandled`, to index the user's archive. */
     submittedAt: instant(),
   },
   table => [
@@ -152,9 +162,8 @@ export const auditEntries = pgTable(
     lat: doublePrecision(),
     lon: doublePrecision(),
     accuracyM: doublePrecision(),
-    oldValue: jsonb().$type<FieldValue>(),
-    newValue: jsonb().$type<FieldValue>(),
-    note: text(),
+    oldValue: fieldValue(),
+    newValue: fieldValue(),
   },
   table => [primaryKey({ columns: [table.formId, table.id] })],
 );
@@ -210,7 +219,6 @@ export const formOperations = pgTable(
     id: uuid().notNull(),
     userId: uuid().notNull(),
     syncRev: integer().notNull(),
-    status: formStatus().notNull(),
   },
   table => [primaryKey({ columns: [table.formId, table.id] })],
 );

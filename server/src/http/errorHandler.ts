@@ -1,10 +1,8 @@
-import type { ErrorHandler } from 'hono';
+import type { Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
-import type { Logger } from 'pino';
 import type { ZodError } from 'zod';
 import { getDatabaseError } from '../database/errors';
 import { ApiError, InvalidRequestError } from './errors';
-import type { AppEnv } from './route';
 
 const MAX_REPORTED_ISSUES = 20;
 
@@ -38,12 +36,7 @@ function toApiError(error: Error): ApiError {
   return new ApiError(500, 'internalError', 'Unexpected error; see the server log');
 }
 
-export function createErrorHandler(logger: Logger): ErrorHandler<AppEnv> {
-  return (error, context) => {
-    const { status, code, message, details } = toApiError(error);
-    if (status >= 500) {
-      logger.error({ err: error }, 'Request failed');
-    }
-    return context.json({ code, message, details }, status);
-  };
+export function sendError(error: Error, context: Context): Response {
+  const { status, code, message, details } = toApiError(error);
+  return context.json({ code, message, details }, status);
 }

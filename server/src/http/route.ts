@@ -10,6 +10,7 @@ const DEFAULT_MAX_BODY_BYTES = 256 * 1024;
 
 export interface AppEnv {
   Variables: {
+    requestId: string;
     /** The user of a valid bearer token, if the request has one. */
     sessionUser: SessionUser | null;
     /** Set on every route that is not public. */
