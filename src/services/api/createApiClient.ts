@@ -7,9 +7,11 @@ export const REQUEST_TIMEOUT_MS = 30_000;
 
 export interface ApiClientOptions {
   serverUrl: string;
-  token?: string;
+  getToken?: () => string | null;
+  /** Cancels every request that has no signal of its own. */
+  signal?: AbortSignal;
   httpAdapter?: AxiosAdapter;
-  onUnauthorized?: () => void;
+  onUnauthorized?: (refusedToken: string) => void;
   /** A timeout reports nothing, because a slow upload does not prove that the server is down. */
   onReachabilityChange?: (isReachable: boolean) => void;
 }
@@ -45,31 +47,32 @@ function throwTransportError(error: unknown): never {
 }
 
 export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
-  const { serverUrl, token, httpAdapter, onUnauthorized, onReachabilityChange } = clientOptions;
+  const { serverUrl, getToken, signal, httpAdapter, onUnauthorized, onReachabilityChange } =
+    clientOptions;
   const http = axios.create({
     baseURL: serverUrl,
     adapter: httpAdapter,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
     paramsSerializer: { indexes: null },
     transitional: { clarifyTimeoutError: true },
     transformResponse: [],
     validateStatus: null,
   });
 
-  function reportFailure(error: unknown): void {
+  function reportFailure(error: unknown, token: string | null): void {
     if (hasErrorCode(error, 'offline')) {
       onReachabilityChange?.(false);
     } else if (error instanceof ApiError && !isConnectionError(error)) {
       onReachabilityChange?.(true);
     }
-    if (hasErrorStatus(error, 401)) {
-      onUnauthorized?.();
+    if (token && hasErrorStatus(error, 401)) {
+      onUnauthorized?.(token);
     }
   }
 
   function defineRequest(method: HttpMethod, responseType: 'text' | 'arraybuffer' = 'text') {
     const readResponse = responseType === 'text' ? readJsonResponse : readFileResponse;
     return async (pathTemplate: string, options: RequestOptions = {}): Promise<unknown> => {
+      const token = getToken?.() ?? null;
       try {
         const response: AxiosResponse = await http
           .request({
@@ -78,8 +81,11 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
             url: expandPath(pathTemplate, options.path),
             params: options.query,
             data: options.bytes ? toArrayBuffer(options.bytes) : options.body,
-            headers: options.contentType ? { 'Content-Type': options.contentType } : {},
-            signal: options.signal,
+            headers: {
+              ...(token && { Authorization: `Bearer ${token}` }),
+              ...(options.contentType && { 'Content-Type': options.contentType }),
+            },
+            signal: options.signal ?? signal,
             timeout: options.timeoutMs ?? REQUEST_TIMEOUT_MS,
           })
           .catch(throwTransportError);
@@ -87,7 +93,7 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
         onReachabilityChange?.(true);
         return result;
       } catch (error) {
-        reportFailure(error);
+        reportFailure(error, token);
         throw error;
       }
     };

@@ -23,6 +23,8 @@ export type FormNotice =
 export interface SyncError {
   code: string;
   details: unknown;
+  /** The server rejected the content, so the form needs a correction. */
+  isRefusal: boolean;
 }
 
 export interface FormSummary {

@@ -30,7 +30,8 @@ export interface FormsState {
   submitted: FormSummary[];
 }
 
-export type SyncTrigger = 'manual' | 'automatic';
+/** An `automatic` run does not repeat a request that the server refused. */
+export type SyncTrigger = 'manual' | 'reconnect' | 'automatic';
 
 export interface SyncResult {
   trigger: SyncTrigger;
@@ -118,6 +119,8 @@ export interface Workspace {
   dismissNotice(formId: string): void;
   /** Never rejects. A call during a run starts another run after it. */
   syncNow(trigger?: SyncTrigger): Promise<SyncResult>;
+  /** The position is watched only in the foreground. */
+  setForeground(isForeground: boolean): void;
   /** Retries a failed local write at once. Resolves with whether everything is stored. */
   saveNow(): Promise<boolean>;
   /** Loads any form that the user may read: from the server, or offline from the device. */

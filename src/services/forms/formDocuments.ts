@@ -1,0 +1,80 @@
+import type { AuditEntryInput } from '../api/apiTypes';
+import type { DocumentStore } from '../storage/DocumentStore';
+import { Partition, PARTITIONS_PREFIX } from '../storage/Partition';
+import { isUnsynced, type LocalForm } from './LocalForm';
+
+const AUDIT_CHUNK_SIZE = 50;
+
+/** Audit entries have their own keys, so that a keystroke does not rewrite them. */
+type FormDocument = Omit<LocalForm, 'auditEntries'> & { auditChunkCount: number };
+
+function countChunks(entries: AuditEntryInput[]): number {
+  return Math.ceil(entries.length / AUDIT_CHUNK_SIZE);
+}
+
+function getChunk(entries: AuditEntryInput[], chunkIndex: number): AuditEntryInput[] {
+  return entries.slice(chunkIndex * AUDIT_CHUNK_SIZE, (chunkIndex + 1) * AUDIT_CHUNK_SIZE);
+}
+
+/** Reads and writes the forms of one partition. */
+export class FormDocuments {
+  constructor(
+    private readonly documents: DocumentStore,
+    private readonly partition: Partition,
+  ) {}
+
+  async readForms(): Promise<LocalForm[]> {
+    const formKeys = this.documents.listKeys(this.partition.formKeyPrefix);
+    const formDocuments = await this.documents.readDocuments<FormDocument>(formKeys);
+    const storedForms = formDocuments.filter(document => document !== null);
+    const chunkKeys = storedForms.flatMap(({ id, auditChunkCount }) =>
+      Array.from({ length: auditChunkCount }, (_item, chunkIndex) =>
+        this.partition.getAuditChunkKey(id, chunkIndex),
+      ),
+    );
+    const chunks = await this.documents.readDocuments<AuditEntryInput[]>(chunkKeys);
+    return storedForms.map(({ auditChunkCount, ...form }) => ({
+      ...form,
+      auditEntries: chunks.splice(0, auditChunkCount).flatMap(chunk => chunk ?? []),
+    }));
+  }
+
+  writeForm(form: LocalForm, previous: LocalForm | undefined): void {
+    const { auditEntries, ...fields } = form;
+    const document: FormDocument = { ...fields, auditChunkCount: countChunks(auditEntries) };
+    this.documents.writeDocument(this.partition.getFormKey(form.id), document);
+    this.writeChangedChunks(form.id, previous?.auditEntries ?? [], auditEntries);
+  }
+
+  removeForm(form: LocalForm): void {
+    this.documents.writeDocument(this.partition.getFormKey(form.id), null);
+    this.documents.writeDocument(this.partition.getHistoryKey(form.id), null);
+    this.writeChangedChunks(form.id, form.auditEntries, []);
+  }
+
+  private writeChangedChunks(
+    formId: string,
+    previous: AuditEntryInput[],
+    next: AuditEntryInput[],
+  ): void {
+    if (previous === next) {
+      return;
+    }
+    const chunkCount = Math.max(countChunks(previous), countChunks(next));
+    for (let chunkIndex = 0; chunkIndex < chunkCount; chunkIndex += 1) {
+      const chunk = getChunk(next, chunkIndex);
+      // Entries are only appended or dropped from the start, so the last one identifies a chunk's content.
+      if (chunk.at(-1) !== getChunk(previous, chunkIndex).at(-1)) {
+        const key = this.partition.getAuditChunkKey(formId, chunkIndex);
+        this.documents.writeDocument(key, chunk.length > 0 ? chunk : null);
+      }
+    }
+  }
+}
+
+/** Counts over every partition of the device. */
+export async function countUnsentForms(documents: DocumentStore): Promise<number> {
+  const formKeys = documents.listKeys(PARTITIONS_PREFIX).filter(Partition.isFormKey);
+  const forms = await documents.readDocuments<FormDocument>(formKeys);
+  return forms.filter(form => form && isUnsynced(form)).length;
+}
