@@ -33,6 +33,18 @@ CREATE TABLE "sessions" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "dispatch_batches" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"job_count" integer NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "dispatched_rows" (
+	"form_id" uuid PRIMARY KEY NOT NULL,
+	"fingerprint" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "audit_entries" (
 	"id" uuid NOT NULL,
 	"form_id" uuid NOT NULL,
@@ -115,6 +127,18 @@ CREATE TABLE "forms" (
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "lookup_lists" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"file_name" text NOT NULL,
+	"columns" jsonb NOT NULL,
+	"row_count" integer NOT NULL,
+	"rows_json" text NOT NULL,
+	"content_hash" text NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "organisation_logos" (
 	"org_id" uuid PRIMARY KEY NOT NULL,
 	"png" "bytea" NOT NULL
@@ -192,6 +216,23 @@ CREATE TABLE "outputs" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "saved_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"template_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"definition" jsonb NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "spreadsheet_uploads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"bytes" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "template_versions" (
 	"template_id" uuid NOT NULL,
 	"version" integer NOT NULL,
@@ -234,6 +275,8 @@ ALTER TABLE "attachments" ADD CONSTRAINT "attachments_org_id_organisations_id_fk
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_uploaded_by_id_users_id_fk" FOREIGN KEY ("uploaded_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "account_codes" ADD CONSTRAINT "account_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dispatch_batches" ADD CONSTRAINT "dispatch_batches_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dispatched_rows" ADD CONSTRAINT "dispatched_rows_form_id_forms_id_fk" FOREIGN KEY ("form_id") REFERENCES "public"."forms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "form_events" ADD CONSTRAINT "form_events_form_id_forms_id_fk" FOREIGN KEY ("form_id") REFERENCES "public"."forms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "form_events" ADD CONSTRAINT "form_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "form_events" ADD CONSTRAINT "form_events_target_user_id_users_id_fk" FOREIGN KEY ("target_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -248,6 +291,7 @@ ALTER TABLE "forms" ADD CONSTRAINT "forms_assigned_by_id_users_id_fk" FOREIGN KE
 ALTER TABLE "forms" ADD CONSTRAINT "forms_rejected_by_id_users_id_fk" FOREIGN KEY ("rejected_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "forms" ADD CONSTRAINT "forms_submitted_by_id_users_id_fk" FOREIGN KEY ("submitted_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "forms" ADD CONSTRAINT "forms_template_version_fk" FOREIGN KEY ("template_id","template_version") REFERENCES "public"."template_versions"("template_id","version") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lookup_lists" ADD CONSTRAINT "lookup_lists_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "organisation_logos" ADD CONSTRAINT "organisation_logos_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_counters" ADD CONSTRAINT "invoice_counters_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -257,6 +301,9 @@ ALTER TABLE "output_formats" ADD CONSTRAINT "output_formats_org_id_organisations
 ALTER TABLE "output_formats" ADD CONSTRAINT "output_formats_template_id_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outputs" ADD CONSTRAINT "outputs_form_id_forms_id_fk" FOREIGN KEY ("form_id") REFERENCES "public"."forms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outputs" ADD CONSTRAINT "outputs_format_id_output_formats_id_fk" FOREIGN KEY ("format_id") REFERENCES "public"."output_formats"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_reports" ADD CONSTRAINT "saved_reports_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_reports" ADD CONSTRAINT "saved_reports_template_id_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "spreadsheet_uploads" ADD CONSTRAINT "spreadsheet_uploads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "template_versions" ADD CONSTRAINT "template_versions_template_id_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."templates"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "template_versions" ADD CONSTRAINT "template_versions_published_by_id_users_id_fk" FOREIGN KEY ("published_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "templates" ADD CONSTRAINT "templates_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -265,6 +312,7 @@ ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organisations_id_fk" FOREIGN KE
 CREATE INDEX "attachments_form_id_index" ON "attachments" USING btree ("form_id");--> statement-breakpoint
 CREATE INDEX "account_codes_user_id_index" ON "account_codes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "dispatched_rows_fingerprint_index" ON "dispatched_rows" USING btree ("fingerprint");--> statement-breakpoint
 CREATE INDEX "form_participants_by_submit_time" ON "form_participants" USING btree ("user_id","submitted_at","form_id");--> statement-breakpoint
 CREATE INDEX "forms_open_by_assignee" ON "forms" USING btree ("assignee_id") WHERE (forms.status in ('draft', 'assigned') and not forms.deleted);--> statement-breakpoint
 CREATE INDEX "forms_open_by_owner" ON "forms" USING btree ("owner_id") WHERE (forms.status in ('draft', 'assigned') and not forms.deleted);--> statement-breakpoint
@@ -274,8 +322,11 @@ CREATE INDEX "forms_by_work_order" ON "forms" USING btree ("org_id","work_order_
 CREATE INDEX "forms_assigned_by_due_date" ON "forms" USING btree ("org_id","due_date","id") WHERE status = 'assigned' and not deleted;--> statement-breakpoint
 CREATE INDEX "forms_by_original" ON "forms" USING btree ("original_form_id") WHERE original_form_id is not null;--> statement-breakpoint
 CREATE INDEX "forms_possible_duplicates" ON "forms" USING btree ("org_id") WHERE duplicate_status = 'held';--> statement-breakpoint
+CREATE UNIQUE INDEX "lookup_lists_by_name" ON "lookup_lists" USING btree ("org_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "output_formats_org_id_index" ON "output_formats" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "outputs_form_id_index" ON "outputs" USING btree ("form_id");--> statement-breakpoint
 CREATE INDEX "outputs_format_id_work_order_key_index" ON "outputs" USING btree ("format_id","work_order_key");--> statement-breakpoint
+CREATE INDEX "saved_reports_org_id_index" ON "saved_reports" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "spreadsheet_uploads_user_id_created_at_index" ON "spreadsheet_uploads" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "templates_org_id_index" ON "templates" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "users_org_id_index" ON "users" USING btree ("org_id");

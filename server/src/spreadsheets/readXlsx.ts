@@ -1,0 +1,128 @@
+import { strToU8, zipSync } from 'fflate';
+import readWorkbook from 'read-excel-file/node';
+
+import { UnprocessableError } from '../http/errors';
+import { type Cell, getColumnLetter, type Sheet } from './cells';
+import { extractXlsxParts } from './extractXlsxParts';
+import {
+  createColumnLimitError,
+  createDamagedWorkbookError,
+  createRowLimitError,
+} from './spreadsheetErrors';
+import { SPREADSHEET_LIMITS } from './spreadsheetLimits';
+
+const LAST_COLUMN_LETTER = getColumnLetter(SPREADSHEET_LIMITS.maxColumnCount - 1);
+/** Formatting alone can extend a sheet to Excel's last row. */
+const LAST_EXCEL_ROW_NUMBER = 1_048_576;
+
+/** read-excel-file allocates the full rectangle up to the last value, so its size is checked first. */
+function checkSheetSize(sheetXml: string): void {
+  for (const [, rowNumber] of sheetXml.matchAll(/<(?:\w+:)?row\s[^<>]*?\br=["'](\d+)/g)) {
+    if (Number(rowNumber) > LAST_EXCEL_ROW_NUMBER) {
+      throw createRowLimitError();
+    }
+  }
+  const nonEmptyCells = sheetXml.matchAll(
+    /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>]*(?<!\/)>/g,
+  );
+  for (const [, columnLetter, rowNumber] of nonEmptyCells) {
+    if (Number(rowNumber) > SPREADSHEET_LIMITS.maxRowNumber) {
+      throw createRowLimitError();
+    }
+    if (columnLetter.length > 2 || columnLetter.padStart(2) > LAST_COLUMN_LETTER) {
+      throw createColumnLimitError();
+    }
+  }
+}
+
+/** Maps the index of each cell style with a number format such as `00000` to its digit count. */
+function getZeroPaddedStyles(stylesXml: string): Map<string, number> {
+  const digitCountsByFormatId = new Map<string, number>();
+  for (const [element] of stylesXml.matchAll(/<numFmt\s[^<>]*>/g)) {
+    const zeros = /formatCode="(0{2,30})"/.exec(element)?.[1];
+    const formatId = /numFmtId="(\d+)"/.exec(element)?.[1];
+    if (zeros && formatId) {
+      digitCountsByFormatId.set(formatId, zeros.length);
+    }
+  }
+  const cellStylesXml = stylesXml.slice(
+    stylesXml.indexOf('<cellXfs'),
+    stylesXml.indexOf('</cellXfs>'),
+  );
+  const digitCounts = new Map<string, number>();
+  [...cellStylesXml.matchAll(/<xf\b[^<>]*>/g)].forEach(([element], styleIndex) => {
+    const digitCount = digitCountsByFormatId.get(/numFmtId="(\d+)"/.exec(element)?.[1] ?? '');
+    if (digitCount) {
+      digitCounts.set(String(styleIndex), digitCount);
+    }
+  });
+  return digitCounts;
+}
+
+/**
+ * Retypes as text the cells whose displayed content read-excel-file discards: it reads `#N/A` as an
+ * empty cell, and `00123` (123 formatted as `00000`) as 123.
+ */
+function preserveDisplayedText(sheetXml: string, zeroPaddedStyles: Map<string, number>): string {
+  const xml = sheetXml.replace(/(<c\s[^<>]*?)\bt="e"/g, '$1t="str"');
+  if (zeroPaddedStyles.size === 0) {
+    return xml;
+  }
+  return xml.replace(
+    /<c r="(\w+)" s="(\d+)"(?: t="n")?><v>(\d+)<\/v>/g,
+    (element: string, address: string, styleIndex: string, digits: string) => {
+      const digitCount = zeroPaddedStyles.get(styleIndex);
+      return digitCount
+        ? `<c r="${address}" t="str"><v>${digits.padStart(digitCount, '0')}</v>`
+        : element;
+    },
+  );
+}
+
+/** Dates are read as UTC. A time without a date lies in December 1899. */
+function formatDateCell(date: Date): string {
+  const [day, time] = new Date(Math.round(date.getTime() / 1000) * 1000)
+    .toISOString()
+    .slice(0, 16)
+    .split('T');
+  if (day < '1900') {
+    return time;
+  }
+  return time === '00:00' ? day : `${day} ${time}`;
+}
+
+function convertCell(value: unknown): Cell {
+  if (value instanceof Date) {
+    return formatDateCell(value);
+  }
+  if (typeof value === 'boolean') {
+    return value ? 'TRUE' : 'FALSE';
+  }
+  return typeof value === 'number' && Number.isFinite(value) ? value : String(value ?? '');
+}
+
+export async function readXlsx(bytes: Uint8Array): Promise<Sheet[]> {
+  const parts = extractXlsxParts(bytes);
+  if (!parts.has('xl/workbook.xml')) {
+    throw new UnprocessableError(
+      'spreadsheetUnsupported',
+      'The ZIP archive has no xl/workbook.xml',
+    );
+  }
+  const zeroPaddedStyles = getZeroPaddedStyles(parts.get('xl/styles.xml') ?? '');
+  const checkedParts: Record<string, Uint8Array> = {};
+  for (const [path, xml] of parts) {
+    checkSheetSize(xml);
+    checkedParts[path] = strToU8(preserveDisplayedText(xml, zeroPaddedStyles));
+  }
+
+  try {
+    const sheets = await readWorkbook(Buffer.from(zipSync(checkedParts, { level: 0 })));
+    return sheets.map(({ sheet, data }) => ({
+      name: sheet,
+      rows: data.map(row => row.map(convertCell)),
+    }));
+  } catch (error) {
+    throw createDamagedWorkbookError(error);
+  }
+}
