@@ -210,6 +210,7 @@ CREATE TABLE "outputs" (
 	"form_ids" uuid[] NOT NULL,
 	"work_order_key" text,
 	"revision" integer,
+	"includes_audit_trail" boolean NOT NULL,
 	"base_name" text NOT NULL,
 	"rendered_at" timestamp (3) with time zone,
 	"error_code" text,

@@ -67,6 +67,7 @@ export const outputs = pgTable(
     /** Set with `revision` for an output that is merged by work order. */
     workOrderKey: text(),
     revision: integer(),
+    includesAuditTrail: boolean().notNull(),
     /** The file name without its extension. */
     baseName: text().notNull(),
     renderedAt: instant(),

@@ -3,7 +3,7 @@ import { drawBlocks, getBlocksHeight, type Block } from './text';
 import { PDF_COLORS, RULE_WIDTH } from './theme';
 
 export const CELL_PADDING_X = 7;
-const CELL_PADDING_Y = 5;
+export const CELL_PADDING_Y = 5;
 /** A row up to this share of a page moves to the next page whole; a taller row is split. */
 const MAX_UNSPLIT_PAGE_SHARE = 0.3;
 

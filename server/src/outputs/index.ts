@@ -1,0 +1,3 @@
+export { getOutputFiles, type OutputFile } from './outputFiles';
+export { createFormOutputs, type CreatedOutput } from './createFormOutputs';
+export type { FieldRecipient } from './workOrderForms';

@@ -1,0 +1,75 @@
+import { getFields, getOwnValue } from '@triplicate/form-engine';
+import { and, asc, eq, ne } from 'drizzle-orm';
+
+import type { Database } from '../database/connection';
+import { forms, type FormRow } from '../forms/tables';
+import { templateVersions } from '../templates/tables';
+import type { OutputForm } from './rendering/types';
+import { invoices } from './tables';
+
+export interface FieldRecipient {
+  address: string;
+  /** The fields from which the address was taken. */
+  fieldIds: string[];
+}
+
+export type WorkOrderForm = Pick<OutputForm, 'id' | 'definition' | 'values'> & {
+  invoiceNumber: string | null;
+};
+
+export const isVersionOfForm = and(
+  eq(templateVersions.templateId, forms.templateId),
+  eq(templateVersions.version, forms.templateVersion),
+);
+
+/** Returns the other distributed forms of `form`'s work order, oldest first. */
+export async function findWorkOrderForms(
+  db: Database,
+  form: Pick<FormRow, 'id' | 'orgId' | 'workOrderKey'>,
+): Promise<WorkOrderForm[]> {
+  if (form.workOrderKey === null) {
+    return [];
+  }
+  return db
+    .select({
+      id: forms.id,
+      values: forms.values,
+      definition: templateVersions.definition,
+      invoiceNumber: invoices.number,
+    })
+    .from(forms)
+    .innerJoin(templateVersions, isVersionOfForm)
+    .leftJoin(invoices, eq(invoices.formId, forms.id))
+    .where(
+      and(
+        eq(forms.orgId, form.orgId),
+        eq(forms.workOrderKey, form.workOrderKey),
+        eq(forms.status, 'distributed'),
+        ne(forms.id, form.id),
+      ),
+    )
+    .orderBy(asc(forms.distributedAt), asc(forms.id));
+}
+
+/**
+ * Whether `form` names `address` (in lower case) in an email field or in one of
+ * `recipientFieldIds`. A mention in other text does not entitle the address to the form.
+ */
+export function isAddressNamedIn(
+  form: WorkOrderForm,
+  address: string,
+  recipientFieldIds: string[],
+): boolean {
+  return getFields(form.definition)
+    .filter(field => field.textFormat === 'email' || recipientFieldIds.includes(field.id))
+    .some(field => {
+      const value = getOwnValue(form.values, field.id);
+      return (
+        typeof value === 'string' &&
+        value
+          .toLowerCase()
+          .split(/[\s,;<>]+/)
+          .includes(address)
+      );
+    });
+}
