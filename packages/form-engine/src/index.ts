@@ -35,6 +35,7 @@ export type { ComparisonOperator, Expression, LogicalOperator } from './expressi
 export { isValidName, quoteText } from './expressions/tokenize';
 
 export * from './conditions';
+export * from './lookupFills';
 export * from './mergeFormValues';
 export * from './signatures';
 

@@ -46,7 +46,8 @@ function describeComparison(comparison: ExpressionOf<'comparison'>, findInput: N
     return `${subject} ${isTicked ? 'is ticked' : 'is not ticked'}`;
   }
   const optionLabel = node?.input.options?.find(option => option.value === literal)?.label;
-  const object = optionLabel ?? describeNode(right, findInput);
+  const dateText = node?.type === 'date' || node?.type === 'timestamp' ? literal : null;
+  const object = optionLabel ?? dateText ?? describeNode(right, findInput);
   return `${subject} ${describeOperator(operator, node?.type)} ${object}`;
 }
 

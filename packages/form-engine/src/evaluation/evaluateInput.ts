@@ -3,7 +3,7 @@ import { toTextOperand, type EvaluationContext, type Operand } from '../expressi
 import { LIMITS } from '../limits';
 import { getDeclaredOptions, NO_OPTIONS, type InputNode } from '../template/graph';
 import type { FieldOption, FieldValue } from '../types';
-import { countDigits, Decimal, DEFAULT_CALCULATED_DECIMALS } from '../values/numbers';
+import { countDigits, Decimal, DEFAULT_CALCULATED_DECIMALS, ZERO } from '../values/numbers';
 import { areArraysEqual, areValuesEqual } from '../values/records';
 import { isValueShapeValid } from '../values/shapes';
 import { checkRange, checkValue } from './checkValue';
@@ -36,7 +36,8 @@ function evaluateFormula(node: InputNode, context: EvaluationContext): InputResu
   } else if (operand !== null) {
     const requestedDecimals = node.input.decimals ?? DEFAULT_CALCULATED_DECIMALS;
     const decimals = Math.min(Math.max(Math.trunc(requestedDecimals), 0), LIMITS.decimals);
-    const number = (operand as Big).round(decimals);
+    // Adding zero drops the sign of a negative zero.
+    const number = (operand as Big).round(decimals).plus(ZERO);
     if (countDigits(number) > LIMITS.resultDigits) {
       return { ...EMPTY_RESULT, warning: 'overflow' };
     }
