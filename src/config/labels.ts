@@ -27,3 +27,9 @@ export const STATUS_APPEARANCES: Record<InboxState | FormDetail['status'], Statu
   rejected: { label: 'Rejected', tone: 'danger', icon: 'undo' },
   distributed: { label: 'Completed', tone: 'success', icon: 'task-alt' },
 };
+
+/** Replaces the status of a form that the server held back as a possible duplicate. */
+export const DUPLICATE_APPEARANCES: Partial<Record<string, StatusAppearance>> = {
+  held: { label: 'Possible duplicate', tone: 'warning', icon: 'content-copy' },
+  dismissed: { label: 'Duplicate', tone: 'neutral', icon: 'content-copy' },
+};

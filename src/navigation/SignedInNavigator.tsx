@@ -13,7 +13,7 @@ import { useSyncToasts } from '../hooks/useSyncToasts';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { useAccount } from '../hooks/useWorkspaceState';
 import { containerProps } from './containerProps';
-import { createSignedInLinking } from './linking';
+import { createSignedInLinking, type DrawerParams } from './linking';
 import { findScreen, getScreensForRole } from './screenRegistry';
 import { ScreenStack } from './ScreenStack';
 import { SideNavigation } from './SideNavigation';
@@ -37,7 +37,7 @@ function renderDrawerContent(props: DrawerContentComponentProps): React.JSX.Elem
 export function SignedInNavigator(): React.JSX.Element {
   const { hasPermanentDrawer } = useLayout();
   const workspace = useWorkspace();
-  const navigationRef = useNavigationContainerRef();
+  const navigationRef = useNavigationContainerRef<DrawerParams>();
   const screens = usePermittedScreens();
   const linking = useMemo(() => createSignedInLinking(screens), [screens]);
   useSyncToasts();
@@ -47,7 +47,7 @@ export function SignedInNavigator(): React.JSX.Element {
   function reopenLastForm(): void {
     const formId = workspace.getLastOpenFormId();
     if (formId !== null && navigationRef.getCurrentRoute()?.name === 'Inbox') {
-      navigationRef.navigate('FormEditor', { formId });
+      navigationRef.navigate('Workspace', { screen: 'FormEditor', params: { formId } });
     }
   }
 

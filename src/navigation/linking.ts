@@ -1,5 +1,9 @@
-import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
-import type { ScreenDefinition } from './types';
+import type {
+  LinkingOptions,
+  NavigatorScreenParams,
+  ParamListBase,
+} from '@react-navigation/native';
+import type { ScreenDefinition, ScreenParams } from './types';
 
 const PREFIXES = ['triplicate://'];
 const BASE_PATH = 'app';
@@ -15,9 +19,9 @@ export function createSignedOutLinking(screens: ScreenDefinition[]): LinkingOpti
   };
 }
 
-type SignedInParams = { Workspace: { screen: 'Inbox' } };
+export type DrawerParams = { Workspace: NavigatorScreenParams<ScreenParams> };
 
-export function createSignedInLinking(screens: ScreenDefinition[]): LinkingOptions<SignedInParams> {
-  const stackConfig = { initialRouteName: 'Inbox', screens: getPaths(screens) };
+export function createSignedInLinking(screens: ScreenDefinition[]): LinkingOptions<DrawerParams> {
+  const stackConfig = { initialRouteName: 'Inbox' as const, screens: getPaths(screens) };
   return { prefixes: PREFIXES, config: { path: BASE_PATH, screens: { Workspace: stackConfig } } };
 }

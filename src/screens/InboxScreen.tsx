@@ -1,7 +1,9 @@
 import { useCallback, useMemo, useState } from 'react';
 import {
+  AppText,
   ConfirmDialog,
   EmptyState,
+  NoMatches,
   Screen,
   ScreenList,
   showToast,
@@ -22,6 +24,7 @@ import type { FormSummary } from '../services/forms/FormSummary';
 import { getFormHeading } from '../utils/describeForm';
 import { formatRelativeDateTime } from '../utils/format';
 import { EMPTY_INBOX_FILTERS, filterInbox, sortInbox } from '../utils/inboxFilters';
+import { styles } from './InboxScreen.styles';
 
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): React.JSX.Element {
   const workspace = useWorkspace();
@@ -33,6 +36,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): React.JSX.Ele
   const [filters, setFilters] = useState(EMPTY_INBOX_FILTERS);
   const [formToDelete, setFormToDelete] = useState<FormSummary | null>(null);
   const visibleForms = useMemo(() => sortInbox(filterInbox(forms, filters)), [forms, filters]);
+  const lastSyncText = lastSyncAt && `Last synced ${formatRelativeDateTime(lastSyncAt)}`;
   const isEmpty = forms.length === 0;
 
   const openForm = useCallback(
@@ -58,18 +62,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): React.JSX.Ele
 
   function renderEmptyList(): React.JSX.Element {
     if (!isEmpty) {
-      return (
-        <EmptyState
-          icon="search-off"
-          title="No forms match"
-          message="Try other words, or clear the filters."
-          action={{
-            label: 'Clear filters',
-            variant: 'secondary',
-            onPress: () => setFilters(EMPTY_INBOX_FILTERS),
-          }}
-        />
-      );
+      return <NoMatches subject="forms" onClear={() => setFilters(EMPTY_INBOX_FILTERS)} />;
     }
     return isFirstSync ? (
       <Skeleton />
@@ -86,7 +79,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): React.JSX.Ele
   return (
     <Screen
       title="Inbox"
-      subtitle={!isPhone && lastSyncAt && `Last synced ${formatRelativeDateTime(lastSyncAt)}`}
+      subtitle={!isPhone && lastSyncText}
       actions={<SyncButton />}
       primaryAction={!isEmpty && newFormAction}
       banner={
@@ -112,6 +105,13 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): React.JSX.Ele
           isEmpty ? null : <InboxFilterBar forms={forms} filters={filters} onChange={setFilters} />
         }
         ListEmptyComponent={renderEmptyList()}
+        ListFooterComponent={
+          isPhone ? (
+            <AppText variant="caption" color="muted" style={styles.lastSync}>
+              {lastSyncText}
+            </AppText>
+          ) : null
+        }
       />
       {formToDelete && (
         <ConfirmDialog

@@ -20,6 +20,7 @@ export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { ListCard } from './ListCard';
 export { Logo } from './Logo';
+export { NoMatches } from './NoMatches';
 export { OptionPicker, type Option } from './OptionPicker';
 export { OptionRow } from './OptionRow';
 export { PasswordField } from './PasswordField';

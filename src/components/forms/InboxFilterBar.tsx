@@ -1,6 +1,7 @@
 import type { FormSummary, InboxState } from '../../services/forms/FormSummary';
 import { filterInbox, INBOX_STATES, type InboxFilters } from '../../utils/inboxFilters';
 import { PillGroup, SelectField, type Option } from '../base';
+import { createFilterOptions } from './createFilterOptions';
 import { FilterBar, filterPickerStyle } from './FilterBar';
 
 const STATE_LABELS: Record<InboxState, string> = {
@@ -9,16 +10,6 @@ const STATE_LABELS: Record<InboxState, string> = {
   draft: 'Drafts',
   pendingSync: 'Pending sync',
 };
-
-/** Returns one sorted option per value, after the option that removes the filter. */
-function createOptions(
-  allLabel: string,
-  labelsByValue: [string, string][],
-): Option<string | null>[] {
-  const options = Array.from(new Map(labelsByValue), ([value, label]) => ({ value, label }));
-  options.sort((first, second) => (first.label < second.label ? -1 : 1));
-  return [{ value: null, label: allLabel }, ...options];
-}
 
 interface InboxFilterBarProps {
   forms: readonly FormSummary[];
@@ -50,7 +41,7 @@ export function InboxFilterBar({
           <SelectField
             label="Template"
             isLabelHidden
-            options={createOptions(
+            options={createFilterOptions(
               'All templates',
               forms.map(form => [form.templateId, form.templateName]),
             )}
@@ -61,7 +52,7 @@ export function InboxFilterBar({
           <SelectField
             label="Work order"
             isLabelHidden
-            options={createOptions(
+            options={createFilterOptions(
               'All work orders',
               forms.flatMap(({ workOrder }) => (workOrder ? [[workOrder, workOrder]] : [])),
             )}

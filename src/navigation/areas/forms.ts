@@ -3,12 +3,14 @@ import { InboxScreen } from '../../screens/InboxScreen';
 import { NewFormScreen } from '../../screens/NewFormScreen';
 import { SettingsScreen } from '../../screens/SettingsScreen';
 import { SignInScreen } from '../../screens/SignInScreen';
+import { SubmittedScreen } from '../../screens/SubmittedScreen';
 import type { ScreenDefinition } from '../types';
 
 export type FormsParams = {
   SignIn: undefined;
   Inbox: undefined;
   NewForm: undefined;
+  Submitted: undefined;
   Settings: undefined;
 };
 
@@ -34,6 +36,14 @@ export const formsScreens: ScreenDefinition[] = [
     path: 'new-form',
     component: NewFormScreen,
     access: 'everyone',
+  },
+  {
+    name: 'Submitted',
+    title: 'Submitted',
+    path: 'submitted',
+    component: SubmittedScreen,
+    access: 'everyone',
+    menuItem: { icon: 'archive', group: 'work', order: 40 },
   },
   {
     name: 'Settings',
