@@ -2,6 +2,7 @@ const deviceLibraries = [
   '@notifee/react-native',
   '@react-native-async-storage/*',
   '@react-native-community/datetimepicker',
+  '@react-native-community/image-editor',
   '@react-native-community/netinfo',
   '@react-native-documents/*',
   'react-native-fs',

@@ -12,14 +12,10 @@ async function runQuery(databaseUrl: string, sql: string, values?: string[]): Pr
   }
 }
 
-export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
   url.pathname = `/${databaseName}`;
   return url.href;
-}
-
-export function getDatabaseName(databaseUrl: string): string {
-  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
 /** Returns the URL of a database that answers: from DATABASE_URL, or else on localhost. */

@@ -1,14 +1,19 @@
-import { getDocumentTypes, UNKNOWN_MIME_TYPE } from '../../src/platform/documentTypes';
-import type { Documents } from '../../src/platform/PlatformAdapters';
+import { UNKNOWN_MIME_TYPE } from '../../src/platform/mimeTypes';
+import type { DocumentKind, Documents } from '../../src/platform/PlatformAdapters';
 import { chooseFiles } from './chooseFiles';
+
+const ACCEPTED_TYPES: Record<DocumentKind, string> = {
+  pdf: '.pdf,application/pdf',
+  image: 'image/jpeg,image/png',
+  spreadsheet: '.csv,.xlsx,text/csv',
+  json: '.json,application/json',
+};
 
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
 
 export const browserDocuments: Documents = {
   async pickDocument({ kinds, maxByteCount }) {
-    const accept = getDocumentTypes(kinds)
-      .flatMap(({ extension, mimeType }) => [`.${extension}`, mimeType])
-      .join(',');
+    const accept = kinds.map(kind => ACCEPTED_TYPES[kind]).join(',');
     const [file] = await chooseFiles({ accept });
     if (!file) {
       return { status: 'cancelled' };

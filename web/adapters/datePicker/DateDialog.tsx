@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button, Dialog } from '../../../src/components/base';
 import { colors, radii, sizes, spacing, typography } from '../../../src/config/theme';
 import type { DateRequest } from '../../../src/platform/createDateRequestStore';
-import { toDateValue } from '../../../src/platform/toDateValue';
+import { toDateValue } from '../../../src/platform/dateValues';
 import { MonthGrid } from './MonthGrid';
 
 const MIN_DATE = '1000-01-01';

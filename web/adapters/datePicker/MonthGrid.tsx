@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton, Touchable } from '../../../src/components/base';
 import { colors, radii, sizes } from '../../../src/config/theme';
-import { toDateValue } from '../../../src/platform/toDateValue';
+import { toDateValue } from '../../../src/platform/dateValues';
 
 const DAYS_PER_WEEK = 7;
 /** Every month gets six rows, so that the dialog keeps its height. */

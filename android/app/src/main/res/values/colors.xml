@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#1A237E</color>
+</resources>

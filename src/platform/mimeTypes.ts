@@ -1,0 +1,1 @@
+export const UNKNOWN_MIME_TYPE = 'application/octet-stream';
