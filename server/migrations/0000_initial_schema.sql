@@ -1,6 +1,23 @@
 CREATE TYPE "public"."form_status" AS ENUM('draft', 'assigned', 'submitted', 'awaitingApproval', 'approved', 'rejected', 'distributed');--> statement-breakpoint
 CREATE TYPE "public"."template_status" AS ENUM('draft', 'published', 'retired');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('field', 'manager', 'office', 'admin');--> statement-breakpoint
+CREATE TABLE "approvals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"form_id" uuid NOT NULL,
+	"approver_id" uuid NOT NULL,
+	"decision" text DEFAULT 'pending' NOT NULL,
+	"comment" text,
+	"decided_at" timestamp (3) with time zone,
+	"route_id" uuid NOT NULL,
+	"route_name" text NOT NULL,
+	"condition" text,
+	"is_condition_undecided" boolean NOT NULL,
+	"output_format_ids" uuid[] NOT NULL,
+	"target_ids" uuid[] NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "attachments" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -31,6 +48,47 @@ CREATE TABLE "sessions" (
 	"user_id" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "delivery_jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"form_id" uuid NOT NULL,
+	"target_id" uuid NOT NULL,
+	"format_id" uuid NOT NULL,
+	"output_id" uuid NOT NULL,
+	"recipient_address" text,
+	"status" text DEFAULT 'queued' NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"last_error" text,
+	"last_error_code" text,
+	"next_attempt_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"finished_at" timestamp (3) with time zone,
+	"alert_dismissed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "delivery_targets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"config" jsonb NOT NULL,
+	"encrypted_secrets" text NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "oauth_states" (
+	"state_hash" text PRIMARY KEY NOT NULL,
+	"target_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "remote_ids" (
+	"target_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"remote_id" text NOT NULL,
+	CONSTRAINT "remote_ids_target_id_key_pk" PRIMARY KEY("target_id","key")
 );
 --> statement-breakpoint
 CREATE TABLE "dispatch_batches" (
@@ -272,10 +330,36 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "workflow_routes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"template_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"name" text NOT NULL,
+	"condition" text,
+	"approver_id" uuid,
+	"output_format_ids" uuid[] NOT NULL,
+	"target_ids" uuid[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "workflows" (
+	"template_id" uuid PRIMARY KEY NOT NULL,
+	"revision" integer NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "approvals" ADD CONSTRAINT "approvals_form_id_forms_id_fk" FOREIGN KEY ("form_id") REFERENCES "public"."forms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approvals" ADD CONSTRAINT "approvals_approver_id_users_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_uploaded_by_id_users_id_fk" FOREIGN KEY ("uploaded_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "account_codes" ADD CONSTRAINT "account_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "delivery_jobs" ADD CONSTRAINT "delivery_jobs_form_id_forms_id_fk" FOREIGN KEY ("form_id") REFERENCES "public"."forms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "delivery_jobs" ADD CONSTRAINT "delivery_jobs_target_id_delivery_targets_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."delivery_targets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "delivery_jobs" ADD CONSTRAINT "delivery_jobs_format_id_output_formats_id_fk" FOREIGN KEY ("format_id") REFERENCES "public"."output_formats"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "delivery_jobs" ADD CONSTRAINT "delivery_jobs_output_id_outputs_id_fk" FOREIGN KEY ("output_id") REFERENCES "public"."outputs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "delivery_targets" ADD CONSTRAINT "delivery_targets_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "oauth_states" ADD CONSTRAINT "oauth_states_target_id_delivery_targets_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."delivery_targets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "remote_ids" ADD CONSTRAINT "remote_ids_target_id_delivery_targets_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."delivery_targets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dispatch_batches" ADD CONSTRAINT "dispatch_batches_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dispatched_rows" ADD CONSTRAINT "dispatched_rows_form_id_forms_id_fk" FOREIGN KEY ("form_id") REFERENCES "public"."forms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "form_events" ADD CONSTRAINT "form_events_form_id_forms_id_fk" FOREIGN KEY ("form_id") REFERENCES "public"."forms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -310,9 +394,20 @@ ALTER TABLE "template_versions" ADD CONSTRAINT "template_versions_published_by_i
 ALTER TABLE "templates" ADD CONSTRAINT "templates_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "templates" ADD CONSTRAINT "templates_updated_by_id_users_id_fk" FOREIGN KEY ("updated_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "workflow_routes" ADD CONSTRAINT "workflow_routes_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "workflow_routes" ADD CONSTRAINT "workflow_routes_template_id_workflows_template_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."workflows"("template_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "workflow_routes" ADD CONSTRAINT "workflow_routes_approver_id_users_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "workflows" ADD CONSTRAINT "workflows_template_id_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."templates"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "approvals_one_pending_per_form" ON "approvals" USING btree ("form_id") WHERE decision = 'pending';--> statement-breakpoint
+CREATE INDEX "approvals_pending_by_approver" ON "approvals" USING btree ("approver_id","created_at","id") WHERE decision = 'pending';--> statement-breakpoint
+CREATE INDEX "approvals_pending_by_organisation" ON "approvals" USING btree ("org_id","created_at","id") WHERE decision = 'pending';--> statement-breakpoint
 CREATE INDEX "attachments_form_id_index" ON "attachments" USING btree ("form_id");--> statement-breakpoint
 CREATE INDEX "account_codes_user_id_index" ON "account_codes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "delivery_jobs_by_form" ON "delivery_jobs" USING btree ("form_id");--> statement-breakpoint
+CREATE INDEX "delivery_jobs_by_time" ON "delivery_jobs" USING btree ("org_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "delivery_jobs_unsent" ON "delivery_jobs" USING btree ("org_id","status","created_at","id") WHERE status <> 'sent';--> statement-breakpoint
+CREATE INDEX "delivery_targets_org_id_index" ON "delivery_targets" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "dispatched_rows_fingerprint_index" ON "dispatched_rows" USING btree ("fingerprint");--> statement-breakpoint
 CREATE INDEX "form_participants_by_submit_time" ON "form_participants" USING btree ("user_id","submitted_at","form_id");--> statement-breakpoint
 CREATE INDEX "forms_open_by_assignee" ON "forms" USING btree ("assignee_id") WHERE (forms.status in ('draft', 'assigned') and not forms.deleted);--> statement-breakpoint
@@ -330,4 +425,6 @@ CREATE INDEX "outputs_format_id_work_order_key_index" ON "outputs" USING btree (
 CREATE INDEX "saved_reports_org_id_index" ON "saved_reports" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "spreadsheet_uploads_user_id_created_at_index" ON "spreadsheet_uploads" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "templates_org_id_index" ON "templates" USING btree ("org_id");--> statement-breakpoint
-CREATE INDEX "users_org_id_index" ON "users" USING btree ("org_id");
+CREATE INDEX "users_org_id_index" ON "users" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "workflow_routes_template_id_position_index" ON "workflow_routes" USING btree ("template_id","position");--> statement-breakpoint
+CREATE INDEX "workflow_routes_org_id_index" ON "workflow_routes" USING btree ("org_id");

@@ -1,3 +1,5 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+
 export const DELIVERY_ERROR_CODES = [
   'addressNotAllowed',
   'authenticationFailed',
@@ -58,6 +60,9 @@ const SYSTEM_ERROR_PATTERNS: [RegExp, DeliveryErrorCode][] = [
 export function toDeliveryError(error: unknown): DeliveryError {
   if (error instanceof DeliveryError) {
     return error;
+  }
+  if (error instanceof DrizzleQueryError) {
+    return new DeliveryError('unknown', 'a database query failed');
   }
   if (!(error instanceof Error)) {
     return new DeliveryError('unknown', String(error));

@@ -66,19 +66,38 @@ const webhookConfigSchema = z
   })
   .openapi('WebhookTargetConfig');
 
-const cloudDriveConfigSchema = z
-  .object({ kind: z.enum(CLOUD_DRIVE_KINDS), directory: directorySchema })
-  .openapi('CloudDriveTargetConfig');
+const dropboxConfigSchema = z
+  .object({ kind: z.literal('dropbox'), directory: directorySchema })
+  .openapi('DropboxTargetConfig');
+
+const oneDriveConfigSchema = z
+  .object({ kind: z.literal('onedrive'), directory: directorySchema })
+  .openapi('OneDriveTargetConfig');
+
+const googleDriveConfigSchema = z
+  .object({ kind: z.literal('gdrive'), directory: directorySchema })
+  .openapi('GoogleDriveTargetConfig');
 
 export const targetConfigSchema = z
-  .union([emailConfigSchema, ftpConfigSchema, webhookConfigSchema, cloudDriveConfigSchema])
+  .discriminatedUnion('kind', [
+    emailConfigSchema,
+    ftpConfigSchema,
+    webhookConfigSchema,
+    dropboxConfigSchema,
+    oneDriveConfigSchema,
+    googleDriveConfigSchema,
+  ])
   .openapi('DeliveryTargetConfig');
 
 export type TargetConfig = z.infer<typeof targetConfigSchema>;
 export type EmailConfig = z.infer<typeof emailConfigSchema>;
 export type FtpConfig = z.infer<typeof ftpConfigSchema>;
 export type WebhookConfig = z.infer<typeof webhookConfigSchema>;
-export type CloudDriveConfig = z.infer<typeof cloudDriveConfigSchema>;
+export type CloudDriveConfig = Extract<TargetConfig, { kind: CloudDriveKind }>;
+
+export function isCloudDriveConfig(config: TargetConfig): config is CloudDriveConfig {
+  return CLOUD_DRIVE_KINDS.some(kind => kind === config.kind);
+}
 
 const secretsInputSchema = z
   .object({
@@ -113,12 +132,14 @@ export interface OAuthTokens {
 
 export type TargetSecrets = z.infer<typeof secretsInputSchema> & { tokens?: OAuthTokens };
 
+export const SECRET_NAMES = ['password', 'signingSecret', 'authorization', 'tokens'] as const;
+
 export const targetSchema = z
   .object({
     id: z.uuid(),
     name: z.string(),
     config: targetConfigSchema,
-    storedSecretNames: z.array(z.enum(['password', 'signingSecret', 'authorization', 'tokens'])),
+    storedSecretNames: z.array(z.enum(SECRET_NAMES)),
     usedBy: z.array(
       z.object({ templateId: z.uuid(), templateName: z.string(), routeName: z.string() }),
     ),

@@ -1,6 +1,54 @@
 import type { TaskList } from 'graphile-worker';
+import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
+import { attemptDelivery, requeueDelivery } from './attemptDelivery';
+import { DELIVERY_TASK } from './jobQueue';
 
-export function createDeliveryTasks(_dependencies: Dependencies): TaskList {
-  return {};
+const MAX_WORKER_SHARE_PER_TARGET = 0.25;
+
+const payloadSchema = z.object({ jobId: z.uuid(), targetId: z.uuid() });
+
+interface DeliveryWorker {
+  taskList: TaskList;
+  /** The targets whose jobs the worker must not fetch now. */
+  getForbiddenFlags: () => string[];
+}
+
+/** Limits each target to a share of the worker's slots, so that a slow one blocks no other. */
+export function createDeliveryWorker(dependencies: Dependencies): DeliveryWorker {
+  const maxRunningCount = Math.ceil(
+    dependencies.config.WORKER_CONCURRENCY * MAX_WORKER_SHARE_PER_TARGET,
+  );
+  const runningAttempts = new Set<{ targetId: string }>();
+
+  function getRunningTargetIds(): string[] {
+    return [...runningAttempts].map(attempt => attempt.targetId);
+  }
+
+  function isTargetBusy(targetId: string): boolean {
+    return getRunningTargetIds().filter(id => id === targetId).length >= maxRunningCount;
+  }
+
+  async function runDeliveryTask(payload: unknown): Promise<void> {
+    const attempt = payloadSchema.parse(payload);
+    // Idle slots fetch concurrently, so several can take one target's jobs before it is flagged.
+    if (isTargetBusy(attempt.targetId)) {
+      return requeueDelivery(dependencies.db, attempt.jobId);
+    }
+    runningAttempts.add(attempt);
+    try {
+      await attemptDelivery(dependencies, attempt.jobId);
+    } finally {
+      runningAttempts.delete(attempt);
+    }
+  }
+
+  return {
+    taskList: { [DELIVERY_TASK]: runDeliveryTask },
+    getForbiddenFlags: () => getRunningTargetIds().filter(isTargetBusy),
+  };
+}
+
+export function createDeliveryTasks(dependencies: Dependencies): TaskList {
+  return createDeliveryWorker(dependencies).taskList;
 }

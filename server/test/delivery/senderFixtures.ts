@@ -1,4 +1,3 @@
-import { createTransport } from 'nodemailer';
 import type { Delivery, SenderContext } from '../../src/delivery/senders/types';
 
 export const REPORT_FILE = {
@@ -25,7 +24,7 @@ export function createDelivery(overrides: Partial<Delivery> = {}): Delivery {
 
 export function createSenderContext(overrides: Partial<SenderContext> = {}): SenderContext {
   return {
-    mailer: createTransport({ jsonTransport: true }),
+    mailer: { sendMail: async () => {} },
     fromAddress: 'forms@triplicate.example',
     allowedHosts: ['127.0.0.1'],
     secrets: {},

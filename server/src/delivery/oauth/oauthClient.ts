@@ -1,10 +1,19 @@
 import { z } from 'zod';
+import type { Dependencies } from '../../dependencies';
 import { DeliveryError } from '../DeliveryError';
 import { createResponseError, httpClient, isSuccess } from '../senders/http';
 import type { CloudDriveKind, OAuthTokens } from '../targetSchemas';
 import { OAUTH_PARAMETERS, type CloudDriveEndpoints } from './providers';
 
+export const OAUTH_CALLBACK_PATH = '/oauth/callback';
+
 const TOKEN_TIMEOUT_MS = 20_000;
+
+const CONFIG_PREFIXES = {
+  dropbox: 'DROPBOX',
+  onedrive: 'ONEDRIVE',
+  gdrive: 'GOOGLE_DRIVE',
+} as const;
 
 export interface OAuthClient extends CloudDriveEndpoints {
   kind: CloudDriveKind;
@@ -19,6 +28,20 @@ const tokenResponseSchema = z.object({
   expires_in: z.coerce.number(),
 });
 const tokenErrorSchema = z.object({ error: z.string() });
+
+/** Returns null unless the operator has configured client credentials for `kind`. */
+export function findOAuthClient(
+  { config, cloudDriveEndpoints }: Dependencies,
+  kind: CloudDriveKind,
+): OAuthClient | null {
+  const clientId = config[`${CONFIG_PREFIXES[kind]}_CLIENT_ID`];
+  const clientSecret = config[`${CONFIG_PREFIXES[kind]}_CLIENT_SECRET`];
+  if (!clientId || !clientSecret) {
+    return null;
+  }
+  const redirectUri = `${config.PUBLIC_URL}${OAUTH_CALLBACK_PATH}`;
+  return { ...cloudDriveEndpoints[kind], kind, clientId, clientSecret, redirectUri };
+}
 
 export function buildAuthorizationUrl(client: OAuthClient, state: string): string {
   const query = new URLSearchParams({

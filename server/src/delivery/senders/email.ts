@@ -48,7 +48,6 @@ export const sendEmail: Sender<EmailConfig> = async (config, delivery, { mailer,
     );
   }
   try {
-    // With a single recipient, a refusal rejects the promise; there is no partial success.
     await mailer.sendMail({
       messageId: `<${delivery.id}@${fromAddress.split('@').at(-1)}>`,
       from: { name: delivery.organisationName, address: fromAddress },

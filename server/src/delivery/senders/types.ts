@@ -1,4 +1,4 @@
-import type { Transporter } from 'nodemailer';
+import type { Mailer } from '../../mail/mailer';
 import type { TargetSecrets } from '../targetSchemas';
 
 export interface DeliveryFile {
@@ -33,7 +33,7 @@ export interface DriveConnection {
 }
 
 export interface SenderContext {
-  mailer: Transporter;
+  mailer: Mailer;
   fromAddress: string;
   allowedHosts: string[];
   secrets: TargetSecrets;

@@ -1,0 +1,90 @@
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { SessionUser } from '../auth/sessions';
+import { runInTransaction, type Transaction } from '../database/connection';
+import type { Dependencies } from '../dependencies';
+import { addFormEvent } from '../forms/events';
+import { formParticipants, forms, type FormRow } from '../forms/tables';
+import { UnprocessableError } from '../http/errors';
+import { users } from '../users/tables';
+import { distributeForm } from '../workflows/distributeForm';
+import { getNextStatus, type FormStatus } from '../workflows/formStateMachine';
+import { lockPendingApproval } from './queries';
+import type { DecisionRequest } from './schemas';
+import { approvals } from './tables';
+
+/** The owner; if they have been deactivated, the submitter, and failing that the approver. */
+async function chooseReturnRecipient(
+  transaction: Transaction,
+  form: FormRow,
+  approverId: string,
+): Promise<string> {
+  const candidateIds = [form.ownerId, form.submittedById ?? form.ownerId];
+  const activeUsers = await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(and(inArray(users.id, candidateIds), users.active))
+    .for('share');
+  return candidateIds.find(id => activeUsers.some(user => user.id === id)) ?? approverId;
+}
+
+async function returnForm(
+  transaction: Transaction,
+  form: FormRow,
+  approverId: string,
+  comment: string | null,
+): Promise<FormStatus> {
+  const status = getNextStatus(form.status, 'reject', 'returnToOwner');
+  const userId = await chooseReturnRecipient(transaction, form, approverId);
+  await transaction
+    .update(forms)
+    .set({
+      status,
+      ownerId: userId,
+      assigneeId: userId,
+      rejectionComment: comment,
+      rejectedById: approverId,
+      rejectedAt: sql`now()`,
+      sentById: null,
+      note: null,
+    })
+    .where(eq(forms.id, form.id));
+  await transaction
+    .insert(formParticipants)
+    .values({ formId: form.id, userId, submittedAt: form.submittedAt })
+    .onConflictDoNothing();
+  return status;
+}
+
+export async function decideApproval(
+  { pool }: Dependencies,
+  user: SessionUser,
+  approvalId: string,
+  request: DecisionRequest,
+): Promise<FormStatus> {
+  const { decision } = request;
+  const comment = request.comment || null;
+  if (decision === 'rejected' && !comment) {
+    throw new UnprocessableError(
+      'commentRequired',
+      'comment is required when decision is rejected',
+    );
+  }
+  return runInTransaction(pool, async transaction => {
+    const approval = await lockPendingApproval(transaction, user, approvalId);
+    await transaction
+      .update(approvals)
+      .set({ decision, comment, decidedAt: sql`now()` })
+      .where(eq(approvals.id, approvalId));
+    const [form] = await transaction
+      .update(forms)
+      .set({ syncRev: sql`${forms.syncRev} + 1`, updatedAt: sql`now()` })
+      .where(eq(forms.id, approval.formId))
+      .returning();
+    await addFormEvent(transaction, { formId: form.id, kind: decision, userId: user.id, comment });
+    if (decision === 'rejected') {
+      return returnForm(transaction, form, user.id, comment);
+    }
+    const approvedForm = { ...form, status: getNextStatus(form.status, 'approve') };
+    return distributeForm(transaction, approvedForm, { ...approval, id: approval.routeId });
+  });
+}

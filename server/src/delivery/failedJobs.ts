@@ -1,0 +1,72 @@
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { runInTransaction, type Database, type Transaction } from '../database/connection';
+import type { Dependencies } from '../dependencies';
+import { ConflictError, NotFoundError } from '../http/errors';
+import { isAlertOf } from './deliveryLog';
+import { enqueueAttempt } from './jobQueue';
+import { deliveryJobs, type DeliveryJobRow } from './tables';
+
+async function getJob(db: Database, orgId: string, jobId: string): Promise<DeliveryJobRow> {
+  const [job] = await db
+    .select()
+    .from(deliveryJobs)
+    .where(and(eq(deliveryJobs.id, jobId), eq(deliveryJobs.orgId, orgId)));
+  if (!job) {
+    throw new NotFoundError(`Delivery job ${jobId} does not exist`);
+  }
+  return job;
+}
+
+/** Gives each failed job that meets `condition` a new set of attempts, and returns their count. */
+async function restartJobs(
+  transaction: Transaction,
+  condition: SQL | undefined,
+  recipientAddress?: string,
+): Promise<number> {
+  const jobs = await transaction
+    .update(deliveryJobs)
+    .set({
+      status: 'queued',
+      attempts: 0,
+      lastError: null,
+      lastErrorCode: null,
+      nextAttemptAt: sql`now()`,
+      finishedAt: null,
+      alertDismissedAt: null,
+      recipientAddress,
+    })
+    .where(and(condition, eq(deliveryJobs.status, 'failed')))
+    .returning();
+  for (const job of jobs) {
+    await enqueueAttempt(transaction, job);
+  }
+  return jobs.length;
+}
+
+/** `recipientAddress` corrects the address of an email job; other jobs ignore it. */
+export function resendJob(
+  { pool }: Dependencies,
+  orgId: string,
+  jobId: string,
+  recipientAddress?: string,
+): Promise<void> {
+  return runInTransaction(pool, async transaction => {
+    const job = await getJob(transaction, orgId, jobId);
+    const address = job.recipientAddress === null ? undefined : recipientAddress;
+    if ((await restartJobs(transaction, eq(deliveryJobs.id, jobId), address)) === 0) {
+      throw new ConflictError('deliveryNotFailed', `Delivery job ${jobId} is not in status failed`);
+    }
+  });
+}
+
+export function resendAlerts({ pool }: Dependencies, orgId: string): Promise<number> {
+  return runInTransaction(pool, transaction => restartJobs(transaction, isAlertOf(orgId)));
+}
+
+export async function dismissAlert(db: Database, orgId: string, jobId: string): Promise<void> {
+  await getJob(db, orgId, jobId);
+  await db
+    .update(deliveryJobs)
+    .set({ alertDismissedAt: sql`now()` })
+    .where(and(eq(deliveryJobs.id, jobId), isAlertOf(orgId)));
+}

@@ -1,0 +1,46 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { SessionUser } from '../auth/sessions';
+import { runInTransaction } from '../database/connection';
+import type { Dependencies } from '../dependencies';
+import { getVisibleForm } from '../forms/access';
+import { addFormEvent } from '../forms/events';
+import { forms } from '../forms/tables';
+import { ConflictError } from '../http/errors';
+import { evaluateStoredForm } from './evaluateStoredForm';
+import type { FormStatus } from './formStateMachine';
+import { routeSubmittedForm } from './routeSubmittedForm';
+import type { DuplicateDecision } from './schemas';
+
+const OUTCOMES = {
+  release: { duplicateStatus: 'released', eventKind: 'duplicateReleased' },
+  dismiss: { duplicateStatus: 'dismissed', eventKind: 'duplicateDismissed' },
+} as const;
+
+/** A released form takes its route. A dismissed one stays `submitted` and is never distributed. */
+export function decideDuplicate(
+  { pool }: Dependencies,
+  user: SessionUser,
+  formId: string,
+  decision: DuplicateDecision,
+): Promise<FormStatus> {
+  const { duplicateStatus, eventKind } = OUTCOMES[decision];
+  return runInTransaction(pool, async transaction => {
+    await getVisibleForm(transaction, user, formId);
+    const [form] = await transaction
+      .update(forms)
+      .set({ duplicateStatus, syncRev: sql`${forms.syncRev} + 1`, updatedAt: sql`now()` })
+      .where(and(eq(forms.id, formId), eq(forms.duplicateStatus, 'held')))
+      .returning();
+    if (!form) {
+      throw new ConflictError('duplicateNotHeld', `Form ${formId} is not held as a duplicate`);
+    }
+    await addFormEvent(transaction, { formId, kind: eventKind, userId: user.id });
+    if (decision === 'dismiss') {
+      return form.status;
+    }
+    return routeSubmittedForm(transaction, {
+      form,
+      state: await evaluateStoredForm(transaction, form),
+    });
+  });
+}
