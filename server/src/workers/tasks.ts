@@ -3,3 +3,6 @@
 export { renderPageImages } from '../pdf/pageImages';
 export { renderOutput } from '../outputs/rendering/renderOutput';
 export { previewFiles, renderPreview } from '../outputs/rendering/renderPreview';
+export { planLookupImport } from '../lookups/planLookupImport';
+export { renderReportPdf } from '../reports/renderReportPdf';
+export { checkSpreadsheet } from '../spreadsheets/readSpreadsheet';
