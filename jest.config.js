@@ -4,6 +4,7 @@ const transformedPackages = [
   '@react-native[^/]*',
   '@react-navigation',
   '@noble',
+  '@notifee',
   'p-limit',
   'standard-navigation',
   'uuid',
