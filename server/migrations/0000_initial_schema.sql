@@ -421,7 +421,7 @@ CREATE INDEX "forms_possible_duplicates" ON "forms" USING btree ("org_id") WHERE
 CREATE UNIQUE INDEX "lookup_lists_by_name" ON "lookup_lists" USING btree ("org_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "output_formats_org_id_index" ON "output_formats" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "outputs_form_id_index" ON "outputs" USING btree ("form_id");--> statement-breakpoint
-CREATE INDEX "outputs_format_id_work_order_key_index" ON "outputs" USING btree ("format_id","work_order_key");--> statement-breakpoint
+CREATE INDEX "outputs_work_order_key_format_id_index" ON "outputs" USING btree ("work_order_key","format_id");--> statement-breakpoint
 CREATE INDEX "saved_reports_org_id_index" ON "saved_reports" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "spreadsheet_uploads_user_id_created_at_index" ON "spreadsheet_uploads" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "templates_org_id_index" ON "templates" USING btree ("org_id");--> statement-breakpoint

@@ -11,6 +11,7 @@ import { allocateInvoice } from './invoices/allocateInvoice';
 import { outputFormats, outputs, type OutputFormatRow } from './tables';
 import {
   findWorkOrderForms,
+  getMergedForms,
   isAddressNamedIn,
   isVersionOfForm,
   type FieldRecipient,
@@ -164,9 +165,7 @@ export async function createFormOutputs(
         format.invoiceMapping,
       ));
     const earlierForms =
-      format.mergeByWorkOrder && workOrderForms
-        ? workOrderForms.filter(other => format.kind !== 'invoice' || other.invoiceNumber !== null)
-        : null;
+      format.mergeByWorkOrder && workOrderForms ? getMergedForms(workOrderForms, format) : null;
     const source = { form, version, format, invoiceNumber, earlierForms, recipientAddress: null };
     createdOutputs.push(...(await insertFormatOutputs(transaction, source, fieldRecipients)));
   }

@@ -85,7 +85,7 @@ const extraDataSchema = z
     message: 'extraData names must be unique',
   });
 
-export const formatDefinitionShape = {
+const formatDefinitionShape = {
   name: z.string().trim().min(1).max(100),
   kind: z.enum(OUTPUT_KINDS),
   templateId: z.uuid().nullable().default(null).describe('Required for an invoice, else null.'),
@@ -111,6 +111,25 @@ export const formatDefinitionSchema = z
   )
   .openapi('OutputFormatInput');
 
+export const outputFormatSchema = z
+  .object({
+    id: z.uuid(),
+    name: z.string(),
+    kind: z.enum(OUTPUT_KINDS),
+    templateId: z.uuid().nullable(),
+    templateName: z.string().nullable(),
+    mergeByWorkOrder: z.boolean(),
+    extraData: extraDataSchema,
+    settings: pageSettingsSchema,
+    fileType: z.enum(CUSTOM_FILE_TYPES).nullable(),
+    templateText: z.string().nullable(),
+    invoiceMapping: invoiceMappingSchema.nullable(),
+    usages: z.array(z.object({ templateName: z.string(), routeName: z.string() })),
+    updatedAt: z.iso.datetime(),
+  })
+  .openapi('OutputFormat');
+
+export type OutputFormat = z.infer<typeof outputFormatSchema>;
 export type FormatDefinition = z.infer<typeof formatDefinitionSchema>;
 export type OutputSettings = z.infer<typeof pageSettingsSchema>;
 export type InvoiceMapping = z.infer<typeof invoiceMappingSchema>;

@@ -107,12 +107,13 @@ export async function loadRenderRequest(
   db: Database,
   orgId: string,
   output: Pick<RenderRequest, 'forms' | 'merge' | 'baseName'> & { format: FormatDefinition },
+  sampleAttachments?: Map<string, Uint8Array>,
 ): Promise<RenderRequest> {
   const drawnForms = ['pdf', 'image'].includes(output.format.kind) ? output.forms : [];
   return {
     ...output,
     organisation: await loadOrganisation(db, orgId),
-    attachments: await loadAttachments(db, orgId, drawnForms),
+    attachments: sampleAttachments ?? (await loadAttachments(db, orgId, drawnForms)),
     documents: new Map(),
   };
 }

@@ -75,7 +75,7 @@ export const outputs = pgTable(
     errorCode: text(),
     createdAt: instant().notNull().defaultNow(),
   },
-  table => [index().on(table.formId), index().on(table.formatId, table.workOrderKey)],
+  table => [index().on(table.formId), index().on(table.workOrderKey, table.formatId)],
 );
 
 export const outputFiles = pgTable(

@@ -4,6 +4,7 @@ import { and, asc, eq, ne } from 'drizzle-orm';
 import type { Database } from '../database/connection';
 import { forms, type FormRow } from '../forms/tables';
 import { templateVersions } from '../templates/tables';
+import type { FormatDefinition } from './formatSchemas';
 import type { OutputForm } from './rendering/types';
 import { invoices } from './tables';
 
@@ -72,4 +73,12 @@ export function isAddressNamedIn(
           .includes(address)
       );
     });
+}
+
+/** A merged invoice output holds existing invoices only, so it bills nothing new. */
+export function getMergedForms(
+  workOrderForms: WorkOrderForm[],
+  { kind }: Pick<FormatDefinition, 'kind'>,
+): WorkOrderForm[] {
+  return workOrderForms.filter(form => kind !== 'invoice' || form.invoiceNumber !== null);
 }

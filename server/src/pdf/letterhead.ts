@@ -1,3 +1,4 @@
+import { openImage } from './images';
 import type { PageFlow } from './PageFlow';
 import { createTextBlocks, drawBlocks, getBlocksHeight, truncateText } from './text';
 import { TEXT_STYLES } from './theme';
@@ -5,6 +6,8 @@ import { TEXT_STYLES } from './theme';
 export interface Letterhead {
   organisation: { name: string; address: string; logo: Uint8Array | null };
   title: string;
+  /** A line across the page, below the title. */
+  note?: string;
   /** Shown at the right, such as a work order or an invoice number. */
   reference?: { label: string; text: string } | null;
 }
@@ -15,17 +18,10 @@ const REFERENCE_WIDTH = 150;
 const MAX_REFERENCE_LINE_COUNT = 3;
 const GAP = 12;
 
-/** An image that pdfkit has parsed; @types/pdfkit does not declare `openImage`. */
-type OpenedImage = Buffer & { width: number; height: number };
-
-/** One embedded copy of the logo serves every letterhead of a document. */
-const logosByFlow = new WeakMap<PageFlow, OpenedImage>();
-
 /** Returns the width that the logo takes. */
 function drawLogo(flow: PageFlow, png: Uint8Array): number {
-  const pdf = flow.pdf as PDFKit.PDFDocument & { openImage(source: Uint8Array): OpenedImage };
-  const logo = logosByFlow.get(flow) ?? pdf.openImage(png);
-  logosByFlow.set(flow, logo);
+  const { pdf } = flow;
+  const logo = openImage(pdf, png);
   const width = Math.min(LOGO_MAX_WIDTH, (LOGO_MAX_HEIGHT * logo.width) / logo.height);
   pdf.image(logo, flow.left, flow.y, { fit: [width, LOGO_MAX_HEIGHT], valign: 'center' });
   return width + GAP;
@@ -33,7 +29,7 @@ function drawLogo(flow: PageFlow, png: Uint8Array): number {
 
 /** Draws the logo, the title, the organisation's details and a reference at the cursor. */
 export function drawLetterhead(flow: PageFlow, letterhead: Letterhead): void {
-  const { organisation, title, reference } = letterhead;
+  const { organisation, title, note = '', reference } = letterhead;
   const { pdf } = flow;
   const logoWidth = organisation.logo ? drawLogo(flow, organisation.logo) : 0;
   const titleWidth = flow.width - logoWidth - (reference ? REFERENCE_WIDTH + GAP : 0);
@@ -61,5 +57,7 @@ export function drawLetterhead(flow: PageFlow, letterhead: Letterhead): void {
     drawBlocks(referenceBlocks, flow.left + flow.width - REFERENCE_WIDTH, flow.y + 7);
     height = Math.max(height, getBlocksHeight(referenceBlocks) + 7);
   }
-  flow.y += height + GAP;
+  flow.y += height + GAP / 2;
+  flow.drawBlocks(createTextBlocks(pdf, note, TEXT_STYLES.label, flow.width));
+  flow.y += GAP / 2;
 }

@@ -7,9 +7,9 @@ import type { Answer } from '../resolveForm';
 import type { PdfContext } from './context';
 import { drawPhoto, drawSignature, drawTick } from './drawings';
 
-const THUMBNAIL_HEIGHT = 100;
+const THUMBNAIL_HEIGHT = 88;
 const PHOTO_GAP = 5;
-const SIGNATURE_HEIGHT = 42;
+const SIGNATURE_HEIGHT = 36;
 const CHECKBOX_SIZE = 10;
 
 /** Returns one block for each line of photos. */

@@ -8,6 +8,7 @@ import {
   type SignatureDrawing,
 } from '@triplicate/form-engine';
 
+import { openImage } from '../../../pdf/images';
 import { createTextBlocks, drawBlocks, getBaselineOffset, type Pdf } from '../../../pdf/text';
 import { PDF_COLORS, TEXT_STYLES } from '../../../pdf/theme';
 
@@ -47,7 +48,7 @@ export function drawPhoto(
   }
   const { x, y, width, height } = rect;
   pdf.save().roundedRect(x, y, width, height, PHOTO_CORNER_RADIUS).clip();
-  pdf.image(Buffer.from(jpeg.buffer, jpeg.byteOffset, jpeg.byteLength), x, y, { width, height });
+  pdf.image(openImage(pdf, jpeg), x, y, { width, height });
   pdf.translate(x, y).scale(width / photo.width);
   drawAnnotations(pdf.lineCap('round').lineJoin('round'), photo);
   pdf.restore();

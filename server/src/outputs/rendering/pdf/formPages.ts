@@ -1,8 +1,6 @@
 import type { PageBackground, PhotoValue } from '@triplicate/form-engine';
 
 import { drawLetterhead } from '../../../pdf/letterhead';
-import { createTextBlocks } from '../../../pdf/text';
-import { TEXT_STYLES } from '../../../pdf/theme';
 import { formatTimestamp } from '../formatting';
 import type { Answer, ResolvedForm } from '../resolveForm';
 import { drawAuditTrail, drawLargePhotos } from './appendices';
@@ -46,7 +44,8 @@ export function drawFormPages(
   function ensureGridPage(): void {
     if (!isOnGridPage) {
       flow.addPage();
-      drawLetterhead(flow, { organisation, title: form.templateName, reference });
+      const note = describeWorkflow(context, form);
+      drawLetterhead(flow, { organisation, title: form.templateName, note, reference });
       isOnGridPage = true;
     }
   }
@@ -71,10 +70,6 @@ export function drawFormPages(
   }
   notes.forEach((answer, index) => drawNote(context, answer, index + 1));
   drawDetailBoxes(flow, 'Additional information', format.extraData);
-  if (isOnGridPage) {
-    const workflowText = describeWorkflow(context, form);
-    flow.drawBlocks(createTextBlocks(flow.pdf, workflowText, TEXT_STYLES.note, flow.width));
-  }
 
   const photoAnswers = form.sections
     .flatMap(({ section, answers }) => (section.page ? [] : answers))

@@ -1,6 +1,7 @@
 import { isDateString, isTimestampString } from '@triplicate/form-engine';
 import { stringify } from 'csv-stringify/sync';
 
+import { protectText } from '../../../spreadsheets/protectText';
 import type { CustomFileType } from '../../formatSchemas';
 
 /** A number as the engine stores it. `007` is not one, so it stays text in a spreadsheet. */
@@ -18,7 +19,7 @@ function escapeCsvCell(text: string): string {
   if (CANONICAL_DECIMAL.test(text) || isDateString(text) || isTimestampString(text)) {
     return text;
   }
-  return stringify([[text]], { escape_formulas: true, eof: false, quoted_match: /[\t\n\r,;]/ });
+  return stringify([[protectText(text)]], { eof: false, quoted_match: /[\t\n\r,;]/ });
 }
 
 /** Returns the content of a string; the template supplies the quotes around it. */

@@ -1,0 +1,128 @@
+import type { Database } from '../database/connection';
+import type { Dependencies } from '../dependencies';
+import { getVisibleForm, type Actor } from '../forms/access';
+import type { FormRow } from '../forms/tables';
+import { NotFoundError, UnprocessableError } from '../http/errors';
+import { serviceReport } from '../starterTemplates/serviceReport';
+import { findTemplateVersion } from '../templates/queries';
+import { buildBaseName } from './fileNames';
+import { checkFormat, getFormat } from './formatQueries';
+import { formatDefinitionSchema, type FormatDefinition } from './formatSchemas';
+import { buildInvoiceContent } from './invoices/buildInvoice';
+import { loadOutputForms, loadRenderRequest } from './loadRenderData';
+import type { RenderedFile, RenderRequest } from './rendering/types';
+import { createSampleAttachments, createSampleForm, SAMPLE_WORK_ORDER } from './sampleForm';
+import type { FormatPreviewRequest, OutputPreview } from './schemas';
+import { findWorkOrderForms, getMergedForms } from './workOrderForms';
+
+/** Shorter than the app's request timeout, so that the user is told the cause. */
+export const PREVIEW_TASK_OPTIONS = { timeoutMs: 25_000 };
+
+const STANDARD_PDF_FORMAT = formatDefinitionSchema.parse({ name: 'PDF', kind: 'pdf' });
+const DEFAULT_SAMPLE_TEMPLATE = { name: 'Service report', version: 1, definition: serviceReport };
+
+/** Gives each form that has no invoice the one that it would get, without a number. */
+function addDraftInvoices(request: RenderRequest): RenderRequest {
+  const { format, organisation } = request;
+  const forms = request.forms.map(form => {
+    if (form.invoice || !format.invoiceMapping) {
+      return form;
+    }
+    const content = buildInvoiceContent(form, format.invoiceMapping, organisation, new Date());
+    return { ...form, invoice: { ...content, number: null } };
+  });
+  return { ...request, forms };
+}
+
+async function loadFormRequest(
+  db: Database,
+  form: FormRow,
+  format: FormatDefinition,
+): Promise<RenderRequest> {
+  if (format.templateId !== null && format.templateId !== form.templateId) {
+    const message = `The format is for template ${format.templateId}, not for that of form ${form.id}`;
+    throw new UnprocessableError('formatTemplateMismatch', message);
+  }
+  const isMerged = format.mergeByWorkOrder && form.workOrderKey !== null;
+  const earlierForms = isMerged
+    ? await getMergedForms(await findWorkOrderForms(db, form), format)
+    : [];
+  const formIds = [...earlierForms, form].map(({ id }) => id);
+  const forms = await loadOutputForms(db, formIds, format.settings.includeAuditTrail);
+  const merge = isMerged ? { workOrder: form.workOrder ?? '', revision: forms.length } : null;
+  const baseName = buildBaseName([
+    forms[forms.length - 1].templateName,
+    form.title,
+    form.workOrder,
+  ]);
+  return loadRenderRequest(db, form.orgId, { format, forms, merge, baseName });
+}
+
+async function loadSampleRequest(
+  db: Database,
+  orgId: string,
+  format: FormatDefinition,
+  templateId: string | null,
+): Promise<RenderRequest> {
+  const template =
+    templateId === null
+      ? DEFAULT_SAMPLE_TEMPLATE
+      : await findTemplateVersion(db, orgId, templateId, 'latest');
+  if (!template) {
+    throw new NotFoundError(`Template ${templateId} does not exist or was never published`);
+  }
+  const form = createSampleForm(template, format.settings.includeAuditTrail);
+  const forms = format.mergeByWorkOrder ? [form, form] : [form];
+  const merge = format.mergeByWorkOrder ? { workOrder: SAMPLE_WORK_ORDER, revision: 2 } : null;
+  const output = { format, forms, merge, baseName: 'Sample' };
+  return loadRenderRequest(db, orgId, output, await createSampleAttachments());
+}
+
+function runPreview(
+  { workerPool }: Dependencies,
+  request: RenderRequest,
+  firstPageIndex: number,
+): Promise<OutputPreview> {
+  const input = { request: addDraftInvoices(request), firstPageIndex };
+  return workerPool.run('renderPreview', input, PREVIEW_TASK_OPTIONS);
+}
+
+export async function previewFormat(
+  dependencies: Dependencies,
+  user: Actor,
+  { format, templateId, formId, firstPageIndex }: FormatPreviewRequest,
+): Promise<OutputPreview> {
+  const { db } = dependencies;
+  await checkFormat(db, user.orgId, format);
+  const request =
+    formId === null
+      ? await loadSampleRequest(db, user.orgId, format, format.templateId ?? templateId)
+      : await loadFormRequest(db, await getVisibleForm(db, user, formId), format);
+  return runPreview(dependencies, request, firstPageIndex);
+}
+
+/** Previews one form alone, also with a format that merges. The standard PDF is the default. */
+export async function previewForm(
+  dependencies: Dependencies,
+  user: Actor,
+  formId: string,
+  { formatId, firstPageIndex }: { formatId?: string; firstPageIndex: number },
+): Promise<OutputPreview> {
+  const { db } = dependencies;
+  const form = await getVisibleForm(db, user, formId);
+  const format = formatId ? await getFormat(db, user.orgId, formatId) : STANDARD_PDF_FORMAT;
+  const request = await loadFormRequest(db, form, { ...format, mergeByWorkOrder: false });
+  return runPreview(dependencies, request, firstPageIndex);
+}
+
+/** Renders the standard PDF of a form, for one that no route gave an output. */
+export async function renderStandardPdf(
+  { db, workerPool }: Dependencies,
+  user: Actor,
+  formId: string,
+): Promise<RenderedFile> {
+  const form = await getVisibleForm(db, user, formId);
+  const request = await loadFormRequest(db, form, STANDARD_PDF_FORMAT);
+  const [file] = await workerPool.run('renderOutput', request, PREVIEW_TASK_OPTIONS);
+  return file;
+}
