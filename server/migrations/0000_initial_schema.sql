@@ -138,7 +138,7 @@ CREATE TABLE "form_operations" (
 	"id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"sync_rev" integer NOT NULL,
-	CONSTRAINT "form_operations_form_id_id_pk" PRIMARY KEY("form_id","id")
+	CONSTRAINT "form_operations_form_id_user_id_id_pk" PRIMARY KEY("form_id","user_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "form_participants" (
@@ -415,7 +415,7 @@ CREATE INDEX "forms_open_by_owner" ON "forms" USING btree ("owner_id") WHERE (fo
 CREATE INDEX "forms_by_submit_time" ON "forms" USING btree ("org_id","submitted_at","id");--> statement-breakpoint
 CREATE INDEX "forms_by_template" ON "forms" USING btree ("template_id","submitted_at","id");--> statement-breakpoint
 CREATE INDEX "forms_by_work_order" ON "forms" USING btree ("org_id","work_order_key") WHERE work_order_key is not null;--> statement-breakpoint
-CREATE INDEX "forms_assigned_by_due_date" ON "forms" USING btree ("org_id","due_date","id") WHERE status = 'assigned' and not deleted;--> statement-breakpoint
+CREATE INDEX "forms_assigned_by_due_date" ON "forms" USING btree ("org_id",coalesce(due_date, 'infinity'),"created_at","id") WHERE status = 'assigned' and not deleted;--> statement-breakpoint
 CREATE INDEX "forms_by_original" ON "forms" USING btree ("original_form_id") WHERE original_form_id is not null;--> statement-breakpoint
 CREATE INDEX "forms_possible_duplicates" ON "forms" USING btree ("org_id") WHERE duplicate_status = 'held';--> statement-breakpoint
 CREATE UNIQUE INDEX "lookup_lists_by_name" ON "lookup_lists" USING btree ("org_id",lower("name"));--> statement-breakpoint

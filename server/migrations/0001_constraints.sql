@@ -30,5 +30,6 @@ FOR EACH ROW WHEN (OLD.assignee_id <> NEW.assignee_id) EXECUTE FUNCTION keep_pre
 --> statement-breakpoint
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 --> statement-breakpoint
-CREATE INDEX forms_by_work_order_text ON forms USING gin (work_order_key gin_trgm_ops)
-WHERE work_order_key IS NOT NULL;
+CREATE INDEX forms_by_search_text ON forms
+USING gin ((coalesce(title, '') || ' ' || coalesce(work_order, '')) gin_trgm_ops)
+WHERE submitted_at IS NOT NULL;

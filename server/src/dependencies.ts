@@ -2,6 +2,7 @@ import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from './config';
 import { createDatabase, createPool, type Database } from './database/connection';
+import { CLOUD_DRIVE_ENDPOINTS } from './delivery/oauth/providers';
 import { createLogger } from './logger';
 import { createSmtpMailer, type Mailer } from './mail/mailer';
 import { createWorkerPool, type WorkerPool } from './workers/WorkerPool';
@@ -12,6 +13,7 @@ export interface Dependencies {
   pool: Pool;
   db: Database;
   mailer: Mailer;
+  cloudDriveEndpoints: typeof CLOUD_DRIVE_ENDPOINTS;
   workerPool: WorkerPool;
 }
 
@@ -24,6 +26,7 @@ export function createDependencies(config: Config, logger = createLogger(config)
     pool,
     db: createDatabase(pool),
     mailer: createSmtpMailer(config),
+    cloudDriveEndpoints: CLOUD_DRIVE_ENDPOINTS,
     workerPool: createWorkerPool(),
   };
 }

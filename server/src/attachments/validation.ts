@@ -1,3 +1,4 @@
+import { LIMITS } from '@triplicate/form-engine';
 import sharp from 'sharp';
 import { z } from 'zod';
 import { pointsSchema } from '../forms/valueSchemas';
@@ -5,9 +6,9 @@ import { UnprocessableError } from '../http/errors';
 import { boundedArray } from '../http/schemas';
 import type { AttachmentKind } from './tables';
 
-export const MAX_FORM_ATTACHMENT_BYTES = 20 * 1024 * 1024;
-const MAX_PHOTO_EDGE_PIXELS = 2048;
-const MAX_SIGNATURE_BYTES = 1024 * 1024;
+export const MAX_FORM_ATTACHMENT_BYTES = LIMITS.attachmentBytesPerForm;
+const MAX_PHOTO_EDGE_PIXELS = LIMITS.photoLongEdge;
+const MAX_SIGNATURE_BYTES = LIMITS.signatureReserveBytes;
 const MAX_STROKE_COUNT = 5000;
 const JPEG_SIGNATURE = 'ffd8ff';
 

@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, isNotNull, like, lt, not, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, isNotNull, lt, not, sql, type SQL } from 'drizzle-orm';
 import { alias, type PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Database } from '../database/connection';
@@ -29,14 +29,16 @@ function isAfterCursor(key: SortKey, cursor: string): SQL {
   return sql`(${key.submittedAt}, ${key.formId}) < (${submittedAt}::timestamptz, ${formId}::uuid)`;
 }
 
-function containsWorkOrder(text: string): SQL {
-  return like(forms.workOrderKey, sql`lower(${`%${text.replace(/[\\%_]/g, '\\$&')}%`})`);
+/** The expression is that of the trigram index `forms_by_search_text`. */
+function containsText(text: string): SQL {
+  const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+  return sql`(coalesce(${forms.title}, '') || ' ' || coalesce(${forms.workOrder}, '')) ilike ${pattern}`;
 }
 
 function matchesQuery(key: SortKey, query: ArchiveQuery): SQL | undefined {
   return and(
     query.templateId ? eq(forms.templateId, query.templateId) : undefined,
-    query.workOrder ? containsWorkOrder(query.workOrder) : undefined,
+    query.search ? containsText(query.search) : undefined,
     query.submittedFrom ? gte(key.submittedAt, new Date(query.submittedFrom)) : undefined,
     query.submittedBefore ? lt(key.submittedAt, new Date(query.submittedBefore)) : undefined,
     query.cursor ? isAfterCursor(key, query.cursor) : undefined,
@@ -82,6 +84,7 @@ export async function searchArchive(
     .where(
       and(
         eq(forms.orgId, user.orgId),
+        isNotNull(forms.submittedAt),
         isNotNull(key.submittedAt),
         not(isOpenForm),
         matchesQuery(key, query),

@@ -1,5 +1,6 @@
 import { inArray } from 'drizzle-orm';
 import type { Database } from '../database/connection';
+import { groupBy } from '../groupBy';
 import { users } from '../users/tables';
 import type { FormDetail } from './schemas';
 import { auditEntries, formEvents, type FormRow } from './tables';
@@ -7,16 +8,6 @@ import { auditEntries, formEvents, type FormRow } from './tables';
 type AuditEntryRow = typeof auditEntries.$inferSelect;
 type FormEventRow = typeof formEvents.$inferSelect;
 type GetUserName = (userId: string | null) => string;
-
-function groupByFormId<Row extends { formId: string }>(rows: Row[]): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(row.formId) ?? [];
-    group.push(row);
-    groups.set(row.formId, group);
-  }
-  return groups;
-}
 
 async function loadUserNames(db: Database, userIds: (string | null)[]): Promise<GetUserName> {
   const rows = await db
@@ -99,8 +90,8 @@ export async function loadFormDetails(db: Database, forms: FormRow[]): Promise<F
     ...entries.map(entry => entry.userId),
     ...events.flatMap(event => [event.userId, event.targetUserId]),
   ]);
-  const entriesByForm = groupByFormId(entries);
-  const eventsByForm = groupByFormId(events);
+  const entriesByForm = groupBy(entries, entry => entry.formId);
+  const eventsByForm = groupBy(events, event => event.formId);
   return forms.map(form =>
     toFormDetail(
       form,

@@ -2,6 +2,9 @@ import { sql } from 'drizzle-orm';
 import { definePreparedQuery, type Transaction } from '../database/connection';
 import { formEvents, type NewFormEvent } from './tables';
 
+/** PostgreSQL allows 65,535 parameters in one statement. */
+const EVENTS_PER_STATEMENT = 5000;
+
 const insertFormEvent = definePreparedQuery(db =>
   db
     .insert(formEvents)
@@ -25,4 +28,13 @@ export async function addFormEvent(transaction: Transaction, event: NewFormEvent
     comment: event.comment ?? null,
     details: event.details ?? {},
   });
+}
+
+export async function addFormEvents(
+  transaction: Transaction,
+  events: NewFormEvent[],
+): Promise<void> {
+  for (let start = 0; start < events.length; start += EVENTS_PER_STATEMENT) {
+    await transaction.insert(formEvents).values(events.slice(start, start + EVENTS_PER_STATEMENT));
+  }
 }

@@ -120,7 +120,12 @@ export const archiveQuerySchema = z.object({
   templateId: idSchema.optional(),
   submittedFrom: instantSchema.optional(),
   submittedBefore: instantSchema.optional(),
-  workOrder: z.string().trim().max(200).optional().describe('Matches any part, ignoring case'),
+  search: z
+    .string()
+    .trim()
+    .max(200)
+    .optional()
+    .describe('Any part of the title or work order, ignoring case'),
   scope: z.enum(['all', 'mine']).default('all').describe('`mine`: forms that the user handled'),
   cursor: z.string().max(200).optional(),
   limit: z.coerce.number().int().min(1).max(200).default(50),

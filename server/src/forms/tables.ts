@@ -103,7 +103,7 @@ export const forms = pgTable(
       .on(table.orgId, table.workOrderKey)
       .where(sql`work_order_key is not null`),
     index('forms_assigned_by_due_date')
-      .on(table.orgId, table.dueDate, table.id)
+      .on(table.orgId, sql`coalesce(due_date, 'infinity')`, table.createdAt, table.id)
       .where(sql`status = 'assigned' and not deleted`),
     index('forms_by_original')
       .on(table.originalFormId)
@@ -152,6 +152,7 @@ export const auditEntries = pgTable(
     formId: uuid().notNull(),
     /** The form's revision that the entry arrived with. */
     syncRev: integer().notNull(),
+    /** The position within that revision. */
     sequence: integer().notNull(),
     kind: text({ enum: AUDIT_ENTRY_KINDS }).notNull(),
     fieldId: text().notNull(),
@@ -220,7 +221,7 @@ export const formOperations = pgTable(
     userId: uuid().notNull(),
     syncRev: integer().notNull(),
   },
-  table => [primaryKey({ columns: [table.formId, table.id] })],
+  table => [primaryKey({ columns: [table.formId, table.userId, table.id] })],
 );
 
 export type FormRow = typeof forms.$inferSelect;

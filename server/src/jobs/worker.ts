@@ -1,21 +1,21 @@
 import { run, type Runner, type RunnerOptions } from 'graphile-worker';
 import { createAuthTasks } from '../auth/tasks';
-import { createDeliveryTasks } from '../delivery/tasks';
+import { createDeliveryWorker } from '../delivery/tasks';
 import type { Dependencies } from '../dependencies';
 import { createOutputTasks } from '../outputs/tasks';
-import { createWorkflowTasks } from '../workflows/tasks';
 import { createJobLogger } from './jobLogger';
 
 export function getRunnerOptions(dependencies: Dependencies): RunnerOptions {
+  const delivery = createDeliveryWorker(dependencies);
   return {
     pgPool: dependencies.pool,
     logger: createJobLogger(dependencies.logger),
     noHandleSignals: true,
+    forbiddenFlags: delivery.getForbiddenFlags,
     taskList: {
       ...createAuthTasks(dependencies),
-      ...createWorkflowTasks(dependencies),
       ...createOutputTasks(dependencies),
-      ...createDeliveryTasks(dependencies),
+      ...delivery.taskList,
     },
   };
 }

@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { errorSchema } from '../http/errors';
 import { idSchema, instantSchema, nameSchema } from '../http/schemas';
 import { definitionSchema } from './definitionSchema';
 import { templateStatus } from './tables';
@@ -68,6 +69,16 @@ export const fieldUsageSchema = z
     optionValue: z.string().nullable(),
   })
   .openapi('FieldUsage');
+
+export const publishRefusalSchema = errorSchema
+  .extend({
+    code: z.enum(['templateInvalid', 'fieldsInUse']),
+    details: z.object({
+      issues: z.array(z.unknown()).optional().describe("The engine's `validateTemplate` result"),
+      usages: z.array(fieldUsageSchema).optional(),
+    }),
+  })
+  .openapi('PublishRefusal');
 
 export const templateUsageSchema = z
   .object({ kind: fieldUsageSchema.shape.kind, name: z.string() })

@@ -1,0 +1,152 @@
+import { randomUUID } from 'node:crypto';
+import {
+  areValuesEqual,
+  diffFormValues,
+  getField,
+  type CompiledTemplate,
+  type FieldChange,
+  type FieldValue,
+  type FormValues,
+  type TableRow,
+} from '@triplicate/form-engine';
+import { and, eq, sql } from 'drizzle-orm';
+import { definePreparedQuery, type Database } from '../database/connection';
+import { groupBy } from '../groupBy';
+import type { AuditEntryInput } from './schemas';
+import { auditEntries } from './tables';
+
+export type NewAuditEntry = Omit<AuditEntryInput, 'kind' | 'sequence'> & {
+  kind: (typeof auditEntries.$inferSelect)['kind'];
+};
+
+export interface AuditBatch {
+  formId: string;
+  syncRev: number;
+  /** Stored in this order. */
+  entries: NewAuditEntry[];
+}
+
+export function createServerEntries(changes: FieldChange[]): NewAuditEntry[] {
+  const at = new Date().toISOString();
+  return changes.map(change => ({
+    ...change,
+    id: randomUUID(),
+    kind: 'server',
+    at,
+    lat: null,
+    lon: null,
+    accuracyM: null,
+  }));
+}
+
+function indexRows(value: FieldValue | null): Map<string, TableRow> {
+  return new Map(((value ?? []) as TableRow[]).map(row => [row.id, row]));
+}
+
+/** An entry for a table holds only the rows that changed, so entries are replayed row by row. */
+function findUnauditedRows(change: FieldChange, entries: NewAuditEntry[]): FieldChange | null {
+  const auditedRows = indexRows(change.oldValue);
+  for (const entry of entries) {
+    indexRows(entry.oldValue).forEach(row => auditedRows.delete(row.id));
+    indexRows(entry.newValue).forEach(row => auditedRows.set(row.id, row));
+  }
+  const finalRows = indexRows(change.newValue);
+  const subtractRows = (
+    rows: Map<string, TableRow>,
+    otherRows: Map<string, TableRow>,
+  ): TableRow[] | null => {
+    const differentRows = [...rows.values()].filter(
+      row => !areValuesEqual(row, otherRows.get(row.id)),
+    );
+    return differentRows.length > 0 ? differentRows : null;
+  };
+  const oldValue = subtractRows(auditedRows, finalRows);
+  const newValue = subtractRows(finalRows, auditedRows);
+  return oldValue || newValue ? { fieldId: change.fieldId, oldValue, newValue } : null;
+}
+
+function findUnauditedValue(change: FieldChange, entries: NewAuditEntry[]): FieldChange | null {
+  const lastEntry = entries.at(-1);
+  const auditedValue = lastEntry ? lastEntry.newValue : change.oldValue;
+  return areValuesEqual(auditedValue, change.newValue)
+    ? null
+    : { ...change, oldValue: auditedValue };
+}
+
+/** The changes from `storedValues` to `values` that `entries`, in order, do not account for. */
+export function findUnauditedChanges(
+  template: CompiledTemplate,
+  storedValues: FormValues,
+  values: FormValues,
+  entries: NewAuditEntry[],
+): FieldChange[] {
+  const entriesByField = groupBy(entries, entry => entry.fieldId);
+  return diffFormValues(storedValues, values).flatMap(change => {
+    const isTable = getField(template, change.fieldId)?.type === 'table';
+    const findChange = isTable ? findUnauditedRows : findUnauditedValue;
+    return findChange(change, entriesByField.get(change.fieldId) ?? []) ?? [];
+  });
+}
+
+const selectStoredEntryIds = definePreparedQuery(db =>
+  db
+    .select({ id: auditEntries.id })
+    .from(auditEntries)
+    .where(
+      and(
+        eq(auditEntries.formId, sql.placeholder('formId')),
+        sql`${auditEntries.id} = any(${sql.placeholder('entryIds')})`,
+      ),
+    )
+    .prepare('select_stored_entry_ids'),
+);
+
+export async function findStoredEntryIds(
+  db: Database,
+  formId: string,
+  entries: AuditEntryInput[],
+): Promise<string[]> {
+  const entryIds = entries.map(entry => entry.id);
+  const rows =
+    entryIds.length > 0 ? await selectStoredEntryIds(db).execute({ formId, entryIds }) : [];
+  return rows.map(row => row.id);
+}
+
+/** Sorts by sequence and drops each entry whose id is stored already or repeated. */
+export function orderNewEntries(
+  entries: AuditEntryInput[],
+  storedIds: string[],
+): AuditEntryInput[] {
+  const seenIds = new Set(storedIds);
+  return entries
+    .toSorted((first, second) => first.sequence - second.sequence)
+    .filter(({ id }) => !seenIds.has(id) && seenIds.add(id));
+}
+
+// One JSON parameter: building a multi-row insert costs Node more than PostgreSQL needs to run it.
+const insertBatches = definePreparedQuery(db =>
+  db
+    .insert(auditEntries)
+    .select(
+      sql`select entry.id, batch."formId", batch."syncRev", entry.ordinality, entry.kind,
+            entry."fieldId", ${sql.placeholder('userId')}::uuid, entry.at, now(),
+            entry.lat, entry.lon, entry."accuracyM", entry."oldValue", entry."newValue"
+          from jsonb_to_recordset(${sql.placeholder('batches')})
+              as batch("formId" uuid, "syncRev" integer, entries jsonb),
+            rows from (jsonb_to_recordset(batch.entries) as (
+              id uuid, kind text, "fieldId" text, at timestamptz,
+              lat float8, lon float8, "accuracyM" float8, "oldValue" jsonb, "newValue" jsonb
+            )) with ordinality as entry`,
+    )
+    .prepare('insert_audit_batches'),
+);
+
+export async function insertAuditEntries(
+  db: Database,
+  userId: string,
+  batches: AuditBatch[],
+): Promise<void> {
+  if (batches.some(batch => batch.entries.length > 0)) {
+    await insertBatches(db).execute({ userId, batches: JSON.stringify(batches) });
+  }
+}
