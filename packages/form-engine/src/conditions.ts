@@ -1,7 +1,7 @@
 import type { FormState } from './evaluation/FormState';
 import { readVisibility, StateReader } from './evaluation/StateReader';
-import { compileExpression, CONDITION_TYPES, FORMULA_TYPES } from './expressions/compileExpression';
-import { ExpressionError, type ExpressionIssue } from './expressions/ExpressionError';
+import { compileExpression, CONDITION_TYPES } from './expressions/compileExpression';
+import { ExpressionError } from './expressions/ExpressionError';
 import type { Operand, Reference } from './expressions/operands';
 import { parseExpression } from './expressions/parseExpression';
 import { findNodes, type Expression } from './expressions/syntax';
@@ -86,32 +86,6 @@ export function evaluateCondition(
   }
   const syntax = parseExpression(condition);
   return syntax instanceof ExpressionError ? 'undecided' : decideExpression(state, syntax);
-}
-
-/** Checks a condition or formula. With `tableId`, it is checked as a rule of that table's row. */
-export function validateExpression(
-  template: CompiledTemplate,
-  source: string,
-  kind: 'condition' | 'formula',
-  tableId?: string,
-): ExpressionIssue | null {
-  const rowTable = tableId === undefined ? undefined : template.fieldNodesById.get(tableId);
-  const result = compileExpression(
-    parseExpression(source),
-    createNameResolver(template, rowTable),
-    kind === 'condition' ? CONDITION_TYPES : FORMULA_TYPES,
-  );
-  return result instanceof ExpressionError ? result.issue : null;
-}
-
-/** A blank condition is valid. */
-export function validateCondition(
-  template: CompiledTemplate,
-  condition: string | null | undefined,
-): ExpressionIssue | null {
-  return !condition || isBlank(condition)
-    ? null
-    : validateExpression(template, condition, 'condition');
 }
 
 /** The fields that an expression reads directly; a column counts as its table. */

@@ -11,7 +11,7 @@ export {
   type TemplateIssue,
   type TemplateIssueCode,
 } from './template/issues';
-export { remapFieldIds, renameField, replaceNames } from './template/renameField';
+export { getUsedIds, remapSectionIds, renameColumn, renameField } from './template/renameField';
 export { canNameForm, validateTemplate } from './template/validateTemplate';
 
 export { applyFieldChange, evaluateForm } from './evaluation/evaluateForm';
@@ -35,6 +35,7 @@ export type { ComparisonOperator, Expression, LogicalOperator } from './expressi
 export { isValidName, quoteText } from './expressions/tokenize';
 
 export * from './conditions';
+export * from './expressionEditing';
 export * from './lookupFills';
 export * from './mergeFormValues';
 export * from './signatures';

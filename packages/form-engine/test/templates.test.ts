@@ -1,5 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import { compileTemplate, InvalidTemplateError, renameField, validateTemplate } from '../src';
+import {
+  compileTemplate,
+  InvalidTemplateError,
+  renameColumn,
+  renameField,
+  validateTemplate,
+} from '../src';
 import {
   createColumn,
   createDefinition,
@@ -125,4 +131,13 @@ describe('renameField', () => {
 
     expect(renameField(definition, 'notes', 'remarks')).toMatchObject(createSettings('remarks'));
   });
+});
+
+test('renameColumn rewrites row formulas and sums', () => {
+  const definition = createDefinition([partsTable, createFormula('sum', 'SUM(parts.qty)')]);
+
+  expect(renameColumn(definition, 'parts', 'qty', 'count').sections[0].fields).toMatchObject([
+    { columns: [{ id: 'count' }, { id: 'price' }, { formula: 'count * price' }] },
+    { formula: 'SUM(parts.count)' },
+  ]);
 });

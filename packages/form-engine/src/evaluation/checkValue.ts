@@ -12,6 +12,8 @@ import {
 import { getExceededLimit, type ValueLimitName } from '../values/shapes';
 import type { ValueIssue } from './FormState';
 
+export type NumberSettings = Pick<InputDefinition, 'decimals' | 'min' | 'max'>;
+
 const EMAIL_ADDRESS = /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/;
 
 const LIMIT_ISSUES: Record<ValueLimitName, ValueIssue> = {
@@ -20,7 +22,7 @@ const LIMIT_ISSUES: Record<ValueLimitName, ValueIssue> = {
   tableRows: 'tooManyRows',
 };
 
-export function checkRange({ min, max }: InputDefinition, number: Big): ValueIssue | null {
+export function checkRange({ min, max }: NumberSettings, number: Big): ValueIssue | null {
   if (typeof min === 'number' && number.lt(min)) {
     return 'belowMin';
   }

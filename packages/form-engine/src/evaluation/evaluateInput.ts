@@ -1,12 +1,17 @@
 import type Big from 'big.js';
-import { toTextOperand, type EvaluationContext, type Operand } from '../expressions/operands';
+import {
+  toTextOperand,
+  type EvaluationContext,
+  type Evaluator,
+  type Operand,
+} from '../expressions/operands';
 import { LIMITS } from '../limits';
 import { getDeclaredOptions, NO_OPTIONS, type InputNode } from '../template/graph';
 import type { FieldOption, FieldValue } from '../types';
 import { countDigits, Decimal, DEFAULT_CALCULATED_DECIMALS, ZERO } from '../values/numbers';
 import { areArraysEqual, areValuesEqual } from '../values/records';
 import { isValueShapeValid } from '../values/shapes';
-import { checkRange, checkValue } from './checkValue';
+import { checkRange, checkValue, type NumberSettings } from './checkValue';
 import type { InputResult, ValueIssue } from './FormState';
 
 export const EMPTY_RESULT: InputResult = {
@@ -27,21 +32,25 @@ function createResult(
   return { value, storedValue: value, operand, issue, warning: null, options };
 }
 
-function evaluateFormula(node: InputNode, context: EvaluationContext): InputResult {
+export function evaluateFormula(
+  formula: Evaluator | null,
+  settings: NumberSettings,
+  context: EvaluationContext,
+): InputResult {
   context.warning = null;
-  const operand = node.formula?.(context) ?? null;
+  const operand = formula?.(context) ?? null;
   let result = EMPTY_RESULT;
   if (typeof operand === 'string') {
     result = createResult(operand, operand, null, NO_OPTIONS);
   } else if (operand !== null) {
-    const requestedDecimals = node.input.decimals ?? DEFAULT_CALCULATED_DECIMALS;
+    const requestedDecimals = settings.decimals ?? DEFAULT_CALCULATED_DECIMALS;
     const decimals = Math.min(Math.max(Math.trunc(requestedDecimals), 0), LIMITS.decimals);
     // Adding zero drops the sign of a negative zero.
     const number = (operand as Big).round(decimals).plus(ZERO);
     if (countDigits(number) > LIMITS.resultDigits) {
       return { ...EMPTY_RESULT, warning: 'overflow' };
     }
-    const issue = checkRange(node.input, number);
+    const issue = checkRange(settings, number);
     result = createResult(number.toFixed(decimals), number, issue, NO_OPTIONS);
   }
   return context.warning ? { ...result, warning: context.warning } : result;
@@ -75,7 +84,7 @@ function removeHiddenOptions(
   return remainingValues.length > 0 ? remainingValues : null;
 }
 
-function toOperand(node: InputNode, value: FieldValue, issue: ValueIssue | null): Operand {
+export function toOperand(node: InputNode, value: FieldValue, issue: ValueIssue | null): Operand {
   switch (node.type) {
     case 'number': {
       const isUsable =
@@ -100,7 +109,7 @@ export function evaluateInput(
   context: EvaluationContext,
 ): InputResult {
   if (node.input.type === 'calculated') {
-    return evaluateFormula(node, context);
+    return evaluateFormula(node.formula, node.input, context);
   }
   const options = findVisibleOptions(node, context);
   if (enteredValue !== null && !isValueShapeValid(node.input, enteredValue)) {

@@ -1,0 +1,3 @@
+export { ConditionEditor } from './ConditionEditor';
+export { ConditionSummary } from './ConditionSummary';
+export { FormulaEditor } from './FormulaEditor';
