@@ -58,5 +58,5 @@ export function appendAuditEntries(
     lon: fix?.lon ?? null,
     accuracyM: fix?.accuracyM ?? null,
   }));
-  return [...entries, ...newEntries];
+  return entries.concat(newEntries);
 }

@@ -4,12 +4,10 @@ import {
   evaluateForm,
   type FormValues,
 } from '@triplicate/form-engine';
-import { copyAttachments, findUsedAttachments } from '../attachments/copyAttachments';
 import { TemplateUnavailableError, type PinnedTemplate } from '../templates/TemplateCache';
 import type { WorkspaceContext } from '../workspace/WorkspaceContext';
 import { commitEdits, createDraftForm } from './formTransitions';
 import { loadForm } from './loadFormView';
-import type { LocalForm } from './LocalForm';
 import { readFormClock } from './readFormClock';
 
 function loadPublishedTemplate(context: WorkspaceContext, id: string): Promise<PinnedTemplate> {
@@ -25,10 +23,10 @@ function storeDraft(
   { accountStore, forms, position }: WorkspaceContext,
   template: PinnedTemplate,
   values: FormValues,
-  source?: Pick<LocalForm, 'sourceFormId' | 'attachments'>,
+  sourceFormId: string | null = null,
 ): string {
   const draft = createDraftForm(template, accountStore.getState().user, values);
-  const uncommittedDraft = { ...draft, ...source, committedValues: {} };
+  const uncommittedDraft = { ...draft, sourceFormId, committedValues: {} };
   forms.putForm(commitEdits(uncommittedDraft, template, position.getEditOrigin()));
   return draft.id;
 }
@@ -47,11 +45,5 @@ export async function createFollowUp(
   const template = await loadPublishedTemplate(context, targetId);
   const sourceState = evaluateForm(sourceTemplate.compiled, source.values);
   const values = createFollowUpValues(sourceState, template.compiled, readFormClock());
-  const copies = copyAttachments(
-    findUsedAttachments(template.compiled, values, source.attachments),
-  );
-  return storeDraft(context, template, copies.replaceIds(values), {
-    sourceFormId,
-    attachments: copies.attachments,
-  });
+  return storeDraft(context, template, values, sourceFormId);
 }

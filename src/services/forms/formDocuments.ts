@@ -16,6 +16,11 @@ function getChunk(entries: AuditEntryInput[], chunkIndex: number): AuditEntryInp
   return entries.slice(chunkIndex * AUDIT_CHUNK_SIZE, (chunkIndex + 1) * AUDIT_CHUNK_SIZE);
 }
 
+function getLastEntry(entries: AuditEntryInput[], chunkIndex: number): AuditEntryInput | null {
+  const endIndex = Math.min(entries.length, (chunkIndex + 1) * AUDIT_CHUNK_SIZE);
+  return endIndex > chunkIndex * AUDIT_CHUNK_SIZE ? entries[endIndex - 1] : null;
+}
+
 /** Reads and writes the forms of one partition. */
 export class FormDocuments {
   constructor(
@@ -62,9 +67,9 @@ export class FormDocuments {
     }
     const chunkCount = Math.max(countChunks(previous), countChunks(next));
     for (let chunkIndex = 0; chunkIndex < chunkCount; chunkIndex += 1) {
-      const chunk = getChunk(next, chunkIndex);
       // Entries are only appended or dropped from the start, so the last one identifies a chunk's content.
-      if (chunk.at(-1) !== getChunk(previous, chunkIndex).at(-1)) {
+      if (getLastEntry(next, chunkIndex) !== getLastEntry(previous, chunkIndex)) {
+        const chunk = getChunk(next, chunkIndex);
         const key = this.partition.getAuditChunkKey(formId, chunkIndex);
         this.documents.writeDocument(key, chunk.length > 0 ? chunk : null);
       }

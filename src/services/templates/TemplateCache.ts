@@ -21,6 +21,8 @@ export interface PinnedTemplate extends TemplateDocument {
 
 /** No published version of the template is on the device. */
 export class TemplateUnavailableError extends Error {
+  readonly code = 'templateUnavailable';
+
   constructor(readonly templateId: string) {
     super(`Template ${templateId} is not published`);
     this.name = 'TemplateUnavailableError';

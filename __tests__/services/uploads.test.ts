@@ -1,0 +1,93 @@
+import type { PhotoValue } from '@triplicate/form-engine';
+import { AxiosError, type AxiosAdapter } from 'axios';
+import { createSyncFixture, runTimersUntil } from '../support/sync/createSyncFixture';
+
+const TICK_MS = 100;
+
+/** Uploads share `bitsPerSecond` equally, and give up their share when they time out. */
+function createSharedUplink(httpAdapter: AxiosAdapter, bitsPerSecond: number) {
+  const uplink = { bitsPerSecond, activeCount: 0, maxActiveCount: 0, timeoutCount: 0 };
+  const adapter: AxiosAdapter = async config => {
+    const deadline = Date.now() + config.timeout!;
+    let remainingBits = config.url === '/attachments' ? config.data.byteLength * 8 : 0;
+    uplink.activeCount += 1;
+    uplink.maxActiveCount = Math.max(uplink.maxActiveCount, uplink.activeCount);
+    while (remainingBits > 0 && Date.now() < deadline) {
+      await new Promise(resolve => setTimeout(resolve, TICK_MS));
+      remainingBits -= (uplink.bitsPerSecond * TICK_MS) / 1000 / uplink.activeCount;
+    }
+    uplink.activeCount -= 1;
+    if (remainingBits > 0) {
+      uplink.timeoutCount += 1;
+      throw new AxiosError('Timeout exceeded', AxiosError.ETIMEDOUT, config);
+    }
+    return httpAdapter(config);
+  };
+  return { uplink, adapter };
+}
+
+async function createDeviceOnUplink(bitsPerSecond: number) {
+  const fixture = await createSyncFixture();
+  const { uplink, adapter } = createSharedUplink(fixture.server.httpAdapter, bitsPerSecond);
+  const device = await fixture.addDevice(fixture.ann, adapter);
+
+  async function createFormWithPhotos(count: number, minPhotoByteCount: number) {
+    device.setSwitches({ minPhotoByteCount });
+    const formId = await device.createForm({ customer: 'Acme' });
+    await device.addPhotos(formId, count);
+    return formId;
+  }
+  return { ...fixture, uplink, device, createFormWithPhotos };
+}
+
+test('at most four attachments are uploaded at a time', async () => {
+  const { device, uplink, createFormWithPhotos } = await createDeviceOnUplink(10_000_000);
+  await createFormWithPhotos(6, 100_000);
+  await runTimersUntil(device.sync());
+  expect(uplink.maxActiveCount).toBe(4);
+});
+
+test('four 1 MB photos sync over 500 kbit/s, although four parallel uploads time out', async () => {
+  const { device, uplink, database, createFormWithPhotos } = await createDeviceOnUplink(500_000);
+  const formId = await createFormWithPhotos(4, 1_000_000);
+  await runTimersUntil(device.sync(), 1000);
+  expect(uplink.timeoutCount).toBe(4);
+  expect(database.getForm(formId).values.photos).toHaveLength(4);
+});
+
+test('a photo that always times out does not block another form', async () => {
+  const { device, database, createFormWithPhotos } = await createDeviceOnUplink(500_000);
+  await createFormWithPhotos(1, 3_000_000);
+  const smallFormId = await createFormWithPhotos(1, 1_000_000);
+  await runTimersUntil(device.sync(), 1000);
+  expect([...database.forms.keys()]).toEqual([smallFormId]);
+});
+
+test('progress counts attachments and forms', async () => {
+  const { tablet } = await createSyncFixture();
+  await tablet.addPhotos(await tablet.createForm(), 2);
+  const reports = new Set();
+  tablet.workspace.syncStore.subscribe(({ progress }) => {
+    reports.add(progress && `${progress.completedCount} of ${progress.totalCount}`);
+  });
+  await tablet.sync();
+  expect([...reports]).toEqual([null, '0 of 3', '1 of 3', '2 of 3', '3 of 3']);
+});
+
+test('a photo that is removed before the sync is neither uploaded nor kept', async () => {
+  const { tablet, database } = await createSyncFixture();
+  const formId = await tablet.createForm();
+  await tablet.addPhotos(formId);
+  const [photo] = (await tablet.readValues(formId)).photos as PhotoValue[];
+  await tablet.editForm(formId, editor => editor.removePhoto('photos', photo.id));
+  await tablet.sync();
+  expect([database.attachments.size, tablet.standIn.memory.files.size]).toEqual([0, 0]);
+});
+
+test('a missing file is reported on its form', async () => {
+  const { tablet } = await createSyncFixture();
+  await tablet.addPhotos(await tablet.createForm());
+  tablet.standIn.memory.files.clear();
+  await tablet.sync();
+  expect(tablet.inbox[0].syncError?.code).toBe('attachmentUnreadable');
+});
