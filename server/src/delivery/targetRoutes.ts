@@ -11,6 +11,7 @@ import {
 import { ADMIN_ROLES } from '../users/roles';
 import { deliveryFailureSchema } from './jobSchemas';
 import { findOAuthClient } from './oauth/oauthClient';
+import { listRecipientFields, recipientFieldSchema } from './recipientFields';
 import { createTarget, deleteTarget, listTargets, updateTarget } from './targets';
 import { CLOUD_DRIVE_KINDS, targetInputSchema, targetSchema } from './targetSchemas';
 import { sendTestDelivery } from './testDelivery';
@@ -111,5 +112,25 @@ export function registerTargetRoutes(app: App, dependencies: Dependencies): void
       const failure = await sendTestDelivery(dependencies, context.var.user, id);
       return context.json({ failure: failure ?? undefined }, 200);
     },
+  );
+
+  app.openapi(
+    defineRoute({
+      method: 'get',
+      path: '/recipient-fields',
+      operationId: 'listRecipientFields',
+      summary: 'List the template fields from which an email target can take an address',
+      access: ADMIN_ROLES,
+      responses: {
+        200: jsonResponse(
+          z.object({ items: z.array(recipientFieldSchema) }).openapi('RecipientFieldList'),
+        ),
+      },
+    }),
+    async context =>
+      context.json(
+        { items: await listRecipientFields(dependencies.db, context.var.user.orgId) },
+        200,
+      ),
   );
 }

@@ -1,12 +1,8 @@
-import {
-  compileDraftTemplate,
-  getFields,
-  hasValue,
-  validateCondition,
-} from '@triplicate/form-engine';
+import { compileDraftTemplate, getFields, validateCondition } from '@triplicate/form-engine';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { assertCanApprove } from '../approvals/approvers';
 import type { Transaction } from '../database/connection';
+import { canHoldRecipient } from '../delivery/recipientFields';
 import { getRecipientFieldId } from '../delivery/recipients';
 import { deliveryTargets } from '../delivery/tables';
 import type { TargetConfig } from '../delivery/targetSchemas';
@@ -30,7 +26,7 @@ export function assertRecipientFieldExists(
 ): void {
   const fieldId = getRecipientFieldId(target.config);
   const field = getFields(template.definition).find(({ id }) => id === fieldId);
-  if (fieldId !== null && !(field?.type === 'text' && hasValue(field))) {
+  if (fieldId !== null && !(field && canHoldRecipient(field))) {
     throw new UnprocessableError(
       'recipientFieldMissing',
       `recipientFieldId ${fieldId} is not a text field of template ${template.id}`,

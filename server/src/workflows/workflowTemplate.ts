@@ -1,5 +1,5 @@
 import type { TemplateDefinition } from '@triplicate/form-engine';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/connection';
 import { NotFoundError } from '../http/errors';
 import { isLatestVersion } from '../templates/queries';
@@ -13,12 +13,12 @@ export interface WorkflowTemplate {
   definition: TemplateDefinition;
 }
 
-export async function getWorkflowTemplate(
+export function listWorkflowTemplates(
   db: Database,
   orgId: string,
-  templateId: string,
-): Promise<WorkflowTemplate> {
-  const [template] = await db
+  condition?: SQL,
+): Promise<WorkflowTemplate[]> {
+  return db
     .select({
       id: templates.id,
       orgId: templates.orgId,
@@ -27,7 +27,16 @@ export async function getWorkflowTemplate(
     })
     .from(templates)
     .leftJoin(templateVersions, isLatestVersion)
-    .where(and(eq(templates.id, templateId), eq(templates.orgId, orgId)));
+    .where(and(eq(templates.orgId, orgId), condition))
+    .orderBy(templates.name);
+}
+
+export async function getWorkflowTemplate(
+  db: Database,
+  orgId: string,
+  templateId: string,
+): Promise<WorkflowTemplate> {
+  const [template] = await listWorkflowTemplates(db, orgId, eq(templates.id, templateId));
   if (!template) {
     throw new NotFoundError(`Template ${templateId} does not exist`);
   }

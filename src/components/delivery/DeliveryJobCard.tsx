@@ -1,0 +1,66 @@
+import { useDismissAlert } from '../../hooks/workflow/useDeliveries';
+import { describeError } from '../../utils/describeError';
+import { joinDetails } from '../../utils/format';
+import {
+  describeDestination,
+  getDeliveryFormHeading,
+  type DeliveryJob,
+} from '../../utils/workflow/describeDelivery';
+import { Button, Card, showToast } from '../base';
+import { DeliveryJobRow } from './DeliveryJobRow';
+import { ResendButton } from './ResendButton';
+
+interface DeliveryJobCardProps {
+  job: DeliveryJob;
+  isDismissible?: boolean;
+  onOpenTarget: (targetId: string) => void;
+}
+
+export function DeliveryJobCard({
+  job,
+  isDismissible = false,
+  onOpenTarget,
+}: DeliveryJobCardProps): React.JSX.Element {
+  const dismissal = useDismissAlert(job.id);
+  const hasTarget = job.lastErrorCode !== 'targetDeleted';
+
+  function dismissAlert(): void {
+    dismissal.mutate(undefined, {
+      onSuccess: () =>
+        showToast('info', 'Alert dismissed', 'You can still resend it from the log.'),
+      onError: error => showToast('danger', 'Not dismissed', describeError(error)),
+    });
+  }
+
+  return (
+    <Card>
+      <DeliveryJobRow
+        job={job}
+        title={joinDetails(getDeliveryFormHeading(job), job.workOrder)}
+        subtitle={describeDestination(job)}
+        actions={
+          job.status === 'failed' && (
+            <>
+              {isDismissible && (
+                <Button
+                  label="Dismiss"
+                  variant="link"
+                  isLoading={dismissal.isPending}
+                  onPress={dismissAlert}
+                />
+              )}
+              {hasTarget && (
+                <Button
+                  label="Edit target"
+                  variant="link"
+                  onPress={() => onOpenTarget(job.targetId)}
+                />
+              )}
+              {hasTarget && <ResendButton job={job} />}
+            </>
+          )
+        }
+      />
+    </Card>
+  );
+}
