@@ -11,6 +11,19 @@ const SYNC_ERROR_TEXTS = {
   internalError: 'The server had a problem. It will be sent again.',
   storageFailed: 'This device may be full. Free some space and sync again.',
   attachmentUnreadable: 'A photo or signature cannot be read. Open the form and add it again.',
+  formIncomplete: 'Not accepted: some answers are missing or not valid.',
+  invalidValue: 'Not accepted: one of the answers does not fit its field.',
+  limitExceeded: 'Not accepted: a field has too much text, or too many photos or rows.',
+  signatureMismatch:
+    'Not accepted: a locked answer changed after signing. It must be signed again.',
+  signatureClearForbidden: 'Not accepted: only the form’s owner can clear a signature.',
+  attachmentMissing: 'A photo or signature did not arrive. It will be sent again.',
+  attachmentsTooLarge: 'Not accepted: the photos are over 20 MB. Remove some.',
+  invalidAttachment: 'Not accepted: a photo or signature is damaged. Add it again.',
+  recipientUnavailable: 'This co-worker no longer has an account. Choose someone else.',
+  templateMismatch: 'Not accepted: the form does not match its template.',
+  formNotDeletable: 'This form can no longer be deleted.',
+  bodyTooLarge: 'Not accepted: the form is too large. Shorten its longest answers.',
   unexpected: 'It could not be sent. Press Sync now to try again.',
 };
 
