@@ -1,7 +1,8 @@
 import { defineConfig, mergeConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
-import { colors } from '../src/config/theme.ts';
 import { createReactNativeWebConfig } from './reactNativeWebConfig.mts';
+
+const BRAND_COLOR = '#1a237e';
 
 const serviceWorkerPlugin = VitePWA({
   injectRegister: 'script-defer',
@@ -9,8 +10,8 @@ const serviceWorkerPlugin = VitePWA({
     name: 'Triplicate',
     short_name: 'Triplicate',
     description: 'Business forms that work offline.',
-    theme_color: colors.primary,
-    background_color: colors.primary,
+    theme_color: BRAND_COLOR,
+    background_color: BRAND_COLOR,
     icons: [
       { src: 'icon.svg', sizes: 'any', type: 'image/svg+xml' },
       { src: 'icon-maskable.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
