@@ -1,0 +1,39 @@
+import { useContext, useEffect, useRef } from 'react';
+import { AccessibilityInfo, Keyboard, type TextInput, type View } from 'react-native';
+import { RevealContext, useFormViewContext } from '../form/FormViewContext';
+import type { FormInput } from './useFormInput';
+
+/**
+ * Gives an input the focus when Next or the alert asks for it, and scrolls it into view. Returns
+ * the ref for its box. An input without a text box closes the keyboard and shows the focus ring.
+ */
+export function useFocusRequest(
+  { key, label, isFocused, isFocusRequested }: FormInput,
+  textInputRef?: React.RefObject<TextInput | null>,
+): React.RefObject<View | null> {
+  const { viewStore } = useFormViewContext();
+  const revealView = useContext(RevealContext);
+  const boxRef = useRef<View>(null);
+
+  useEffect(() => {
+    if (!isFocusRequested) {
+      return;
+    }
+    if (textInputRef?.current) {
+      textInputRef.current.focus();
+    } else {
+      Keyboard.dismiss();
+      AccessibilityInfo.announceForAccessibility(label);
+    }
+    viewStore.setState({ requestedAddress: null, focusedKey: key });
+  }, [isFocusRequested, key, label, textInputRef, viewStore]);
+
+  // `revealView` changes with the viewport's height, so this also runs when the keyboard opens.
+  useEffect(() => {
+    if (isFocused && !isFocusRequested) {
+      revealView(boxRef.current);
+    }
+  }, [isFocused, isFocusRequested, revealView]);
+
+  return boxRef;
+}

@@ -1,0 +1,143 @@
+import { getWorkOrder } from '@triplicate/form-engine';
+import { useCallback, useEffect, useImperativeHandle, useMemo } from 'react';
+import { FlatList, Platform, StyleSheet, View, type ViewToken } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { spacing } from '../../config/theme';
+import { useBottomClearance } from '../base';
+import { SheetTitle, sheetStyles } from '../sheet/PaperSheet';
+import {
+  containsInput,
+  type FormItem,
+  type FormLayout,
+  getStructureKeys,
+  listFormItems,
+} from './formItems';
+import { FormItemView } from './FormItemView';
+import {
+  RevealContext,
+  useFormViewContext,
+  useSessionSelector,
+  useViewSelector,
+} from './FormViewContext';
+import { useListScrolling } from './useListScrolling';
+
+const SHEET_MARGIN = 20;
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
+
+export interface FormListHandle {
+  scrollToSection: (sectionId: string) => void;
+}
+
+interface FormListProps extends FormLayout {
+  title: string;
+  subtitle?: string;
+  ref: React.Ref<FormListHandle>;
+}
+
+function renderItem({ item }: { item: FormItem }): React.JSX.Element {
+  return <FormItemView item={item} />;
+}
+
+/** The virtualised sheet. It renders again only when sections or table rows come and go. */
+export function FormList({
+  title,
+  subtitle,
+  isStacked,
+  maxColumnCount,
+  ref,
+}: FormListProps): React.JSX.Element {
+  const { session, viewStore } = useFormViewContext();
+  const bottomClearance = Math.max(useBottomClearance(), spacing.lg);
+  const structureKeys = useSessionSelector(useShallow(state => getStructureKeys(state.formState)));
+  const items = useMemo(
+    () =>
+      structureKeys.length === 0
+        ? []
+        : listFormItems(session.store.getState().formState, { isStacked, maxColumnCount }),
+    [session, structureKeys, isStacked, maxColumnCount],
+  );
+  const { viewportProps, anchorRef, listProps, revealView, scrollToItem } = useListScrolling(
+    isStacked ? 0 : SHEET_MARGIN + sheetStyles.sheet.paddingTop,
+  );
+
+  useImperativeHandle(ref, () => ({
+    scrollToSection: sectionId => {
+      scrollToItem(items.findIndex(item => item.section.id === sectionId));
+      viewStore.setState({ activeSectionId: sectionId });
+    },
+  }));
+
+  const trackActiveSection = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<FormItem>[] }) => {
+      const { activeSectionId } = viewStore.getState();
+      // The last sections cannot scroll to the top, so one stays active while its band is visible.
+      const isActiveBandVisible = viewableItems.some(
+        ({ item }) => item.kind === 'sectionHeader' && item.section.id === activeSectionId,
+      );
+      const firstItem = viewableItems[0];
+      if (firstItem && (!isActiveBandVisible || firstItem.index === 0)) {
+        viewStore.setState({ activeSectionId: firstItem.item.section.id });
+      }
+    },
+    [viewStore],
+  );
+
+  return (
+    <View {...viewportProps} style={styles.viewport}>
+      <RevealContext value={revealView}>
+        <FlatList
+          {...listProps}
+          data={items}
+          renderItem={renderItem}
+          initialNumToRender={isStacked ? 24 : 16}
+          windowSize={5}
+          // Clipping a focused text box closes the keyboard on Android.
+          removeClippedSubviews={false}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
+          viewabilityConfig={VIEWABILITY_CONFIG}
+          onViewableItemsChanged={trackActiveSection}
+          contentContainerStyle={[
+            isStacked ? styles.stack : [sheetStyles.sheet, styles.sheet],
+            { marginBottom: bottomClearance },
+          ]}
+          ListHeaderComponent={
+            <View ref={anchorRef} collapsable={false}>
+              {!isStacked && <FormTitle title={title} subtitle={subtitle} />}
+            </View>
+          }
+        />
+      </RevealContext>
+      <RequestedInputScroller items={items} scrollToItem={scrollToItem} />
+    </View>
+  );
+}
+
+function FormTitle(props: Pick<FormListProps, 'title' | 'subtitle'>): React.JSX.Element {
+  const workOrder = useSessionSelector(state => getWorkOrder(state.formState));
+  return <SheetTitle {...props} workOrder={workOrder} />;
+}
+
+/** Scrolls towards a requested input that is not mounted; a mounted one has taken the request. */
+function RequestedInputScroller({
+  items,
+  scrollToItem,
+}: {
+  items: FormItem[];
+  scrollToItem: (index: number) => void;
+}): null {
+  const { viewStore } = useFormViewContext();
+  const address = useViewSelector(state => state.requestedAddress);
+  useEffect(() => {
+    if (address && viewStore.getState().requestedAddress === address) {
+      scrollToItem(items.findIndex(item => containsInput(item, address)));
+    }
+  }, [address, items, scrollToItem, viewStore]);
+  return null;
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1 },
+  stack: { paddingHorizontal: spacing.md },
+  sheet: { marginTop: SHEET_MARGIN, marginHorizontal: spacing.xl },
+});

@@ -1,0 +1,36 @@
+import { createContext, useContext } from 'react';
+import type { View } from 'react-native';
+import { useStore } from 'zustand';
+import type { ValueFormatter } from '../../hooks/editor/useValueFormatter';
+import type { EditSession, EditSessionState } from '../../services/editing/EditSession';
+import type { FormViewState, FormViewStore } from './formViewStore';
+
+/** Stable while the form is open. Components subscribe to the two stores for what changes. */
+export interface FormViewContextValue {
+  session: EditSession;
+  viewStore: FormViewStore;
+  formatValue: ValueFormatter;
+}
+
+export const FormViewContext = createContext<FormViewContextValue | null>(null);
+
+/** Scrolls the enclosing list or page until `view` is visible. */
+export const RevealContext = createContext<(view: View | null) => void>(() => {});
+
+export function useFormViewContext(): FormViewContextValue {
+  const context = useContext(FormViewContext);
+  if (!context) {
+    throw new Error('useFormViewContext was called outside FormView');
+  }
+  return context;
+}
+
+export function useSessionSelector<Selection>(
+  select: (state: EditSessionState) => Selection,
+): Selection {
+  return useStore(useFormViewContext().session.store, select);
+}
+
+export function useViewSelector<Selection>(select: (state: FormViewState) => Selection): Selection {
+  return useStore(useFormViewContext().viewStore, select);
+}

@@ -1,0 +1,82 @@
+import { KeyboardAvoidingView, Modal, StatusBar, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../../config/theme';
+import { AppText, IconButton } from '../base';
+
+interface FullScreenModalProps {
+  title: string;
+  /** Called by the close button and the Android back button. */
+  onClose: () => void;
+  actions?: React.ReactNode;
+  isDark?: boolean;
+}
+
+/** Covers the form for drawing or viewing. Mount it only while it is open. */
+export function FullScreenModal({
+  title,
+  onClose,
+  actions,
+  isDark = false,
+  children,
+}: React.PropsWithChildren<FullScreenModalProps>): React.JSX.Element {
+  const insets = useSafeAreaInsets();
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      {isDark && <StatusBar barStyle="light-content" />}
+      {/* An Android modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView style={isDark ? styles.darkRoot : styles.lightRoot}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View style={[styles.fill, safeAreaStyle]}>
+            <View style={styles.header}>
+              <IconButton
+                icon="close"
+                label="Close"
+                color={isDark ? 'onPrimary' : 'primary'}
+                background={isDark ? 'darkSurface' : 'tint'}
+                onPress={onClose}
+              />
+              <AppText
+                variant="heading"
+                color={isDark ? 'onPrimary' : 'primary'}
+                role="heading"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.5}
+                style={styles.fill}
+              >
+                {title}
+              </AppText>
+              {actions}
+            </View>
+            {children}
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  lightRoot: { flex: 1, backgroundColor: colors.surface },
+  darkRoot: { flex: 1, backgroundColor: colors.darkBackground },
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+});

@@ -1,0 +1,154 @@
+import { getSigningBlockerIds, isLockingSignature, sanitizeText } from '@triplicate/form-engine';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { spacing } from '../../config/theme';
+import { Banner, Button, ConfirmDialog, TextField } from '../base';
+import { cropStrokes } from '../drawing/geometry';
+import { listProblemAddresses } from '../form/focusOrder';
+import { useFormViewContext, useSessionSelector } from '../form/FormViewContext';
+import { requestFocus } from '../form/formViewStore';
+import { FullScreenModal } from '../form/FullScreenModal';
+import { requireField } from '../form/inputs';
+import { PAD_SIZE, SignaturePad } from './SignaturePad';
+import { SignedSummary } from './SignedSummary';
+
+const MIN_DRAWING_SIZE = { width: 400, height: 160 };
+const MAX_SIGNER_NAME_LENGTH = 100;
+
+interface SignatureDialogProps {
+  fieldId: string;
+  onClose: () => void;
+}
+
+/** The pad, or the answers to complete first if the signature would lock missing ones. */
+export function SignatureDialog({ fieldId, onClose }: SignatureDialogProps): React.JSX.Element {
+  const { session, viewStore } = useFormViewContext();
+  const field = requireField(session, fieldId);
+  const blockerIds = useSessionSelector(
+    useShallow(state => (isLockingSignature(field) ? getSigningBlockerIds(state.formState) : [])),
+  );
+  if (blockerIds.length === 0) {
+    return <SigningModal fieldId={fieldId} onClose={onClose} />;
+  }
+
+  function focusFirstBlocker(): void {
+    const addresses = listProblemAddresses(session.store.getState().formState);
+    viewStore.setState({ hasCheckedAnswers: true, dialog: null });
+    requestFocus(
+      viewStore,
+      addresses.find(address => blockerIds.includes(address.fieldId)) ?? { fieldId: blockerIds[0] },
+    );
+  }
+
+  const labels = blockerIds.map(id => requireField(session, id).label).join(', ');
+  return (
+    <ConfirmDialog
+      title="Not ready to sign"
+      message={`Signing locks answers that are still empty or need correcting: ${labels}.`}
+      cancelLabel="Not now"
+      confirmLabel="Go to the first"
+      onConfirm={focusFirstBlocker}
+      onClose={onClose}
+    />
+  );
+}
+
+function SigningModal({ fieldId, onClose }: SignatureDialogProps): React.JSX.Element {
+  const { session } = useFormViewContext();
+  const field = requireField(session, fieldId);
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const [strokes, setStrokes] = useState<number[][]>([]);
+  const [signerName, setSignerName] = useState('');
+  const [status, setStatus] = useState<'signing' | 'saving' | 'failed' | 'discarding'>('signing');
+
+  async function saveSignature(): Promise<void> {
+    setStatus('saving');
+    try {
+      const name = sanitizeText(signerName).trim() || null;
+      await session.saveSignature(fieldId, cropStrokes(strokes, MIN_DRAWING_SIZE), name);
+      onClose();
+    } catch {
+      setStatus('failed');
+    }
+  }
+
+  return (
+    <FullScreenModal
+      title={field.label}
+      onClose={() => (strokes.length > 0 ? setStatus('discarding') : onClose())}
+      actions={
+        <Button
+          label="Save"
+          aria-label="Save signature"
+          disabled={strokes.length === 0}
+          isLoading={status === 'saving'}
+          onPress={saveSignature}
+        />
+      }
+    >
+      {status === 'failed' && (
+        <Banner
+          tone="danger"
+          title="The signature was not saved."
+          message="This device may be full. Free some space and press Save again."
+        />
+      )}
+      <View style={[styles.body, isLandscape && styles.landscapeBody]}>
+        <View style={styles.summary}>
+          <SignedSummary field={field} />
+        </View>
+        <View style={[styles.signing, isLandscape && styles.landscapeSigning]}>
+          <View style={styles.nameRow}>
+            <View style={styles.name}>
+              <TextField
+                label="Name of signer"
+                value={signerName}
+                onChangeText={setSignerName}
+                autoCapitalize="words"
+                autoComplete="off"
+                autoCorrect={false}
+                returnKeyType="done"
+                maxLength={MAX_SIGNER_NAME_LENGTH}
+              />
+            </View>
+            <Button
+              label="Start again"
+              variant="secondary"
+              disabled={strokes.length === 0}
+              onPress={() => setStrokes([])}
+            />
+          </View>
+          <View style={styles.pad}>
+            <SignaturePad
+              strokes={strokes}
+              onStrokeEnd={points => setStrokes(list => [...list, points])}
+            />
+          </View>
+        </View>
+      </View>
+      {status === 'discarding' && (
+        <ConfirmDialog
+          title="Discard this signature?"
+          cancelLabel="Keep signing"
+          confirmLabel="Discard"
+          isDestructive
+          onConfirm={onClose}
+          onClose={() => setStatus('signing')}
+        />
+      )}
+    </FullScreenModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  landscapeBody: { flexDirection: 'row' },
+  summary: { flex: 2 },
+  signing: { flexShrink: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+  landscapeSigning: { flex: 3 },
+  nameRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  name: { flex: 1 },
+  pad: { width: '100%', flexShrink: 1, aspectRatio: PAD_SIZE.width / PAD_SIZE.height },
+});

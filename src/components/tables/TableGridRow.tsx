@@ -1,0 +1,44 @@
+import { IconButton } from '../base';
+import { InputBox } from '../fields/InputBox';
+import { useFormViewContext, useSessionSelector } from '../form/FormViewContext';
+import { getInputAccess, requireField } from '../form/inputs';
+import { RuledRow } from '../sheet/GridRow';
+import { RowActionColumn, TableColumns } from './TableColumns';
+import { requestRowRemoval } from './tableEdits';
+
+export interface TableRowProps {
+  fieldId: string;
+  rowId: string;
+  rowNumber: number;
+}
+
+export function TableGridRow({ fieldId, rowId, rowNumber }: TableRowProps): React.JSX.Element {
+  const context = useFormViewContext();
+  const isEditable = useSessionSelector(state => getInputAccess(state, fieldId) === 'editable');
+  return (
+    <RuledRow>
+      <TableColumns
+        columns={requireField(context.session, fieldId).columns ?? []}
+        renderColumn={column => (
+          <InputBox
+            fieldId={fieldId}
+            rowId={rowId}
+            columnId={column.id}
+            rowNumber={rowNumber}
+            isGridCell
+          />
+        )}
+      />
+      {isEditable && (
+        <RowActionColumn>
+          <IconButton
+            icon="delete-outline"
+            label={`Remove row ${rowNumber}`}
+            color="muted"
+            onPress={() => requestRowRemoval(context, fieldId, rowId)}
+          />
+        </RowActionColumn>
+      )}
+    </RuledRow>
+  );
+}
