@@ -71,6 +71,7 @@ export async function getBoardPage(
       dueDate: forms.dueDate,
       isOverdue: sql<boolean>`${isAssigned} and ${isDue('overdue', today)}`,
       isReceived: sql<boolean>`coalesce(${users.lastSyncAt} >= coalesce(${forms.assignedAt}, ${forms.createdAt}), false)`,
+      canRecall: sql<boolean>`${dispatchState} = 'notStarted'`,
       originalFormId: forms.originalFormId,
       createdAt: forms.createdAt,
     })
@@ -95,7 +96,6 @@ export async function getBoardPage(
     forms: rows.slice(0, limit).map(({ createdAt: _createdAt, ...form }) => ({
       ...form,
       assigneeLastSyncAt: form.assigneeLastSyncAt?.toISOString() ?? null,
-      canRecall: form.state === 'notStarted',
     })),
     nextCursor:
       lastRow &&

@@ -64,8 +64,6 @@ export const bulkDispatchPreviewSchema = z
     sampleJobs: z.array(
       z.object({
         rowNumber: z.int(),
-        title: z.string().nullable(),
-        workOrder: z.string().nullable(),
         assigneeName: z.string(),
         dueDate: z.iso.date().nullable(),
         values: z.array(z.object({ label: z.string(), text: z.string() })),

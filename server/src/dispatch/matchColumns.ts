@@ -44,12 +44,16 @@ const WORK_ORDER_ALIASES = [
   'order number',
 ];
 
+export function getFieldTargetKey(field: Field): string {
+  return `field.${field.id}`;
+}
+
 export function getColumnTargets(definition: TemplateDefinition): ColumnTarget[] {
   const fieldTargets = definition.sections.flatMap(section =>
     section.fields
       .filter(field => PREFILLABLE_TYPES.includes(field.type) && !field.staticText)
       .map(field => ({
-        key: `field.${field.id}`,
+        key: getFieldTargetKey(field),
         label: field.label,
         sectionTitle: section.title,
         field,

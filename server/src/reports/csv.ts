@@ -14,7 +14,7 @@ export async function* generateCsv(db: Database, report: Report): AsyncGenerator
   const options = {
     delimiter: isDecimalComma ? ';' : ',',
     record_delimiter: 'windows',
-    quoted_match: /[\t\n\r,;]/,
+    quoted_match: /[\t\n\r]/,
   };
 
   function formatLine(line: Line): string[] {

@@ -6,3 +6,4 @@ export { previewFiles, renderPreview } from '../outputs/rendering/renderPreview'
 export { planLookupImport } from '../lookups/planLookupImport';
 export { renderReportPdf } from '../reports/renderReportPdf';
 export { checkSpreadsheet } from '../spreadsheets/readSpreadsheet';
+export { readJobs } from '../dispatch/readJobs';

@@ -1,0 +1,90 @@
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, radii, spacing } from '../../config/theme';
+import { AppText } from '../base';
+
+export interface DataColumn {
+  label: string;
+  isNumeric?: boolean;
+}
+
+interface DataTableProps {
+  /** Read by screen readers. */
+  label: string;
+  columns: readonly DataColumn[];
+  /** Every row is rendered, so pass a sample of a long table. */
+  rows: readonly (readonly string[])[];
+  totals?: readonly (string | null)[];
+}
+
+const TEXT_VARIANTS = { header: 'label', body: 'body', totals: 'bodyStrong' } as const;
+const CHARACTER_WIDTH = 7.6;
+const MIN_CHARACTER_COUNT = 5;
+const MAX_CHARACTER_COUNT = 32;
+
+/** A read-only table that scrolls sideways when its columns do not fit. */
+export function DataTable({ label, columns, rows, totals }: DataTableProps): React.JSX.Element {
+  const { fontScale } = useWindowDimensions();
+  const totalsRow = totals?.some(total => total !== null)
+    ? totals.map((total, index) => total ?? (index === 0 ? 'Total' : ''))
+    : null;
+  const widths = columns.map((column, index) => {
+    const lengths = [...rows, totalsRow ?? []].map(row => row[index]?.length ?? 0);
+    const characterCount = Math.max(MIN_CHARACTER_COUNT, column.label.length, ...lengths);
+    return (
+      Math.min(characterCount, MAX_CHARACTER_COUNT) * CHARACTER_WIDTH * fontScale +
+      2 * spacing.md +
+      spacing.xs
+    );
+  });
+
+  function renderRow(
+    cells: readonly string[],
+    kind: 'header' | 'body' | 'totals',
+    key?: number,
+  ): React.JSX.Element {
+    return (
+      <View key={key} role="row" style={[styles.row, styles[kind]]}>
+        {columns.map((column, index) => (
+          <View
+            key={index}
+            role={kind === 'header' ? 'columnheader' : 'cell'}
+            style={[styles.cell, { width: widths[index] }]}
+          >
+            <AppText
+              variant={TEXT_VARIANTS[kind]}
+              color={kind === 'header' ? 'primary' : 'text'}
+              numberOfLines={column.isNumeric ? undefined : 2}
+              style={column.isNumeric && styles.number}
+            >
+              {cells[index]}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <ScrollView horizontal tabIndex={0} style={styles.frame} contentContainerStyle={styles.content}>
+      <View role="table" aria-label={label} style={styles.content}>
+        {renderRow(
+          columns.map(column => column.label),
+          'header',
+        )}
+        {rows.map((row, index) => renderRow(row, 'body', index))}
+        {totalsRow && renderRow(totalsRow, 'totals')}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 0, borderWidth: 1, borderColor: colors.border, borderRadius: radii.input },
+  content: { flexGrow: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  header: { backgroundColor: colors.tint },
+  body: { borderTopWidth: 1, borderColor: colors.border },
+  totals: { borderTopWidth: 1, borderColor: colors.rule, backgroundColor: colors.surfaceMuted },
+  cell: { flexGrow: 1, paddingHorizontal: spacing.md, paddingVertical: 10 },
+  number: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+});
