@@ -2,9 +2,9 @@ import { useStore } from 'zustand';
 import type { Switches, SwitchStore } from '../standIns/switches';
 
 const CHECKBOXES = [
-  { name: 'isAirplaneMode', label: 'Airplane mode' },
-  { name: 'isCameraDenied', label: 'Camera denied' },
-  { name: 'isStorageFull', label: 'Storage full' },
+  { name: 'isAirplaneMode', label: 'Airplane' },
+  { name: 'isCameraDenied', label: 'No camera' },
+  { name: 'isStorageFull', label: 'Disk full' },
 ] as const;
 
 export function SwitchPanel({ switches }: { switches: SwitchStore }): React.JSX.Element {

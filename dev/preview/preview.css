@@ -4,10 +4,10 @@
 #switch-panel {
   display: flex;
   flex: none;
-  gap: 16px;
+  gap: 10px;
   align-items: center;
   height: 28px;
-  padding: 0 12px;
+  padding: 0 8px;
   overflow-x: auto;
   scrollbar-width: none;
   background: #111827;
@@ -20,7 +20,7 @@
 
 #switch-panel label {
   display: flex;
-  gap: 4px;
+  gap: 2px;
   align-items: center;
 }
 
