@@ -1,0 +1,143 @@
+import { getSignedAt } from '@triplicate/form-engine';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import type { EditSession } from '../../services/editing/EditSession';
+import type { ConflictReason, FormNotice, FormSummary } from '../../services/forms/FormSummary';
+import { describeSyncError } from '../../utils/describeForm';
+import { formatCount, formatRelativeDateTime } from '../../utils/format';
+import { Banner, type BannerProps, Dialog } from '../base';
+
+const CONFLICT_TEXTS: Record<ConflictReason, string> = {
+  submitted: 'The form had already been submitted from another device.',
+  deleted: 'The form was deleted on another device.',
+  reassigned: 'The form was given to someone else.',
+  bothSigned: 'The form was also signed on another device.',
+};
+
+function describeNotice(notice: FormNotice): BannerProps {
+  switch (notice.kind) {
+    case 'conflictCopy':
+      return {
+        tone: 'warning',
+        icon: 'content-copy',
+        title: 'Your changes were kept in this copy.',
+        message: CONFLICT_TEXTS[notice.reason],
+      };
+    case 'merged':
+      return {
+        tone: 'info',
+        icon: 'merge-type',
+        title: 'This form was also changed on another device.',
+        message:
+          notice.replacedFieldCount === 0
+            ? 'Both sets of answers were kept.'
+            : `${formatCount(notice.replacedFieldCount, 'answer')} differed. The history has both versions.`,
+      };
+    case 'incompleteAfterMerge':
+      return {
+        tone: 'warning',
+        title: 'Not submitted.',
+        message: 'Changes from another device left the form incomplete. Check it and submit again.',
+      };
+    case 'deleteCancelled':
+      return {
+        tone: 'warning',
+        title: 'Not deleted.',
+        message: 'This form was changed on another device.',
+      };
+  }
+}
+
+function describePendingForm({ pendingAction, syncError, canReopen }: FormSummary): BannerProps {
+  if (syncError?.isRefusal) {
+    return { tone: 'danger', title: 'Not accepted.', message: describeSyncError(syncError) };
+  }
+  const recipient = pendingAction?.kind === 'handOver' ? ` to ${pendingAction.recipientName}` : '';
+  const status = syncError
+    ? describeSyncError(syncError)
+    : `It will be sent${recipient} as soon as there is a connection.`;
+  return {
+    tone: 'warning',
+    icon: 'cloud-upload',
+    title: 'Pending sync.',
+    message: canReopen ? status : `${status} It cannot be changed while it may have arrived.`,
+  };
+}
+
+interface EditorBannersProps {
+  session: EditSession;
+  summary: FormSummary;
+  onReopen: () => void;
+  onDismissNotice: () => void;
+}
+
+export function EditorBanners({
+  session,
+  summary,
+  onReopen,
+  onDismissNotice,
+}: EditorBannersProps): React.JSX.Element {
+  const signedAt = useStore(session.store, state => getSignedAt(state.formState));
+  const { state, notice, syncError, canReopen } = summary;
+  const isEditable = state !== 'pendingSync' && state !== 'submitted';
+  const reopenLabel = syncError?.isRefusal ? 'Correct it' : 'Edit';
+  return (
+    <>
+      {state === 'submitted' && (
+        <Banner tone="success" title="Submitted." message="This form can no longer be changed." />
+      )}
+      {state === 'pendingSync' && (
+        <Banner
+          {...describePendingForm(summary)}
+          action={canReopen ? { label: reopenLabel, onPress: onReopen } : undefined}
+        />
+      )}
+      {isEditable && syncError?.isRefusal && (
+        <Banner tone="danger" title="Not synced." message={describeSyncError(syncError)} />
+      )}
+      {notice && (
+        <Banner
+          {...describeNotice(notice)}
+          action={{ label: 'Dismiss', onPress: onDismissNotice }}
+        />
+      )}
+      {isEditable && <MessageBanner summary={summary} />}
+      {isEditable && signedAt !== null && session.template.lockedFieldIds.size > 0 && (
+        <Banner
+          tone="info"
+          icon="lock"
+          message={`Signed ${formatRelativeDateTime(signedAt)}. Some fields are locked.`}
+        />
+      )}
+    </>
+  );
+}
+
+/** A message of this length fits the collapsed banner on a phone. */
+const SHORT_MESSAGE_LENGTH = 90;
+
+/** The approver's comment on a returned form, or else the sender's note. */
+function MessageBanner({ summary }: { summary: FormSummary }): React.ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const { state, rejection, sender } = summary;
+  const isReturned = state === 'returned' && rejection !== null;
+  const message = isReturned ? rejection.comment : sender?.note;
+  if (!message) {
+    return null;
+  }
+  const title = isReturned ? `Returned by ${rejection.byName}` : `Note from ${sender?.name}`;
+  const isLong = message.length > SHORT_MESSAGE_LENGTH || message.includes('\n');
+  return (
+    <>
+      <Banner
+        tone={isReturned ? 'danger' : 'primary'}
+        icon={isReturned ? 'assignment-return' : 'sticky-note-2'}
+        title={`${title}:`}
+        message={`“${message}”`}
+        numberOfLines={isLong ? 3 : undefined}
+        action={isLong ? { label: 'Read all', onPress: () => setIsOpen(true) } : undefined}
+      />
+      {isOpen && <Dialog title={title} message={message} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import type { Tone } from '../../config/theme';
+import type { FormEvent } from '../../services/api/apiTypes';
+import { formatCount, formatDate } from '../../utils/format';
+import type { IconName } from '../base';
+
+export interface EventDescription {
+  title: string;
+  detail?: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+function describeRouteReason({ reason, condition }: FormEvent['details']): string {
+  switch (reason) {
+    case 'matched':
+      return `Because ${condition}`;
+    case 'undecided':
+      return `This form cannot tell whether ${condition}, so it needs approval`;
+    default:
+      return 'This route takes every remaining form';
+  }
+}
+
+function describeDistribution({ hasRoute, deliveryCount }: FormEvent['details']): string {
+  if (!hasRoute) {
+    return 'No route matched, so it went to the archive only';
+  }
+  return deliveryCount
+    ? `${formatCount(Number(deliveryCount), 'delivery', 'deliveries')} queued`
+    : 'Filed in the archive';
+}
+
+function describeDueDate({ dueDate }: FormEvent['details']): string | undefined {
+  return typeof dueDate === 'string' ? `Due ${formatDate(dueDate)}` : undefined;
+}
+
+export function describeEvent({ kind, targetUserName, details }: FormEvent): EventDescription {
+  switch (kind) {
+    case 'assigned':
+    case 'reassigned':
+      return {
+        title: `${kind === 'assigned' ? 'Assigned' : 'Reassigned'} to ${targetUserName}`,
+        detail: describeDueDate(details),
+        icon: 'assignment-ind',
+        tone: 'info',
+      };
+    case 'recalled':
+      return { title: 'Assignment recalled', icon: 'undo', tone: 'neutral' };
+    case 'dueDateChanged':
+      return {
+        title: 'Due date changed',
+        detail: describeDueDate(details) ?? 'No due date',
+        icon: 'event',
+        tone: 'neutral',
+      };
+    case 'handedOver':
+      return { title: `Sent to ${targetUserName}`, icon: 'forward-to-inbox', tone: 'info' };
+    case 'deleted':
+      return { title: 'Deleted', icon: 'delete-outline', tone: 'danger' };
+    case 'submitted':
+      return { title: 'Submitted', icon: 'send', tone: 'primary' };
+    case 'duplicateHeld':
+      return { title: 'Held as a possible duplicate', icon: 'content-copy', tone: 'warning' };
+    case 'duplicateReleased':
+      return { title: 'Released: not a duplicate', icon: 'content-copy', tone: 'success' };
+    case 'duplicateDismissed':
+      return { title: 'Dismissed as a duplicate', icon: 'content-copy', tone: 'neutral' };
+    case 'routed':
+      return {
+        title: `Took the route “${details.routeName}”`,
+        detail: describeRouteReason(details),
+        icon: 'alt-route',
+        tone: 'primary',
+      };
+    case 'approvalRequested':
+      return { title: `Sent to ${targetUserName} for approval`, icon: 'schedule', tone: 'warning' };
+    case 'approvalReassigned':
+      return { title: `Approval moved to ${targetUserName}`, icon: 'swap-horiz', tone: 'warning' };
+    case 'approved':
+      return { title: 'Approved', icon: 'check-circle', tone: 'success' };
+    case 'rejected':
+      return { title: 'Rejected', icon: 'assignment-return', tone: 'danger' };
+    case 'distributed':
+      return {
+        title: 'Distributed',
+        detail: describeDistribution(details),
+        icon: 'done-all',
+        tone: 'success',
+      };
+  }
+}

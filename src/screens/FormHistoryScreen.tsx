@@ -1,0 +1,25 @@
+import { Screen } from '../components/base';
+import { FormHistoryView } from '../components/history/FormHistoryView';
+import { useForms } from '../hooks/useWorkspaceState';
+import type { ScreenProps } from '../navigation/types';
+import { getFormHeading } from '../utils/describeForm';
+
+export function FormHistoryScreen({
+  navigation,
+  route: {
+    params: { formId },
+  },
+}: ScreenProps<'FormHistory'>): React.JSX.Element {
+  const summary = useForms(({ inbox, submitted }) =>
+    [...inbox, ...submitted].find(({ id }) => id === formId),
+  );
+  return (
+    <Screen
+      title="Form history"
+      subtitle={summary && getFormHeading(summary)}
+      onBack={navigation.goBack}
+    >
+      <FormHistoryView formId={formId} />
+    </Screen>
+  );
+}
