@@ -77,8 +77,7 @@ export async function loadOutputForms(
 }
 
 async function loadOrganisation(db: Database, orgId: string): Promise<OutputOrganisation> {
-  const { name, address, locale, timeZone, currency } = await getOrganisation(db, orgId);
-  return { name, address, locale, timeZone, currency, logo: await findOrganisationLogo(db, orgId) };
+  return { ...(await getOrganisation(db, orgId)), logo: await findOrganisationLogo(db, orgId) };
 }
 
 /** Reads one row at a time: decoding all of a large output's photos at once would block the API. */

@@ -4,7 +4,14 @@ import { createTextBlocks, drawBlocks, getBlocksHeight, truncateText } from './t
 import { TEXT_STYLES } from './theme';
 
 export interface Letterhead {
-  organisation: { name: string; address: string; logo: Uint8Array | null };
+  organisation: {
+    name: string;
+    address: string;
+    phone?: string;
+    email?: string;
+    taxNumber?: string;
+    logo: Uint8Array | null;
+  };
   title: string;
   /** A line across the page, below the title. */
   note?: string;
@@ -17,6 +24,18 @@ const LOGO_MAX_HEIGHT = 40;
 const REFERENCE_WIDTH = 150;
 const MAX_REFERENCE_LINE_COUNT = 3;
 const GAP = 12;
+
+function describeOrganisation(organisation: Letterhead['organisation']): string {
+  const { name, address, phone, email, taxNumber } = organisation;
+  const lines = [
+    [name, address.trim().replace(/\s*\n\s*/g, ', ')],
+    [phone, email, taxNumber && `Tax no. ${taxNumber}`],
+  ];
+  return lines
+    .map(parts => parts.filter(Boolean).join(' · '))
+    .join('\n')
+    .trim();
+}
 
 /** Returns the width that the logo takes. */
 function drawLogo(flow: PageFlow, png: Uint8Array): number {
@@ -33,11 +52,7 @@ export function drawLetterhead(flow: PageFlow, letterhead: Letterhead): void {
   const { pdf } = flow;
   const logoWidth = organisation.logo ? drawLogo(flow, organisation.logo) : 0;
   const titleWidth = flow.width - logoWidth - (reference ? REFERENCE_WIDTH + GAP : 0);
-  const address = organisation.address
-    .trim()
-    .split(/\s*\n\s*/)
-    .join(', ');
-  const details = [organisation.name, address].filter(Boolean).join(' · ');
+  const details = describeOrganisation(organisation);
   const titleBlocks = [
     ...createTextBlocks(pdf, title, { ...TEXT_STYLES.title, align: 'left' }, titleWidth),
     ...createTextBlocks(pdf, details, { ...TEXT_STYLES.note, align: 'left' }, titleWidth),

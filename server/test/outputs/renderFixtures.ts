@@ -9,6 +9,9 @@ import { renderPageImages } from '../../src/pdf/pageImages';
 export const ORGANISATION = {
   name: 'Northfield Heating',
   address: '14 Mill Lane\nLeeds',
+  phone: '0113 496 0100',
+  email: 'office@northfield.example',
+  taxNumber: '',
   logo: null,
   locale: 'en-GB',
   timeZone: 'Europe/London',

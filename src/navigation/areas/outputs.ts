@@ -1,5 +1,16 @@
+import { StoredOutputScreen } from '../../screens/outputs/StoredOutputScreen';
 import type { ScreenDefinition } from '../types';
 
-export type OutputsParams = Record<never, undefined>;
+export type OutputsParams = {
+  StoredOutput: { outputId: string; title?: string };
+};
 
-export const outputsScreens: ScreenDefinition[] = [];
+export const outputsScreens: ScreenDefinition[] = [
+  {
+    name: 'StoredOutput',
+    title: 'Document',
+    path: 'documents/:outputId',
+    component: StoredOutputScreen,
+    access: 'everyone',
+  },
+];

@@ -6,6 +6,9 @@ import type { Invoice } from '../invoices/types';
 export interface OutputOrganisation {
   name: string;
   address: string;
+  phone: string;
+  email: string;
+  taxNumber: string;
   logo: Uint8Array | null;
   locale: string;
   timeZone: string;

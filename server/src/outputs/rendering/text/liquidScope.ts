@@ -52,10 +52,10 @@ function createFormScope(form: OutputForm, organisation: OutputOrganisation): ob
 
 /** Returns the plain data that a custom template reads; docs/outputs.md describes it. */
 export function createLiquidScope({ format, organisation, forms, merge }: RenderRequest): object {
-  const { name, address, timeZone, currency } = organisation;
+  const { name, address, phone, email, taxNumber, timeZone, currency } = organisation;
   const formScopes = forms.map(form => createFormScope(form, organisation));
   return {
-    organisation: { name, address, timeZone, currency },
+    organisation: { name, address, phone, email, taxNumber, timeZone, currency },
     extra: Object.fromEntries(format.extraData.map(item => [item.name, item.value])),
     form: formScopes.at(-1),
     forms: formScopes,

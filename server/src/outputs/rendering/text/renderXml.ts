@@ -94,8 +94,16 @@ function addForm(parent: XMLElement, form: OutputForm, organisation: OutputOrgan
 export function renderXml({ format, organisation, forms, merge }: RenderRequest): string {
   const options = { encoding: 'UTF-8', invalidCharReplacement: '' };
   const root = xmlbuilder.create('output', options).attribute('version', XML_STRUCTURE_VERSION);
-  const { name, address, timeZone, currency } = organisation;
-  addProperties(root.element('organisation'), { name, address, timeZone, currency });
+  const { name, address, phone, email, taxNumber, timeZone, currency } = organisation;
+  addProperties(root.element('organisation'), {
+    name,
+    address,
+    phone,
+    email,
+    taxNumber,
+    timeZone,
+    currency,
+  });
   if (merge) {
     addProperties(root.element('merge'), merge);
   }

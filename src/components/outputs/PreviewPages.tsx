@@ -1,0 +1,60 @@
+import { ActivityIndicator, Image, View } from 'react-native';
+import { colors } from '../../config/theme';
+import type { PreviewState } from '../../hooks/outputs/useOutputPreview';
+import { formatCount } from '../../utils/format';
+import { describeOutputError, getOutputErrorTexts } from '../../utils/outputs/describeOutputError';
+import { AppText, Banner, Button, ErrorState } from '../base';
+import { styles } from './PreviewPages.styles';
+
+/** An output as sheets of paper, or as text. It does not scroll by itself. */
+export function PreviewPages({ preview }: { preview: PreviewState }): React.JSX.Element {
+  const { data, error, isFetching } = preview;
+
+  if (data === undefined) {
+    return error && !isFetching ? (
+      <ErrorState error={error} errorTexts={getOutputErrorTexts(error)} onRetry={preview.refetch} />
+    ) : (
+      <View style={[styles.sheet, styles.placeholder]}>
+        <ActivityIndicator color={colors.primary} aria-label="Preparing the preview" />
+        <AppText color="muted">Preparing the preview…</AppText>
+      </View>
+    );
+  }
+
+  const remainingPageCount = data.pageCount - data.pages.length;
+  return (
+    <View style={[styles.pages, isFetching && styles.outdated]} aria-busy={isFetching}>
+      {data.pages.map((page, index) => (
+        <View key={index} style={[styles.sheet, { aspectRatio: page.width / page.height }]}>
+          <Image
+            source={{ uri: page.uri }}
+            aria-label={`Page ${index + 1} of ${data.pageCount}`}
+            fadeDuration={0}
+            style={styles.image}
+          />
+        </View>
+      ))}
+      {data.text !== null && (
+        <View style={[styles.sheet, styles.textSheet]}>
+          <AppText selectable color={data.text === '' ? 'muted' : 'text'} style={styles.code}>
+            {data.text || 'The file is empty.'}
+          </AppText>
+        </View>
+      )}
+      {data.isTextTruncated && (
+        <AppText variant="caption" color="muted" style={styles.caption}>
+          This is the start of the file.
+        </AppText>
+      )}
+      {Boolean(error) && <Banner isInline tone="danger" message={describeOutputError(error)} />}
+      {remainingPageCount > 0 && (
+        <Button
+          label={`Show more (${formatCount(remainingPageCount, 'page')} left)`}
+          variant="secondary"
+          isLoading={isFetching}
+          onPress={preview.loadMorePages}
+        />
+      )}
+    </View>
+  );
+}
