@@ -1,4 +1,5 @@
 import type { Backend } from '../stack/backend';
+import { drawLogoPng } from './logo';
 import { seedOpenForms } from './openForms';
 import { createOrganisation, findOrganisation, type Organisation } from './organisation';
 import { seedSubmittedForms } from './submittedForms';
@@ -13,16 +14,39 @@ async function addTemplates(organisation: Organisation): Promise<DemoOrganisatio
   return { ...organisation, templates: await loadTemplates(organisation.users.admin.api) };
 }
 
+async function seedReport({ users, templates }: DemoOrganisation): Promise<void> {
+  await users.office.api.post('/reports', {
+    body: {
+      name: 'Service takings',
+      definition: {
+        templateId: templates.serviceReport.id,
+        period: 'last30Days',
+        statuses: ['completed', 'awaitingApproval'],
+        columnKeys: [
+          'form.submittedAt',
+          'form.submittedBy',
+          'text.customer',
+          'text.work_order',
+          'number.total',
+        ],
+      },
+    },
+  });
+}
+
 async function seedDemoOrganisation(
   backend: Backend,
   emailDomain: string,
 ): Promise<DemoOrganisation> {
   const organisation = await createOrganisation(backend, emailDomain);
+  const logo = { bytes: await drawLogoPng(), contentType: 'image/png' };
+  await organisation.users.admin.api.uploadWithPut('/organisation/logo', logo);
   await seedTemplates(organisation);
   const demo = await addTemplates(organisation);
   await seedWorkflows(demo, demo.templates);
   await seedSubmittedForms(demo);
   await seedOpenForms(demo);
+  await seedReport(demo);
   return demo;
 }
 

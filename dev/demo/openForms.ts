@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { CUSTOMERS, type CustomerKey } from './catalog';
 import type { DemoOrganisation } from './demoOrganisation';
 import { FormFiller } from './FormFiller';
@@ -62,11 +63,18 @@ export async function seedOpenForms({
   }).handOver(users.field, 'I was called away. The plant room key is at reception.');
 
   for (const { engineer, customer, workOrder, daysUntilDue, fault } of JOBS) {
-    await new FormFiller(users.office, templates.serviceReport, {
-      ...getCustomerValues(customer, emailDomain),
-      visit_date: getDueDate(daysUntilDue),
-      work_order: workOrder,
-      reported_fault: fault,
-    }).handOver(users[engineer], 'Please ring the site before you set off.');
+    await users.office.api.post('/dispatch/forms', {
+      body: {
+        id: randomUUID(),
+        templateId: templates.serviceReport.id,
+        assigneeId: users[engineer].id,
+        dueDate: getDueDate(daysUntilDue),
+        values: {
+          ...getCustomerValues(customer, emailDomain),
+          work_order: workOrder,
+          reported_fault: fault,
+        },
+      },
+    });
   }
 }
