@@ -185,6 +185,11 @@ CREATE TABLE "forms" (
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "worker_heartbeats" (
+	"worker_id" text PRIMARY KEY NOT NULL,
+	"reported_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "lookup_lists" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -213,6 +218,8 @@ CREATE TABLE "organisations" (
 	"currency" text DEFAULT 'USD' NOT NULL,
 	"locale" text DEFAULT 'en-US' NOT NULL,
 	"logo_updated_at" timestamp (3) with time zone,
+	"details_saved_at" timestamp (3) with time zone,
+	"is_setup_dismissed" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint

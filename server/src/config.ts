@@ -13,6 +13,7 @@ const configSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
   WORKER_CONCURRENCY: z.coerce.number().int().min(1).default(8),
+  WORKER_TIMEOUT_SECONDS: z.coerce.number().int().min(1).default(60),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   CONSOLE_DIRECTORY: z.string().default(DEFAULT_CONSOLE_DIRECTORY),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

@@ -10,8 +10,9 @@ await runCommand(async () => {
   const { logger } = dependencies;
   const server = await startServer(dependencies);
 
-  const signal = await new Promise(resolve => {
+  const signal = await new Promise((resolve, reject) => {
     process.on('SIGTERM', resolve).on('SIGINT', resolve);
+    server.workerExit?.then(() => reject(new Error('The job worker stopped')), reject);
   });
   logger.info({ signal }, 'Shutting down');
   setTimeout(() => {

@@ -16,6 +16,8 @@ const IDLE_CLOSE_INTERVAL_MS = 100;
 
 export interface RunningServer {
   port: number;
+  /** Settles if the worker ends by itself; the process should then exit and be restarted. */
+  workerExit: Promise<void> | null;
   /** Stops accepting work, waits for running requests and jobs, and closes the dependencies. */
   stopServer(): Promise<void>;
 }
@@ -42,6 +44,7 @@ export async function startServer(dependencies: Dependencies): Promise<RunningSe
 
   return {
     port,
+    workerExit: worker?.promise ?? null,
     async stopServer() {
       // `close` leaves a connection open if it becomes idle only afterwards.
       const timer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CLOSE_INTERVAL_MS);

@@ -47,8 +47,7 @@ export async function createAccountCode(
   await db
     .insert(accountCodes)
     .values({ codeHash: hashCode(config, code), userId: user.id, expiresAt });
-  // A fragment is not sent to the server, so the code stays out of proxy logs.
-  const link = `${config.PUBLIC_URL}/app/set-password#${code}`;
+  const link = `${config.PUBLIC_URL}/app/set-password?code=${code}`;
   return { code, link, expiresAt: expiresAt.toISOString() };
 }
 

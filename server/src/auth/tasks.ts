@@ -35,7 +35,7 @@ async function sendAccountEmail(
       `Hello ${user.displayName},`,
       wording.introduction,
       `Choose your password here:\n${link}`,
-      `Or open the Triplicate app, tap "I have a code" and enter:\nServer: ${config.PUBLIC_URL}\nCode: ${code}`,
+      `Or open the Triplicate app, tap "I have an invitation" and enter:\nServer: ${config.PUBLIC_URL}\nCode: ${code}`,
       `The code works once and expires in ${formatDistanceToNowStrict(expiresAt)}.`,
     ].join('\n\n'),
   });

@@ -1,9 +1,11 @@
-import { run, type Runner, type RunnerOptions } from 'graphile-worker';
+import { EventEmitter } from 'node:events';
+import { run, type Runner, type RunnerOptions, type WorkerEvents } from 'graphile-worker';
 import { createAuthTasks } from '../auth/tasks';
 import { createDeliveryWorker } from '../delivery/tasks';
 import type { Dependencies } from '../dependencies';
 import { createOutputTasks } from '../outputs/tasks';
 import { createJobLogger } from './jobLogger';
+import { startJobRecovery } from './recovery';
 
 export function getRunnerOptions(dependencies: Dependencies): RunnerOptions {
   const delivery = createDeliveryWorker(dependencies);
@@ -21,8 +23,11 @@ export function getRunnerOptions(dependencies: Dependencies): RunnerOptions {
 }
 
 export function startWorker(dependencies: Dependencies): Promise<Runner> {
+  const events = new EventEmitter() as WorkerEvents;
+  events.once('pool:release', startJobRecovery(dependencies, events));
   return run({
     ...getRunnerOptions(dependencies),
+    events,
     concurrency: dependencies.config.WORKER_CONCURRENCY,
     parsedCronItems: [],
   });

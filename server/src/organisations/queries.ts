@@ -20,7 +20,7 @@ export async function findOrganisationLogo(db: Database, orgId: string): Promise
 }
 
 export function toOrganisation(row: OrganisationRow): Organisation {
-  const { createdAt, logoUpdatedAt, ...details } = row;
+  const { createdAt, detailsSavedAt, isSetupDismissed, logoUpdatedAt, ...details } = row;
   return { ...details, logoUpdatedAt: logoUpdatedAt?.toISOString() ?? null };
 }
 
@@ -31,7 +31,7 @@ export async function updateOrganisation(
 ): Promise<OrganisationRow> {
   const [organisation] = await db
     .update(organisations)
-    .set(details)
+    .set({ ...details, detailsSavedAt: new Date() })
     .where(eq(organisations.id, orgId))
     .returning();
   return organisation;

@@ -18,7 +18,14 @@ import {
   toOrganisation,
   updateOrganisation,
 } from './queries';
-import { organisationDetailsSchema, organisationSchema } from './schemas';
+import { getRegionalChoices } from './regionalChoices';
+import {
+  organisationDetailsSchema,
+  organisationSchema,
+  regionalChoicesSchema,
+  setupProgressSchema,
+} from './schemas';
+import { dismissSetup, getSetupProgress } from './setup';
 
 export function registerOrganisationRoutes(app: App, { db }: Dependencies): void {
   app.openapi(
@@ -99,6 +106,45 @@ export function registerOrganisationRoutes(app: App, { db }: Dependencies): void
     }),
     async context => {
       await replaceLogo(db, context.var.user.orgId, null);
+      return context.body(null, 204);
+    },
+  );
+
+  app.openapi(
+    defineRoute({
+      method: 'get',
+      path: '/organisation/regional-choices',
+      operationId: 'getRegionalChoices',
+      summary: 'List the time zones, currencies and locales to choose from',
+      access: ADMIN_ROLES,
+      responses: { 200: jsonResponse(regionalChoicesSchema) },
+    }),
+    context => context.json(getRegionalChoices(), 200),
+  );
+
+  app.openapi(
+    defineRoute({
+      method: 'get',
+      path: '/organisation/setup',
+      operationId: 'getSetupProgress',
+      summary: 'Get the state of the first-run checklist',
+      access: ADMIN_ROLES,
+      responses: { 200: jsonResponse(setupProgressSchema) },
+    }),
+    async context => context.json(await getSetupProgress(db, context.var.user), 200),
+  );
+
+  app.openapi(
+    defineRoute({
+      method: 'post',
+      path: '/organisation/setup/dismiss',
+      operationId: 'dismissSetup',
+      summary: 'Hide the first-run checklist for all administrators',
+      access: ADMIN_ROLES,
+      responses: { 204: noContentResponse },
+    }),
+    async context => {
+      await dismissSetup(db, context.var.user.orgId);
       return context.body(null, 204);
     },
   );

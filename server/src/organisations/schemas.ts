@@ -43,5 +43,26 @@ export const organisationSchema = z
   })
   .openapi('Organisation');
 
+export const setupProgressSchema = z
+  .object({
+    hasDetails: z.boolean(),
+    hasTemplate: z.boolean(),
+    hasCoworker: z.boolean(),
+    hasWorkflow: z.boolean(),
+    hasSubmittedForm: z.boolean(),
+    isDismissed: z.boolean(),
+  })
+  .openapi('SetupProgress');
+
+const choicesSchema = z.array(
+  z.object({ value: z.string(), label: z.string(), description: z.string().optional() }),
+);
+
+export const regionalChoicesSchema = z
+  .object({ timeZones: choicesSchema, currencies: choicesSchema, locales: choicesSchema })
+  .openapi('RegionalChoices');
+
+export type SetupProgress = z.infer<typeof setupProgressSchema>;
+export type RegionalChoices = z.infer<typeof regionalChoicesSchema>;
 export type Organisation = z.infer<typeof organisationSchema>;
 export type OrganisationDetails = z.infer<typeof organisationDetailsSchema>;

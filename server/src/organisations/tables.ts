@@ -1,4 +1,4 @@
-import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { bytea, instant } from '../database/columns';
 
 export const organisations = pgTable('organisations', {
@@ -14,6 +14,9 @@ export const organisations = pgTable('organisations', {
   locale: text().notNull().default('en-US'),
   /** Null without a logo. */
   logoUpdatedAt: instant(),
+  /** Null until an administrator has confirmed the defaults above. */
+  detailsSavedAt: instant(),
+  isSetupDismissed: boolean().notNull().default(false),
   createdAt: instant().notNull().defaultNow(),
 });
 

@@ -50,7 +50,7 @@ export async function assertActiveRecipients(
     .select({ id: users.id })
     .from(users)
     .where(and(inArray(users.id, [...new Set(userIds)]), eq(users.orgId, orgId), users.active))
-    .for('key share');
+    .for('share');
   const activeIds = new Set(recipients.map(({ id }) => id));
   const userId = userIds.find(id => !activeIds.has(id));
   if (userId) {

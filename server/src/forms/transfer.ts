@@ -1,0 +1,38 @@
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import type { Database, Transaction } from '../database/connection';
+import { addFormEvents } from './events';
+import { forms, isOpenForm } from './tables';
+
+function isOpenFormOf(userId: string): SQL | undefined {
+  return and(isOpenForm, or(eq(forms.assigneeId, userId), eq(forms.ownerId, userId)));
+}
+
+export function countOpenForms(db: Database, userId: string): Promise<number> {
+  return db.$count(forms, isOpenFormOf(userId));
+}
+
+/** Moves a user's part in each open form, as its owner, its assignee or both, to another user. */
+export async function transferOpenForms(
+  transaction: Transaction,
+  { fromUserId, toUserId, actorId }: { fromUserId: string; toUserId: string; actorId: string },
+): Promise<void> {
+  const change = { syncRev: sql`${forms.syncRev} + 1`, updatedAt: new Date() };
+  const reassignedForms = await transaction
+    .update(forms)
+    .set({ ...change, status: 'assigned', assigneeId: toUserId, sentById: actorId, note: null })
+    .where(and(isOpenForm, eq(forms.assigneeId, fromUserId)))
+    .returning({ formId: forms.id });
+  await transaction
+    .update(forms)
+    .set({ ...change, ownerId: toUserId })
+    .where(and(isOpenForm, eq(forms.ownerId, fromUserId)));
+  await addFormEvents(
+    transaction,
+    reassignedForms.map(({ formId }) => ({
+      formId,
+      kind: 'reassigned',
+      userId: actorId,
+      targetUserId: toUserId,
+    })),
+  );
+}
