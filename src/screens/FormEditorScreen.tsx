@@ -113,7 +113,7 @@ function FormEditor({ formId, session, summary, navigation }: FormEditorProps): 
   );
   const menu = (
     <ActionMenu
-      title="this form"
+      title={getFormHeading(summary)}
       actions={[
         { label: 'Go to section', icon: 'list', onPress: () => setDialog('sections') },
         canAssign && {

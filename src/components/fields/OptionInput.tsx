@@ -18,13 +18,6 @@ function fitsButtons({ options, isGridCell }: FormInput): boolean {
   );
 }
 
-export function openOptionDialog(input: FormInput): void {
-  input.openDialog({
-    kind: input.definition.lookup ? 'lookup' : 'options',
-    address: input.address,
-  });
-}
-
 /** A few short options are one-tap buttons; longer lists and lookup lists open a picker. */
 export function OptionInput({ input }: { input: FormInput }): React.JSX.Element {
   const { definition, value } = input;
@@ -34,7 +27,7 @@ export function OptionInput({ input }: { input: FormInput }): React.JSX.Element 
         input={input}
         placeholder={definition.lookup ? 'Search' : 'Choose'}
         icon={definition.lookup ? 'search' : 'expand-more'}
-        onPress={() => openOptionDialog(input)}
+        onPress={() => input.openDialog({ kind: 'options', address: input.address })}
       />
     );
   }

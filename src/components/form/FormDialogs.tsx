@@ -1,19 +1,11 @@
 import { useEffect } from 'react';
-import { ConfirmDialog, OptionPicker } from '../base';
+import { ConfirmDialog } from '../base';
 import { PhotoDialog } from '../photos/PhotoDialog';
 import { ClearSignatureDialog, LockedFieldDialog } from '../signature/LockDialogs';
 import { SignatureDialog } from '../signature/SignatureDialog';
 import { removeTableRow } from '../tables/tableEdits';
+import { ChoiceDialog } from './ChoiceDialog';
 import { useFormViewContext, useSessionSelector, useViewSelector } from './FormViewContext';
-import type { InputAddress } from './formViewStore';
-import {
-  commitInputValue,
-  getInputDefinition,
-  getInputState,
-  getSelectedValues,
-  isMultiSelect,
-  toggleOption,
-} from './inputs';
 
 export interface SendBackOffer {
   ownerName: string;
@@ -36,7 +28,7 @@ export function FormDialogs({ sendBack }: { sendBack?: SendBackOffer }): React.R
 
   switch (dialog?.kind) {
     case 'options':
-      return <OptionDialog address={dialog.address} onClose={onClose} />;
+      return <ChoiceDialog address={dialog.address} onClose={onClose} />;
     case 'photo':
       return (
         <PhotoDialog
@@ -71,38 +63,4 @@ export function FormDialogs({ sendBack }: { sendBack?: SendBackOffer }): React.R
     default:
       return null;
   }
-}
-
-function OptionDialog({
-  address,
-  onClose,
-}: {
-  address: InputAddress;
-  onClose: () => void;
-}): React.JSX.Element {
-  const { session } = useFormViewContext();
-  const inputState = useSessionSelector(state => getInputState(state.formState, address));
-  const definition = getInputDefinition(session, address);
-  const value = inputState?.value ?? null;
-  const isMultiple = isMultiSelect(definition);
-  return (
-    <OptionPicker
-      title={definition.label}
-      options={(inputState?.options ?? []).map(({ value: optionValue, label }) => ({
-        value: optionValue,
-        label,
-      }))}
-      selectedValues={getSelectedValues(value)}
-      isMultiple={isMultiple}
-      emptyMessage="No option applies to your other answers yet."
-      onSelect={optionValue =>
-        commitInputValue(
-          session,
-          address,
-          isMultiple ? toggleOption(definition, value, optionValue) : optionValue,
-        )
-      }
-      onClose={onClose}
-    />
-  );
 }

@@ -9,7 +9,7 @@ export interface InputAddress {
 
 /** The dialogs are owned by the view, because virtualisation can unmount the field. */
 export type FormDialog =
-  | { kind: 'options' | 'lookup'; address: InputAddress }
+  | { kind: 'options'; address: InputAddress }
   | { kind: 'photo'; fieldId: string; photoId: string; isAnnotating: boolean }
   | { kind: 'signature' | 'clearSignature' | 'locked' | 'pageField'; fieldId: string }
   | { kind: 'removeRow'; fieldId: string; rowId: string };
