@@ -1,14 +1,17 @@
 import {
   applyFieldChange,
   applySignature,
+  getExceededLimit,
   getField,
   getFieldState,
   getSigningBlockerIds,
   hashLockedValues,
   isFieldLocked,
   isLockingSignature,
+  isValueShapeValid,
   LIMITS,
   type CompiledTemplate,
+  type Field,
   type FieldValue,
   type FormState,
   type PhotoValue,
@@ -45,6 +48,17 @@ function sumPhotoBytes(state: FormState): number {
     .filter(field => field.type === 'photo')
     .flatMap(field => getPhotos(state, field.id))
     .reduce((sum, photo) => sum + photo.byteCount, 0);
+}
+
+/** An audit entry cannot be corrected, so a value that the server refuses must never get one. */
+function isEnterable(field: Field | undefined, value: FieldValue | null): boolean {
+  if (!field || field.type === 'signature') {
+    return false;
+  }
+  const isEmpty = value === null || value === '';
+  return (
+    isEmpty || (isValueShapeValid(field, value) && getExceededLimit(field, value) !== 'textLength')
+  );
 }
 
 /** The editing rules that stored forms, trials and read-only views share. */
@@ -88,7 +102,7 @@ export function createEditSession(options: EditSessionOptions): EditSession {
   }
 
   function setValue(fieldId: string, value: FieldValue | null): void {
-    if (!canEdit(fieldId) || getField(template, fieldId)?.type === 'signature') {
+    if (!canEdit(fieldId) || !isEnterable(getField(template, fieldId), value)) {
       return;
     }
     if (uncommittedFieldId !== fieldId) {

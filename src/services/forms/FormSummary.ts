@@ -22,6 +22,8 @@ export type FormNotice =
 /** `code` is that of an `ApiError`, `storageFailed`, `attachmentUnreadable` or `unexpected`. */
 export interface SyncError {
   code: string;
+  /** Technical text, for a code that this version of the app does not know. */
+  message: string;
   details: unknown;
   /** The server rejected the content, so the form needs a correction. */
   isRefusal: boolean;

@@ -88,8 +88,21 @@ class FormPush {
       if (isRefusal(error)) {
         this.clearRequest();
       }
+      if (hasErrorCode(error, 'attachmentMissing')) {
+        this.scheduleUploads((error.details as { attachmentIds: string[] }).attachmentIds);
+      }
       throw error;
     }
+  }
+
+  /** The server can lack an acknowledged upload after it is restored from a backup. */
+  private scheduleUploads(attachmentIds: string[]): void {
+    this.run.context.forms.updateForm(this.formId, form => ({
+      ...form,
+      attachments: form.attachments.map(attachment =>
+        attachmentIds.includes(attachment.id) ? { ...attachment, isUploaded: false } : attachment,
+      ),
+    }));
   }
 
   private clearRequest(): void {

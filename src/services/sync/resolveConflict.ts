@@ -1,7 +1,9 @@
 import {
   areValuesEqual,
+  getAttachmentReferences,
   getInvalidFieldIds,
   getMissingFieldIds,
+  getOwnValue,
   mergeFormValues,
   type MergeResult,
 } from '@triplicate/form-engine';
@@ -102,6 +104,15 @@ function storeConflictCopy({ run, template, local }: Conflict, reason: ConflictR
   return copy.id;
 }
 
+/** Only the owner may do so, and the form may have had another owner when it was cleared. */
+function removesSignature({ template, server }: Conflict, merge: Merge): boolean {
+  return getAttachmentReferences(template.compiled, server.values).some(
+    ({ kind, fieldId }) =>
+      kind === 'signature' &&
+      !areValuesEqual(getOwnValue(server.values, fieldId), getOwnValue(merge.values, fieldId)),
+  );
+}
+
 function getConflictReason(server: FormDetail): ConflictReason {
   if (server.deleted) {
     return 'deleted';
@@ -138,6 +149,9 @@ export function resolveConflict(
     const merge = mergeFormValues(template.compiled, base, local.values, server.values);
     if (merge.status === 'bothSigned') {
       return storeConflictCopy(conflict, 'bothSigned');
+    }
+    if (server.ownerId !== userId && removesSignature(conflict, merge)) {
+      return storeConflictCopy(conflict, 'reassigned');
     }
     storeMerge(conflict, merge);
   } else if (hasWorkToKeep(conflict)) {

@@ -23,8 +23,9 @@ export function isRefusal(error: unknown): error is ApiError {
 
 export function toSyncError(error: unknown): SyncError {
   if (error instanceof ApiError) {
-    return { code: error.code, details: error.details, isRefusal: isRefusal(error) };
+    const { code, message, details } = error;
+    return { code, message, details, isRefusal: isRefusal(error) };
   }
   const code = error instanceof LocalSyncError ? error.code : 'unexpected';
-  return { code, details: { message: String(error) }, isRefusal: false };
+  return { code, message: String(error), details: null, isRefusal: false };
 }
