@@ -33,11 +33,6 @@ export function getLineHeight(style: TextStyle): number {
   return style.size * LINE_HEIGHT_RATIO;
 }
 
-/** Returns the distance from the top of a line to its baseline. */
-export function getBaselineOffset(style: TextStyle): number {
-  return style.size * BASELINE_RATIO;
-}
-
 function setFont(pdf: Pdf, font: Font, size: number): Pdf {
   // pdfkit accepts a parsed fontkit font; @types/pdfkit does not declare that overload.
   return pdf.font(font as unknown as Buffer, size);
@@ -101,7 +96,7 @@ export function createLineBlock(pdf: Pdf, line: TextLine, style: TextStyle, widt
       let runX = x + (align === 'center' ? freeWidth / 2 : freeWidth);
       pdf.fillColor(style.color);
       for (const run of getVisualRuns(line.text, style.isBold ?? false, line.isRightToLeft)) {
-        setFont(pdf, run.font, style.size).text(run.text, runX, y + getBaselineOffset(style), {
+        setFont(pdf, run.font, style.size).text(run.text, runX, y + style.size * BASELINE_RATIO, {
           lineBreak: false,
           baseline: 'alphabetic',
         });

@@ -1,14 +1,17 @@
+import { useState } from 'react';
 import { ActivityIndicator, Image, View } from 'react-native';
 import { colors } from '../../config/theme';
 import type { PreviewState } from '../../hooks/outputs/useOutputPreview';
 import { formatCount } from '../../utils/format';
 import { describeOutputError, getOutputErrorTexts } from '../../utils/outputs/describeOutputError';
-import { AppText, Banner, Button, ErrorState } from '../base';
+import { AppText, Banner, Button, ErrorState, Touchable } from '../base';
+import { PageViewer } from './PageViewer';
 import { styles } from './PreviewPages.styles';
 
 /** An output as sheets of paper, or as text. It does not scroll by itself. */
 export function PreviewPages({ preview }: { preview: PreviewState }): React.JSX.Element {
   const { data, error, isFetching } = preview;
+  const [enlargedIndex, setEnlargedIndex] = useState<number | null>(null);
 
   if (data === undefined) {
     return error && !isFetching ? (
@@ -22,18 +25,31 @@ export function PreviewPages({ preview }: { preview: PreviewState }): React.JSX.
   }
 
   const remainingPageCount = data.pageCount - data.pages.length;
+  const getPageTitle = (index: number): string => `Page ${index + 1} of ${data.pageCount}`;
   return (
     <View style={[styles.pages, isFetching && styles.outdated]} aria-busy={isFetching}>
       {data.pages.map((page, index) => (
-        <View key={index} style={[styles.sheet, { aspectRatio: page.width / page.height }]}>
+        <Touchable
+          key={index}
+          aria-label={`Enlarge ${getPageTitle(index).toLowerCase()}`}
+          onPress={() => setEnlargedIndex(index)}
+          style={[styles.sheet, { aspectRatio: page.width / page.height }]}
+        >
           <Image
             source={{ uri: page.uri }}
-            aria-label={`Page ${index + 1} of ${data.pageCount}`}
+            aria-label={getPageTitle(index)}
             fadeDuration={0}
             style={styles.image}
           />
-        </View>
+        </Touchable>
       ))}
+      {enlargedIndex !== null && data.pages[enlargedIndex] && (
+        <PageViewer
+          title={getPageTitle(enlargedIndex)}
+          page={data.pages[enlargedIndex]}
+          onClose={() => setEnlargedIndex(null)}
+        />
+      )}
       {data.text !== null && (
         <View style={[styles.sheet, styles.textSheet]}>
           <AppText selectable color={data.text === '' ? 'muted' : 'text'} style={styles.code}>

@@ -3,28 +3,58 @@ import {
   buildStrokePath,
   getAnnotationSizes,
   SIGNATURE_INK_COLOR,
+  type Annotation,
   type PageRect,
   type PhotoValue,
   type SignatureDrawing,
 } from '@triplicate/form-engine';
 
 import { openImage } from '../../../pdf/images';
-import { createTextBlocks, drawBlocks, getBaselineOffset, type Pdf } from '../../../pdf/text';
+import {
+  createLineBlock,
+  createTextBlocks,
+  drawBlocks,
+  getBlocksHeight,
+  measureText,
+  wrapText,
+  type Pdf,
+} from '../../../pdf/text';
 import { PDF_COLORS, TEXT_STYLES } from '../../../pdf/theme';
 
 const SIGNATURE_LINE_WIDTH = 1.1;
+const MAX_LABEL_WIDTH_SHARE = 0.9;
 const PHOTO_CORNER_RADIUS = 3;
+
+/** As in the app: a filled box centred on the label's point, and shifted to stay on the photo. */
+function drawLabel(
+  pdf: Pdf,
+  label: Extract<Annotation, { kind: 'label' }>,
+  photo: PhotoValue,
+  fontSize: number,
+): void {
+  const color = label.color === 'yellow' ? PDF_COLORS.text : PDF_COLORS.white;
+  const style = { size: fontSize, color, isBold: true };
+  const lines = wrapText(pdf, label.text, style, photo.width * MAX_LABEL_WIDTH_SHARE - fontSize);
+  const textWidth = Math.max(...lines.map(line => measureText(pdf, line.text, style)));
+  const blocks = lines.map(line => createLineBlock(pdf, line, style, textWidth));
+  const width = textWidth + fontSize;
+  const height = getBlocksHeight(blocks) + fontSize / 2;
+  const x = Math.max(0, Math.min(label.x - width / 2, photo.width - width));
+  const y = Math.max(0, Math.min(label.y - height / 2, photo.height - height));
+  pdf.roundedRect(x, y, width, height, fontSize / 3).fill(ANNOTATION_COLORS[label.color]);
+  drawBlocks(blocks, x + fontSize / 2, y + fontSize / 4);
+}
 
 function drawAnnotations(pdf: Pdf, photo: PhotoValue): void {
   const { strokeWidth, fontSize } = getAnnotationSizes(photo);
   for (const annotation of photo.annotations) {
-    const color = ANNOTATION_COLORS[annotation.color];
     if (annotation.kind === 'stroke') {
-      pdf.path(buildStrokePath(annotation.points)).lineWidth(strokeWidth).stroke(color);
+      pdf
+        .path(buildStrokePath(annotation.points))
+        .lineWidth(strokeWidth)
+        .stroke(ANNOTATION_COLORS[annotation.color]);
     } else {
-      const style = { size: fontSize, color, isBold: true, align: 'left' } as const;
-      const blocks = createTextBlocks(pdf, annotation.text, style, Infinity);
-      drawBlocks(blocks, annotation.x, annotation.y - getBaselineOffset(style));
+      drawLabel(pdf, annotation, photo, fontSize);
     }
   }
 }
