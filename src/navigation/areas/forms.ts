@@ -3,6 +3,7 @@ import { InboxScreen } from '../../screens/InboxScreen';
 import { NewFormScreen } from '../../screens/NewFormScreen';
 import { SettingsScreen } from '../../screens/SettingsScreen';
 import { SignInScreen } from '../../screens/SignInScreen';
+import { SubmittedFormScreen } from '../../screens/SubmittedFormScreen';
 import { SubmittedScreen } from '../../screens/SubmittedScreen';
 import type { ScreenDefinition } from '../types';
 
@@ -11,6 +12,7 @@ export type FormsParams = {
   Inbox: undefined;
   NewForm: undefined;
   Submitted: undefined;
+  SubmittedForm: { formId: string };
   Settings: undefined;
 };
 
@@ -44,6 +46,13 @@ export const formsScreens: ScreenDefinition[] = [
     component: SubmittedScreen,
     access: 'everyone',
     menuItem: { icon: 'archive', group: 'work', order: 40 },
+  },
+  {
+    name: 'SubmittedForm',
+    title: 'Submitted form',
+    path: 'submitted/:formId',
+    component: SubmittedFormScreen,
+    access: 'everyone',
   },
   {
     name: 'Settings',

@@ -1,0 +1,99 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { View } from 'react-native';
+import {
+  Badge,
+  Button,
+  PillGroup,
+  QueryView,
+  Screen,
+  ScreenScroll,
+  showToast,
+  type Option,
+} from '../components/base';
+import { FormDeliveries } from '../components/delivery/FormDeliveries';
+import { FormView } from '../components/form/FormView';
+import { FormHistoryView } from '../components/history/FormHistoryView';
+import { OfflineBanner } from '../components/status/OfflineBanner';
+import { STATUS_APPEARANCES } from '../config/labels';
+import { useFormView } from '../hooks/useFormView';
+import { useLayout } from '../hooks/useLayout';
+import { useWorkspace } from '../hooks/useWorkspace';
+import type { ScreenProps } from '../navigation/types';
+import { describeError } from '../utils/describeError';
+import { getFormHeading, getFormSubheading } from '../utils/describeForm';
+import { formatRelativeDateTime, joinDetails } from '../utils/format';
+import { FormOutputsCard } from './outputs/FormOutputsCard';
+import { styles } from './SubmittedFormScreen.styles';
+
+type Tab = 'answers' | 'documents' | 'history';
+
+const TABS: Option<Tab>[] = [
+  { value: 'answers', label: 'Answers' },
+  { value: 'documents', label: 'Documents' },
+  { value: 'history', label: 'History' },
+];
+
+const ERROR_TEXTS = { offline: 'This form is not stored on this device. Connect to open it.' };
+
+export function SubmittedFormScreen({
+  route,
+  navigation,
+}: ScreenProps<'SubmittedForm'>): React.JSX.Element {
+  const { formId } = route.params;
+  const workspace = useWorkspace();
+  const { isPhone, gutter } = useLayout();
+  const formView = useFormView(formId);
+  const summary = formView.data?.summary;
+  const [tab, setTab] = useState<Tab>('answers');
+  const createFollowUp = useMutation({
+    mutationFn: () => workspace.createFollowUp(formId),
+    onSuccess: draftId => navigation.navigate('FormEditor', { formId: draftId }),
+    onError: error => showToast('danger', 'No follow-up was created', describeError(error)),
+  });
+  const followUpButton = summary && (
+    <Button
+      label="Create follow-up"
+      icon="post-add"
+      isLoading={createFollowUp.isPending}
+      onPress={createFollowUp.mutate}
+      style={isPhone && styles.footerButton}
+    />
+  );
+
+  return (
+    <Screen
+      title={summary ? getFormHeading(summary) : 'Submitted form'}
+      subtitle={
+        summary &&
+        joinDetails(
+          getFormSubheading(summary),
+          summary.submittedAt && `Submitted ${formatRelativeDateTime(summary.submittedAt)}`,
+        )
+      }
+      onBack={navigation.goBack}
+      actions={!isPhone && followUpButton}
+      footer={isPhone && followUpButton}
+      banner={<OfflineBanner message="Documents need a connection." />}
+    >
+      <QueryView query={formView} errorTexts={ERROR_TEXTS}>
+        {({ session, summary: { status, templateName } }) => (
+          <>
+            <View style={[styles.toolbar, { paddingHorizontal: gutter }]}>
+              <PillGroup label="View" options={TABS} value={tab} onChange={setTab} />
+              <Badge {...STATUS_APPEARANCES[status]} />
+            </View>
+            {tab === 'answers' && <FormView session={session} title={templateName} />}
+            {tab === 'documents' && (
+              <ScreenScroll>
+                <FormOutputsCard formId={formId} />
+                <FormDeliveries formId={formId} />
+              </ScreenScroll>
+            )}
+            {tab === 'history' && <FormHistoryView formId={formId} />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
