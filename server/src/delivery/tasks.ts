@@ -48,7 +48,3 @@ export function createDeliveryWorker(dependencies: Dependencies): DeliveryWorker
     getForbiddenFlags: () => getRunningTargetIds().filter(isTargetBusy),
   };
 }
-
-export function createDeliveryTasks(dependencies: Dependencies): TaskList {
-  return createDeliveryWorker(dependencies).taskList;
-}

@@ -1,14 +1,14 @@
 import { z } from '@hono/zod-openapi';
 import { LIMITS } from '@triplicate/form-engine';
 import { formValuesSchema } from '../forms/valueSchemas';
+import { boundedArray, idSchema } from '../http/schemas';
 import { definitionSchema } from '../templates/definitionSchema';
 import { ROUTE_REASONS } from './selectRoute';
 
 const MAX_ROUTE_COUNT = 100;
 const MAX_IDS_PER_ROUTE = 20;
 
-const idSchema = z.uuid().toLowerCase();
-const idListSchema = z.array(idSchema).max(MAX_IDS_PER_ROUTE);
+const idListSchema = boundedArray(idSchema, MAX_IDS_PER_ROUTE);
 
 const routeSchema = z
   .object({
@@ -26,7 +26,7 @@ const routeSchema = z
   })
   .openapi('WorkflowRoute');
 
-const routeListSchema = z.array(routeSchema).max(MAX_ROUTE_COUNT);
+const routeListSchema = boundedArray(routeSchema, MAX_ROUTE_COUNT);
 
 export const workflowInputSchema = z
   .object({

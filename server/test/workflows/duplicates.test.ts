@@ -10,7 +10,7 @@ async function createHeldDuplicate() {
   const original = await org.submit();
   const copy = await org.submit({}, org.field, {
     sourceFormId: original.id,
-    sourceKind: 'conflictCopy',
+    isConflictCopy: true,
   });
   return {
     decide: (decision: string) =>
@@ -28,8 +28,9 @@ test('delivers nothing for a held duplicate', async () => {
 test('routes a duplicate once when it is released twice at the same time', async () => {
   const duplicate = await createHeldDuplicate();
 
-  await Promise.all([duplicate.decide('release'), duplicate.decide('release')]);
+  const responses = await Promise.all([duplicate.decide('release'), duplicate.decide('release')]);
 
+  expect(responses.map(response => response.status).sort()).toEqual([200, 409]);
   expect(await duplicate.getDeliveries()).toHaveLength(1);
 });
 

@@ -1,0 +1,173 @@
+import { useNavigation } from '@react-navigation/native';
+import { compileDraftTemplate } from '@triplicate/form-engine';
+import { useMemo, useState } from 'react';
+import { Banner, Button, Dialog, QueryView, Screen, showToast } from '../../components/base';
+import { OfflineBanner } from '../../components/status/OfflineBanner';
+import { UnsavedChangesGuard } from '../../components/status/UnsavedChangesGuard';
+import { RouteEditor } from '../../components/workflow/RouteEditor';
+import { RouteTestBanner } from '../../components/workflow/RouteTestBanner';
+import { RouteTestDialog } from '../../components/workflow/RouteTestDialog';
+import { useLayout } from '../../hooks/useLayout';
+import { useRouteChoices } from '../../hooks/workflow/useRouteChoices';
+import { useWorkflowDraft } from '../../hooks/workflow/useWorkflowDraft';
+import { useRouteTest, useWorkflow, type TestSubject } from '../../hooks/workflow/useWorkflows';
+import type { ScreenProps } from '../../navigation/types';
+import type { Schemas } from '../../services/api/apiTypes';
+import { describeError, getErrorCode } from '../../utils/describeError';
+import { findRouteProblem } from '../../utils/workflow/routeDraft';
+
+const ERROR_TEXTS = {
+  approverInvalid: 'An approver is no longer a manager. Choose another one.',
+  notFound: 'A format or target in these routes has just been deleted. Choose another one.',
+  recipientFieldMissing: 'A target takes its address from a field that this form no longer has.',
+  routeConditionInvalid: 'A condition uses a field that this form no longer has.',
+};
+
+interface WorkflowBuilderProps {
+  workflow: Schemas['Workflow'];
+  reloadWorkflow: () => Promise<Schemas['Workflow'] | undefined>;
+}
+
+function WorkflowBuilder({ workflow, reloadWorkflow }: WorkflowBuilderProps): React.JSX.Element {
+  const { templateId, templateName, definition } = workflow;
+  const navigation = useNavigation();
+  const { isPhone } = useLayout();
+  const template = useMemo(() => compileDraftTemplate(definition), [definition]);
+  const draft = useWorkflowDraft(workflow);
+  const { routes, saving } = draft;
+  const choices = useRouteChoices(templateId, template);
+  const [isChoosingSubject, setIsChoosingSubject] = useState(false);
+  const [subject, setSubject] = useState<TestSubject | null>(null);
+  const test = useRouteTest(templateId, routes, subject);
+  const hasConflict = getErrorCode(saving.error) === 'workflowChanged';
+
+  function saveRoutes(isOverwrite: boolean): void {
+    const invalidRoute = routes.find(
+      (_, index) => findRouteProblem(template, routes, index)?.tone === 'danger',
+    );
+    if (invalidRoute) {
+      showToast('danger', 'Not saved', `Correct “${invalidRoute.name}” first.`);
+    } else {
+      saving.mutate({ isOverwrite }, { onSuccess: () => showToast('success', 'Workflow saved') });
+    }
+  }
+
+  const buttons = (
+    <>
+      <Button
+        label="Test with a form"
+        icon="science"
+        variant="secondary"
+        disabled={routes.length === 0}
+        onPress={() => setIsChoosingSubject(true)}
+      />
+      <Button
+        label="Save"
+        isLoading={saving.isPending}
+        disabled={!draft.hasChanges}
+        onPress={() => saveRoutes(false)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={isPhone ? templateName : `${templateName} workflow`}
+      subtitle={
+        draft.hasChanges
+          ? 'Changes not saved yet'
+          : 'A submitted form takes the first route that matches'
+      }
+      onBack={navigation.goBack}
+      actions={!isPhone && buttons}
+      footer={isPhone && buttons}
+      banner={
+        <>
+          <OfflineBanner message="Saving needs a connection." />
+          {saving.error && !hasConflict && (
+            <Banner
+              tone="danger"
+              title="Not saved."
+              message={describeError(saving.error, ERROR_TEXTS)}
+            />
+          )}
+          {subject && (
+            <RouteTestBanner
+              subjectLabel={subject.label}
+              routes={routes}
+              test={test}
+              onClear={() => setSubject(null)}
+            />
+          )}
+        </>
+      }
+    >
+      <QueryView query={choices}>
+        {loadedChoices => (
+          <RouteEditor
+            draft={draft}
+            template={template}
+            choices={loadedChoices}
+            match={
+              subject && test.data
+                ? { routeId: test.data.routeId, label: `${subject.label} takes this route` }
+                : null
+            }
+            onOpenNewFormat={() => navigation.navigate('OutputFormatEditor', { templateId })}
+            onOpenNewTarget={kind => navigation.navigate('NewDeliveryTarget', { kind, templateId })}
+          />
+        )}
+      </QueryView>
+      {isChoosingSubject && (
+        <RouteTestDialog
+          {...{ templateId, templateName, template }}
+          previousSubject={subject}
+          onClose={() => setIsChoosingSubject(false)}
+          onSelect={selectedSubject => {
+            setSubject(selectedSubject);
+            setIsChoosingSubject(false);
+          }}
+        />
+      )}
+      {hasConflict && (
+        <Dialog
+          title="Someone else changed this workflow"
+          message="It was saved by another administrator, or on another device, while you were editing."
+          onClose={saving.reset}
+          actions={
+            <>
+              <Button
+                label="Use their version"
+                variant="secondary"
+                onPress={() => reloadWorkflow().then(latest => latest && draft.resetDraft(latest))}
+              />
+              <Button label="Replace it with mine" onPress={() => saveRoutes(true)} />
+            </>
+          }
+        />
+      )}
+      <UnsavedChangesGuard hasChanges={draft.hasChanges} />
+    </Screen>
+  );
+}
+
+export function WorkflowBuilderScreen({
+  navigation,
+  route,
+}: ScreenProps<'WorkflowBuilder'>): React.JSX.Element {
+  const query = useWorkflow(route.params.templateId);
+  if (query.data) {
+    return (
+      <WorkflowBuilder
+        key={query.data.templateId}
+        workflow={query.data}
+        reloadWorkflow={async () => (await query.refetch()).data}
+      />
+    );
+  }
+  return (
+    <Screen title="Workflow" onBack={navigation.goBack}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}
