@@ -8,15 +8,15 @@ scene('filling a service report', async ({ app, page, demo, capture }) => {
   await editor.createForm('Service report');
   await capture('empty');
 
-  await editor.enterText('Customer', 'Harbour View Hotel');
+  await editor.enterText('Customer', 'Jetty Road Hotel');
   await editor.enterText('Phone', '0113 496 0182');
-  await editor.enterText('Email', 'reception@harbour');
-  await editor.enterText('Work order', 'WO-2041');
+  await editor.enterText('Email', 'reception@jettyroad');
+  await editor.enterText('Work order', 'WO-2057');
   await editor.chooseButtonOption('Damage found?', 'Yes');
   await app.pressButton('Submit');
   await capture('problems');
 
-  await editor.enterText('Email', 'reception@harbourview.example');
+  await editor.enterText('Email', 'reception@jettyroad.example');
   await editor.enterText(
     'Cause of damage',
     'The relief valve seized and the joint below it split.',
@@ -74,7 +74,7 @@ scene('filling a service report', async ({ app, page, demo, capture }) => {
   await app.pressButton('Back');
 
   await app.pressButton('Submit');
-  await editor.openForm('Sends when you are back online');
+  await editor.openForm('Jetty Road Hotel');
   await capture('pending-sync');
 });
 
@@ -101,6 +101,6 @@ scene('forms from other people', async ({ app, page, demo, capture }) => {
   await capture('permissions-denied');
   await app.setSwitches({ isStorageFull: true });
   await editor.enterText('Phone', '0113 496 0000');
-  await expect(page.getByText('Not saved.')).toBeVisible();
+  await expect(page.getByRole('alert').getByText('Not saved.')).toBeVisible();
   await capture('not-saved');
 });

@@ -10,9 +10,7 @@ function describeProgress({ completedCount, totalCount }: FormSummary['progress'
   if (totalCount === 0) {
     return null;
   }
-  return completedCount === totalCount
-    ? 'all required fields done'
-    : `${completedCount} of ${totalCount} required done`;
+  return `${completedCount} of ${totalCount} done`;
 }
 
 /** The editor's subtitle: where the answers are stored, with the progress on a phone. */
@@ -21,7 +19,8 @@ export function SaveStatus({ summary }: { summary: FormSummary }): React.JSX.Ele
   const hasSaveFailed = useSyncStatus(status => status.hasSaveFailed);
   const isOffline = useSyncStatus(status => status.isOffline);
   const location = summary.isUnsynced ? 'on this device' : 'to your account';
-  const savedText = isPhone ? 'Saved' : `Saved ${location}`;
+  const phoneText = isOffline ? 'Saved offline' : 'Saved';
+  const savedText = isPhone ? phoneText : `Saved ${location}`;
   const savedIcon = isOffline ? 'cloud-off' : 'check-circle';
   const savedColor = isOffline ? colors.warning : colors.success;
   return (
@@ -34,7 +33,7 @@ export function SaveStatus({ summary }: { summary: FormSummary }): React.JSX.Ele
       <AppText variant="caption" color="muted" numberOfLines={2} style={styles.text}>
         {joinDetails(
           hasSaveFailed ? 'Not saved' : savedText,
-          isOffline && 'Offline',
+          !isPhone && isOffline && 'Offline',
           isPhone ? describeProgress(summary.progress) : summary.title && summary.templateName,
         )}
       </AppText>

@@ -73,7 +73,7 @@ export function InputFrame({
         accessible={false}
         tabIndex={-1}
         onPress={() => textInputRef.current?.focus()}
-        style={bodyStyle}
+        style={[bodyStyle, styles.textBody]}
       >
         {content}
       </Pressable>
@@ -139,8 +139,9 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    outlineWidth: 0,
   },
+  // The box draws the focus ring.
+  textBody: { outlineWidth: 0, outlineStyle: 'solid' },
   centeredBody: { justifyContent: 'center' },
   message: { marginTop: spacing.xs },
   warning: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -63,7 +63,14 @@ function GrowingBox({
 }
 
 const styles = StyleSheet.create({
-  input: { ...typography.value, minHeight: 24, padding: 0, color: colors.text, outlineWidth: 0 },
+  input: {
+    ...typography.value,
+    minHeight: 24,
+    padding: 0,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   labelled: { marginTop: 2 },
   rightAligned: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   multiline: { ...StyleSheet.absoluteFill, lineHeight: LINE_HEIGHT, textAlignVertical: 'top' },

@@ -8,10 +8,10 @@ import type { FormInput } from './useFormInput';
  * the ref for its box. An input without a text box closes the keyboard and shows the focus ring.
  */
 export function useFocusRequest(
-  { key, label, isFocused, isFocusRequested }: FormInput,
+  { key, label, address: { fieldId }, isFocused, isFocusRequested }: FormInput,
   textInputRef?: React.RefObject<TextInput | null>,
 ): React.RefObject<View | null> {
-  const { viewStore } = useFormViewContext();
+  const { session, viewStore } = useFormViewContext();
   const revealView = useContext(RevealContext);
   const boxRef = useRef<View>(null);
 
@@ -34,6 +34,14 @@ export function useFocusRequest(
       revealView(boxRef.current);
     }
   }, [isFocused, isFocusRequested, revealView]);
+
+  useEffect(() => {
+    if (isFocused) {
+      const { sections } = session.template.definition;
+      const section = sections.find(({ fields }) => fields.some(({ id }) => id === fieldId));
+      viewStore.setState({ activeSectionId: section?.id });
+    }
+  }, [isFocused, fieldId, session, viewStore]);
 
   return boxRef;
 }

@@ -53,7 +53,7 @@ export function ProblemAlert(): React.ReactNode {
       tone="danger"
       title={`${describeProblems(missingIds.length, invalidIds.length)}:`}
       message={labels.join(', ') + (fieldIds.length > labels.length ? ', …' : '')}
-      numberOfLines={2}
+      numberOfLines={3}
       action={{
         label: 'Go to next',
         icon: 'arrow-downward',

@@ -5,7 +5,7 @@ import {
   type FormState,
 } from '@triplicate/form-engine';
 import { formatRelativeDateTime } from '../../utils/format';
-import { Button, ConfirmDialog, Dialog } from '../base';
+import { Button, Dialog } from '../base';
 import type { SendBackOffer } from '../form/FormDialogs';
 import { useFormViewContext, useSessionSelector } from '../form/FormViewContext';
 import { requireField } from '../form/inputs';
@@ -73,14 +73,16 @@ function UnlockDialog({
   if (canClearSignature) {
     const noun = signatureIds.length > 1 ? 'signatures' : 'signature';
     return (
-      <ConfirmDialog
+      <Dialog
         title={title}
         message={`${explanation} If you clear the ${noun}, the form has to be signed again.`}
-        cancelLabel={`Keep ${noun}`}
-        confirmLabel={`Clear ${noun}`}
-        isDestructive
-        onConfirm={clearSignatures}
         onClose={onClose}
+        actions={
+          <>
+            <Button label={`Clear ${noun}`} variant="dangerOutline" onPress={clearSignatures} />
+            <Button label={`Keep ${noun}`} onPress={onClose} />
+          </>
+        }
       />
     );
   }
