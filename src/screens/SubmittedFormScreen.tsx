@@ -71,17 +71,17 @@ export function SubmittedFormScreen({
           summary.submittedAt && `Submitted ${formatRelativeDateTime(summary.submittedAt)}`,
         )
       }
+      titleAccessory={summary && <Badge {...STATUS_APPEARANCES[summary.status]} />}
       onBack={navigation.goBack}
       actions={!isPhone && followUpButton}
       footer={isPhone && followUpButton}
       banner={<OfflineBanner message="Documents need a connection." />}
     >
       <QueryView query={formView} errorTexts={ERROR_TEXTS}>
-        {({ session, summary: { status, templateName } }) => (
+        {({ session, summary: { templateName } }) => (
           <>
             <View style={[styles.toolbar, { paddingHorizontal: gutter }]}>
               <PillGroup label="View" options={TABS} value={tab} onChange={setTab} />
-              <Badge {...STATUS_APPEARANCES[status]} />
             </View>
             {tab === 'answers' && <FormView session={session} title={templateName} />}
             {tab === 'documents' && (
