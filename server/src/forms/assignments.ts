@@ -177,7 +177,7 @@ export async function reassignForms(
   {
     assigneeId,
     dueDate,
-    note = null,
+    note,
   }: { assigneeId: string; dueDate?: string | null; note?: string | null },
 ): Promise<AssignmentResult[]> {
   await assertActiveRecipients(transaction, actor.orgId, [assigneeId]);

@@ -7,6 +7,14 @@ import { createOutputTasks } from '../outputs/tasks';
 import { createJobLogger } from './jobLogger';
 import { startJobRecovery } from './recovery';
 
+/** A worker ends if it cannot record a job's result; by default the whole pool then shuts down. */
+const replaceFailedWorkers: GraphileConfig.Plugin = {
+  name: 'ReplaceFailedWorkers',
+  worker: {
+    middleware: { poolWorkerPrematureExit: (_next, event) => event.replaceWithNewWorker() },
+  },
+};
+
 export function getRunnerOptions(dependencies: Dependencies): RunnerOptions {
   const delivery = createDeliveryWorker(dependencies);
   return {
@@ -28,6 +36,7 @@ export function startWorker(dependencies: Dependencies): Promise<Runner> {
   return run({
     ...getRunnerOptions(dependencies),
     events,
+    preset: { plugins: [replaceFailedWorkers] },
     concurrency: dependencies.config.WORKER_CONCURRENCY,
     parsedCronItems: [],
   });
