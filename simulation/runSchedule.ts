@@ -44,7 +44,7 @@ class Schedule {
     ];
   }
 
-  /** Ann's devices start with one form in common: her draft, or a job from the office. */
+  /** Ann's devices start with one form in common, a draft or a job. Bob's has not synced yet. */
   async setUpDevices() {
     const isAssigned = this.random.drawBoolean(0.5);
     if (isAssigned) {
@@ -52,7 +52,9 @@ class Schedule {
     }
     for (const device of this.devices) {
       const workspace = await this.restartAs(device, device.usualUser);
-      await this.scheduler.completeTask(workspace.syncNow());
+      if (device.usualUser === this.backend.users[0]) {
+        await this.scheduler.completeTask(workspace.syncNow());
+      }
       if (!isAssigned && device === this.devices[0]) {
         const [template] = workspace.accountStore.getState().templates;
         const formId = await workspace.createDraft(template.id);

@@ -91,6 +91,25 @@ describe('a merge', () => {
     ]);
   });
 
+  test('stores only the unsent audit entries, as a restart shows', async () => {
+    const { tablet, computer, server, formId } = await createSharedForm();
+    const editor = await tablet.openEditor(formId);
+    editor.setValue('notes', 'Sent');
+    await tablet.sync();
+    await computer.setValues(formId, { serial: 'A17' });
+    await computer.sync();
+    editor.setValue('notes', 'Unsent');
+    tablet.workspace.formsStore.subscribe(({ inbox }) => {
+      server.switches.isOffline = inbox[0].notice?.kind === 'merged';
+    });
+    await tablet.sync();
+    await tablet.restart();
+    const noteEntries = (await tablet.readAuditEntries(formId)).filter(
+      ({ fieldId }) => fieldId === 'notes',
+    );
+    expect(noteEntries.map(({ newValue }) => newValue)).toEqual(['Base', 'Sent', 'Unsent']);
+  });
+
   test('cancels the deletion of a draft that was changed elsewhere', async () => {
     const { tablet, computer, formId } = await createSharedForm();
     await computer.setValues(formId, { serial: 'A17' });

@@ -16,11 +16,6 @@ function getChunk(entries: AuditEntryInput[], chunkIndex: number): AuditEntryInp
   return entries.slice(chunkIndex * AUDIT_CHUNK_SIZE, (chunkIndex + 1) * AUDIT_CHUNK_SIZE);
 }
 
-function getLastEntry(entries: AuditEntryInput[], chunkIndex: number): AuditEntryInput | null {
-  const endIndex = Math.min(entries.length, (chunkIndex + 1) * AUDIT_CHUNK_SIZE);
-  return endIndex > chunkIndex * AUDIT_CHUNK_SIZE ? entries[endIndex - 1] : null;
-}
-
 /** Reads and writes the forms of one partition. */
 export class FormDocuments {
   constructor(
@@ -65,14 +60,14 @@ export class FormDocuments {
     if (previous === next) {
       return;
     }
+    // Entries are appended, or dropped from the start, which shifts every chunk.
+    const unchangedCount = previous[0] === next[0] ? previous.length : 0;
+    const firstIndex = Math.floor(unchangedCount / AUDIT_CHUNK_SIZE);
     const chunkCount = Math.max(countChunks(previous), countChunks(next));
-    for (let chunkIndex = 0; chunkIndex < chunkCount; chunkIndex += 1) {
-      // Entries are only appended or dropped from the start, so the last one identifies a chunk's content.
-      if (getLastEntry(next, chunkIndex) !== getLastEntry(previous, chunkIndex)) {
-        const chunk = getChunk(next, chunkIndex);
-        const key = this.partition.getAuditChunkKey(formId, chunkIndex);
-        this.documents.writeDocument(key, chunk.length > 0 ? chunk : null);
-      }
+    for (let chunkIndex = firstIndex; chunkIndex < chunkCount; chunkIndex += 1) {
+      const chunk = getChunk(next, chunkIndex);
+      const key = this.partition.getAuditChunkKey(formId, chunkIndex);
+      this.documents.writeDocument(key, chunk.length > 0 ? chunk : null);
     }
   }
 }
