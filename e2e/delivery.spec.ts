@@ -1,0 +1,67 @@
+import { expect, test } from './support/fixtures';
+import { publishSiteVisit } from './support/workflowFixtures';
+
+test('Send test saves a new email target and mails the administrator', async ({
+  app,
+  page,
+  organisation,
+  mailbox,
+}) => {
+  const { admin } = organisation.users;
+  await app.signIn(admin, 'delivery');
+
+  await app.pressButton('Add target');
+  await app.pressButton(/^Email/);
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Accounts');
+  await page.getByRole('textbox', { name: 'Email addresses' }).fill('accounts@example.test');
+  await app.pressButton('Send test');
+
+  await expect(page.getByText('Saved and tested.')).toBeVisible();
+  await mailbox.waitForMessage(admin.email, /Delivery test/);
+});
+
+test('shows the error beside a malformed address', async ({ app, page, organisation }) => {
+  await app.signIn(organisation.users.admin, 'delivery/new/email');
+
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Accounts');
+  await page.getByRole('textbox', { name: 'Email addresses' }).fill('accounts');
+  await app.pressButton('Save');
+
+  await expect(page.getByText('Enter addresses such as')).toBeVisible();
+});
+
+test('resends a failed delivery to a corrected address', async ({
+  app,
+  page,
+  organisation,
+  mailbox,
+}) => {
+  const address = `sam@${organisation.emailDomain}`;
+  const workflow = await publishSiteVisit(organisation);
+  await workflow.routeToEmail({ addresses: [], recipientFieldId: 'contact' });
+  await workflow.submitVisit({ site: 'Canal Mills', contact: 'sam at reception' });
+  await app.signIn(organisation.users.admin, 'delivery');
+  await page.getByRole('radio', { name: 'Log' }).click();
+  await expect(page.getByText('This is not a valid email address.')).toBeVisible();
+
+  await app.pressButton(/^Resend Visit PDF/);
+  await page.getByRole('textbox', { name: 'Email address' }).fill(address);
+  await app.pressButton('Send');
+
+  await mailbox.waitForMessage(address, /Canal Mills/);
+});
+
+test('names the route that keeps a target from being deleted', async ({
+  app,
+  page,
+  organisation,
+}) => {
+  const workflow = await publishSiteVisit(organisation);
+  await workflow.routeToEmail({ addresses: ['accounts@example.test'] });
+  await app.signIn(organisation.users.admin, 'delivery');
+
+  await app.pressButton('More actions for Accounts');
+  await app.pressButton('Delete');
+
+  await expect(page.getByRole('dialog')).toContainText('Site visit · All forms');
+});
