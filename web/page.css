@@ -27,3 +27,8 @@ body {
 #root:empty {
   background: #1a237e url('/icon.svg') center / 144px no-repeat;
 }
+
+/* The date dialog has a calendar of its own. */
+input[type='date']::-webkit-calendar-picker-indicator {
+  display: none;
+}

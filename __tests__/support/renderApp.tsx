@@ -1,4 +1,5 @@
 import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import App from '../../App';
 import {
   createInMemoryServer,
@@ -30,6 +31,12 @@ export async function enterText(label: string | RegExp, text: string) {
 /** Waits until the Inbox is shown and no sync is running. */
 export async function waitForSync() {
   await screen.findByRole('button', { name: /^Sync now/, busy: false });
+}
+
+/** Applies to the rest of the test file. Jest's own window is 750 × 1334. */
+export function setWindowSize(size: { width: number; height: number }) {
+  const metrics = { ...size, scale: 2, fontScale: 1 };
+  Dimensions.set({ window: metrics, screen: metrics });
 }
 
 /** Mounts the app's native component tree, without signing in. */

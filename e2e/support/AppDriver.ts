@@ -60,6 +60,11 @@ export class AppDriver {
     await this.page.getByRole('button', { name, exact: true }).click();
   }
 
+  async syncNow(): Promise<void> {
+    await this.pressButton(/^Sync now/);
+    await this.waitForSync();
+  }
+
   /** The switches keep their positions across a reload. */
   async setSwitches(switches: Partial<Switches>): Promise<void> {
     await this.page.evaluate(changes => window.standInSwitches.setState(changes), switches);

@@ -61,6 +61,7 @@ const inputStyle: React.CSSProperties = {
   paddingInline: spacing.md,
   border: `1px solid ${colors.inputBorder}`,
   borderRadius: radii.input,
+  outlineColor: colors.focus,
   background: colors.surface,
   color: colors.text,
   font: `${typography.value.fontSize}px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
