@@ -1,4 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { z } from '@hono/zod-openapi';
+import { LIMITS } from '@triplicate/form-engine';
 import type { Dependencies } from '../dependencies';
-import type { App } from '../http/route';
+import { NotFoundError } from '../http/errors';
+import { sendFile } from '../http/fileResponse';
+import {
+  binaryBody,
+  binaryResponse,
+  defineRoute,
+  idParamsSchema,
+  jsonResponse,
+  type App,
+} from '../http/route';
+import { ADMIN_ROLES, ALL_ROLES } from '../users/roles';
+import { findPageImage, storeDocument } from './queries';
+import { importedDocumentSchema } from './schemas';
 
-export function registerDocumentRoutes(_app: App, _dependencies: Dependencies): void {}
+const IMPORT_TIMEOUT_MS = 60_000;
+
+export function registerDocumentRoutes(app: App, { db, workerPool }: Dependencies): void {
+  app.openapi(
+    defineRoute({
+      method: 'post',
+      path: '/documents',
+      operationId: 'importDocument',
+      summary: 'Import a PDF, JPEG or PNG of a paper form as pages and fields',
+      access: ADMIN_ROLES,
+      maxBodyBytes: LIMITS.importedPdfBytes,
+      request: {
+        query: z.object({ fileName: z.string().trim().min(1).max(255) }),
+        body: binaryBody('application/octet-stream'),
+      },
+      responses: { 201: jsonResponse(importedDocumentSchema) },
+    }),
+    async context => {
+      const { fileName } = context.req.valid('query');
+      const bytes = new Uint8Array(await context.req.arrayBuffer());
+      const result = await workerPool.run('importDocument', bytes, {
+        timeoutMs: IMPORT_TIMEOUT_MS,
+      });
+      const id = randomUUID();
+      await storeDocument(db, { id, orgId: context.var.user.orgId, fileName }, result);
+      return context.json({ id, pages: result.pages, omissions: result.omissions }, 201);
+    },
+  );
+
+  app.openapi(
+    defineRoute({
+      method: 'get',
+      path: '/documents/{id}/pages/{pageIndex}',
+      operationId: 'getDocumentPage',
+      summary: 'Download the image of an imported page',
+      access: ALL_ROLES,
+      request: {
+        params: idParamsSchema.extend({
+          pageIndex: z.coerce.number<number>().int().min(0).max(LIMITS.importedPdfPages),
+        }),
+      },
+      responses: { 200: binaryResponse('image/jpeg') },
+    }),
+    async context => {
+      const page = context.req.valid('param');
+      const content = await findPageImage(db, context.var.user.orgId, page);
+      if (!content) {
+        throw new NotFoundError(`Document ${page.id} has no pageIndex ${page.pageIndex}`);
+      }
+      return sendFile(context, { content, contentType: 'image/jpeg' });
+    },
+  );
+}
