@@ -1,11 +1,9 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+// Metro would otherwise crawl and watch the packages that these directories install.
+const blockList = ['server', 'benchmarks'].map(
+  directory => new RegExp(`^${path.join(__dirname, directory, '/').replace(/\W/g, '\\$&')}`),
+);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), { resolver: { blockList } });

@@ -2,11 +2,12 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { ensureDemoOrganisation } from './demo/demoOrganisation';
+import { seedDemoOrganisation } from './demo/demoOrganisation';
 import { startSmtpSink } from './smtpSink/startSmtpSink';
 import { describeBackend } from './stack/backend';
 import { createCleanupStack } from './stack/cleanupStack';
-import { dropDatabase, ensureDatabase, findPostgres } from './stack/database';
+import { findPostgres } from './stack/database';
+import { openDevDatabase } from './stack/devDatabase';
 import { DEV_DATA_DIRECTORY, ROOT_DIRECTORY } from './stack/paths';
 import { getFreePort } from './stack/ports';
 import { startSourcePreview } from './stack/previewServer';
@@ -67,11 +68,14 @@ async function startAll(): Promise<void> {
 
   const databaseName = process.env.DEV_DATABASE_NAME || 'triplicate_dev';
   const dataDirectory = path.join(DEV_DATA_DIRECTORY, databaseName);
-  if (flags.reset) {
-    await dropDatabase(postgresUrl, databaseName);
+  const { databaseUrl, isNew, markSeeded } = await openDevDatabase(
+    postgresUrl,
+    databaseName,
+    flags.reset,
+  );
+  if (isNew) {
     await rm(dataDirectory, { recursive: true, force: true });
   }
-  const databaseUrl = await ensureDatabase(postgresUrl, databaseName);
 
   console.log(`Starting Triplicate with the database ${databaseName}…`);
   const sink = await startSmtpSink({ smtpPort, mailboxPort, dataDirectory });
@@ -82,14 +86,17 @@ async function startAll(): Promise<void> {
   const server = spawnServer(backend.environment);
   superviseProcess('The server', server);
   await waitForServer(server, backend.apiUrl);
-  const organisation = await ensureDemoOrganisation(backend, DEMO_EMAIL_DOMAIN);
+  if (isNew) {
+    await seedDemoOrganisation(backend, DEMO_EMAIL_DOMAIN);
+    await markSeeded();
+  }
 
   const preview = await startSourcePreview(previewPort, backend.apiUrl);
   addCleanup(() => preview.close());
   if (metroPort) {
     superviseProcess('Metro', spawnMetro(metroPort));
   }
-  printSummary(backend, organisation, metroPort);
+  printSummary(backend, DEMO_EMAIL_DOMAIN, metroPort);
 }
 
 process.on('SIGINT', () => stopAll(0));

@@ -34,7 +34,7 @@ async function seedReport({ users, templates }: DemoOrganisation): Promise<void>
   });
 }
 
-async function seedDemoOrganisation(
+export async function seedDemoOrganisation(
   backend: Backend,
   emailDomain: string,
 ): Promise<DemoOrganisation> {

@@ -9,7 +9,7 @@ export const TEST_PASSWORD = 'northfield-demo';
 
 const ORGANISATION_NAME = 'Northfield Heating';
 
-const STAFF = {
+export const STAFF = {
   admin: { displayName: 'Alex Morgan', localPart: 'admin', role: 'admin' },
   office: { displayName: 'Jo Whitaker', localPart: 'office', role: 'office' },
   manager: { displayName: 'Priya Nair', localPart: 'manager', role: 'manager' },

@@ -2,7 +2,11 @@ import { userInfo } from 'node:os';
 import { Client, escapeIdentifier } from 'pg';
 import { SetupError } from './SetupError';
 
-async function runQuery(databaseUrl: string, sql: string, values?: string[]): Promise<number> {
+export async function runQuery(
+  databaseUrl: string,
+  sql: string,
+  values?: string[],
+): Promise<number> {
   const client = new Client({ connectionString: databaseUrl, connectionTimeoutMillis: 15_000 });
   await client.connect();
   try {
@@ -12,7 +16,7 @@ async function runQuery(databaseUrl: string, sql: string, values?: string[]): Pr
   }
 }
 
-function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
   url.pathname = `/${databaseName}`;
   return url.href;
@@ -45,14 +49,9 @@ export async function findPostgres(): Promise<string> {
   );
 }
 
-/** Creates the database unless it exists, and returns its URL. */
-export async function ensureDatabase(postgresUrl: string, databaseName: string): Promise<string> {
-  const matchCount = await runQuery(postgresUrl, 'SELECT FROM pg_database WHERE datname = $1', [
-    databaseName,
-  ]);
-  if (matchCount === 0) {
-    await runQuery(postgresUrl, `CREATE DATABASE ${escapeIdentifier(databaseName)}`);
-  }
+/** Returns the URL of the new database. */
+export async function createDatabase(postgresUrl: string, databaseName: string): Promise<string> {
+  await runQuery(postgresUrl, `CREATE DATABASE ${escapeIdentifier(databaseName)}`);
   return replaceDatabaseName(postgresUrl, databaseName);
 }
 

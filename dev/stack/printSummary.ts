@@ -1,5 +1,5 @@
 import { networkInterfaces } from 'node:os';
-import type { Organisation } from '../demo/organisation';
+import { STAFF, TEST_PASSWORD } from '../demo/organisation';
 import type { Backend } from './backend';
 
 function getDeviceUrls(port: string): string[] {
@@ -11,12 +11,13 @@ function getDeviceUrls(port: string): string[] {
 
 export function printSummary(
   backend: Backend,
-  { users }: Organisation,
+  emailDomain: string,
   metroPort: number | null,
 ): void {
   const { PUBLIC_URL, PORT } = backend.environment;
-  const logins = Object.values(users).map(
-    ({ email, displayName, role }) => `  ${email.padEnd(30)}${role.padEnd(9)}${displayName}`,
+  const logins = Object.values(STAFF).map(
+    ({ localPart, displayName, role }) =>
+      `  ${`${localPart}@${emailDomain}`.padEnd(30)}${role.padEnd(9)}${displayName}`,
   );
   console.log(`
 Triplicate is running. Press Ctrl-C to stop it.
@@ -30,7 +31,7 @@ Server address to enter on a device
   Android emulator   http://10.0.2.2:${PORT}
   Same Wi-Fi         ${getDeviceUrls(PORT).join(' or ') || 'this computer is on no network'}
 
-Test logins, all with the password ${users.admin.password}
+Test logins, all with the password ${TEST_PASSWORD}
 ${logins.join('\n')}
 `);
 }

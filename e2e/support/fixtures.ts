@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { test as baseTest, expect, type BrowserContextOptions } from '@playwright/test';
 import { createOrganisation, type Organisation } from '../../dev/demo/organisation';
-import { ensureDemoOrganisation, type DemoOrganisation } from '../../dev/demo/demoOrganisation';
+import {
+  ensureDemoOrganisation,
+  seedDemoOrganisation,
+  type DemoOrganisation,
+} from '../../dev/demo/demoOrganisation';
 import type { Backend } from '../../dev/stack/backend';
 import { AppDriver } from './AppDriver';
 import { Mailbox } from './mailbox';
@@ -43,7 +47,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   organisation: async ({ backend }, provide) =>
     provide(await createOrganisation(backend, createEmailDomain())),
   freshDemo: async ({ backend }, provide) =>
-    provide(await ensureDemoOrganisation(backend, createEmailDomain())),
+    provide(await seedDemoOrganisation(backend, createEmailDomain())),
   demo: [
     async ({ backend }, provide, { parallelIndex }) =>
       provide(await ensureDemoOrganisation(backend, `northfield${parallelIndex || ''}.example`)),

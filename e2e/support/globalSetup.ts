@@ -5,7 +5,7 @@ import path from 'node:path';
 import { startSmtpSink } from '../../dev/smtpSink/startSmtpSink';
 import { describeBackend } from '../../dev/stack/backend';
 import { createCleanupStack, type CleanupStack } from '../../dev/stack/cleanupStack';
-import { dropDatabase, ensureDatabase, findPostgres } from '../../dev/stack/database';
+import { createDatabase, dropDatabase, findPostgres } from '../../dev/stack/database';
 import { startBundledPreview } from '../../dev/stack/previewServer';
 import {
   assertServerPackagesInstalled,
@@ -19,7 +19,7 @@ async function startStack({ addCleanup }: CleanupStack): Promise<void> {
   assertServerPackagesInstalled();
   const postgresUrl = await findPostgres();
   const databaseName = `triplicate_e2e_${randomUUID().slice(0, 8)}`;
-  const databaseUrl = await ensureDatabase(postgresUrl, databaseName);
+  const databaseUrl = await createDatabase(postgresUrl, databaseName);
   addCleanup(() => dropDatabase(postgresUrl, databaseName));
 
   const directory = await mkdtemp(path.join(tmpdir(), 'triplicate-e2e-'));
