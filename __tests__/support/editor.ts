@@ -1,12 +1,26 @@
-import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import type { Field, TemplateDefinition } from '@triplicate/form-engine';
+import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { createInMemoryServer } from '../../dev/inMemoryServer/createInMemoryServer';
+import {
+  createInMemoryServer,
+  type InMemoryServer,
+} from '../../dev/inMemoryServer/createInMemoryServer';
 import type { Switches } from '../../dev/standIns/switches';
-import { pressButton, renderApp } from './renderApp';
+import { enterText, pressButton, renderApp } from './renderApp';
 
 type FieldInput = Omit<Field, 'layout'>;
+
+export const YES_NO_OPTIONS = [
+  { value: 'yes', label: 'Yes' },
+  { value: 'no', label: 'No' },
+];
+
+export function setWindowWidth(width: number) {
+  const size = { width, height: 844, scale: 2, fontScale: 1 };
+  act(() => Dimensions.set({ window: size, screen: size }));
+}
 
 /** Gives each field a full-width row. */
 export function stackFields(fields: FieldInput[]): Field[] {
@@ -35,6 +49,41 @@ export async function renderEditor(definition: TemplateDefinition, switches?: Pa
   const app = await renderApp({ server, switches });
   await createForm('Site visit');
   return app;
+}
+
+/** Presses Submit and returns the only form of the server once it has been submitted. */
+export async function submitForm(server: InMemoryServer) {
+  await pressButton('Submit');
+  return waitFor(() => {
+    const [form] = server.database.forms.values();
+    expect(form.submittedAt).not.toBeNull();
+    return form;
+  });
+}
+
+/** The owner runs `fillForm` and hands the form over; the co-worker opens it on another device. */
+export async function openFormAsCoworker(
+  definition: TemplateDefinition,
+  fillForm: () => Promise<void>,
+) {
+  const server = createInMemoryServer();
+  server.database.publishTemplate('Site visit', definition);
+  const owner = server.database.addUser('Sam Okafor');
+  const coworker = server.database.addUser('Tom Becker');
+  await renderApp({ server, user: owner });
+  await createForm('Site visit');
+  await fillForm();
+  await pressButton('Send to co-worker');
+  await pressButton(/Tom Becker/);
+  await enterText('Note (optional)', 'Please finish');
+  await pressButton('Send form');
+  await screen.findByText('No forms to process');
+  screen.unmount();
+
+  await renderApp({ server, user: coworker });
+  await pressButton(/Site visit/);
+  await screen.findByRole('button', { name: 'Form history' });
+  return server;
 }
 
 export async function chooseOption(label: string, option: string) {
