@@ -1,4 +1,4 @@
-import { getAttachmentReferences, compileTemplate } from '@triplicate/form-engine';
+import { getAttachmentReferences } from '@triplicate/form-engine';
 import { and, asc, eq, inArray } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
@@ -6,6 +6,7 @@ import { attachments } from '../attachments/tables';
 import type { Database } from '../database/connection';
 import { auditEntries, formEvents, forms } from '../forms/tables';
 import { findOrganisationLogo, getOrganisation } from '../organisations/queries';
+import { getCompiledTemplate } from '../templates/compiledTemplates';
 import { templateVersions } from '../templates/tables';
 import { users } from '../users/tables';
 import type { FormatDefinition } from './formatSchemas';
@@ -59,6 +60,7 @@ export async function loadOutputForms(
   for (const { form, version, invoice, submittedBy, approvedBy, approvedAt } of rows) {
     outputForms.push({
       id: form.id,
+      templateId: form.templateId,
       templateName: version.name,
       templateVersion: version.version,
       definition: version.definition,
@@ -87,8 +89,9 @@ async function loadAttachments(
   outputForms: OutputForm[],
 ): Promise<Map<string, Uint8Array>> {
   const contents = new Map<string, Uint8Array>();
-  for (const { definition, values } of outputForms) {
-    for (const { id } of getAttachmentReferences(compileTemplate(definition), values)) {
+  for (const { templateId, templateVersion, values } of outputForms) {
+    const template = await getCompiledTemplate(db, { orgId, templateId, templateVersion });
+    for (const { id } of getAttachmentReferences(template, values)) {
       const [attachment] = await db
         .select({ content: attachments.content })
         .from(attachments)

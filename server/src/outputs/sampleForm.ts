@@ -16,6 +16,7 @@ import sharp from 'sharp';
 
 import type { OutputForm } from './rendering/types';
 
+const SAMPLE_ID = '00000000-0000-4000-8000-000000000000';
 const PHOTO_ID = 'sample-photo';
 const SIGNATURE_ID = 'sample-signature';
 const PHOTO_SIZE = { width: 800, height: 600 };
@@ -126,7 +127,8 @@ export function createSampleForm(
   const state = evaluateForm(compileTemplate(definition), values);
   const auditEntry = { userName: USER_NAME, at: now, lat: null, lon: null, oldValue: null };
   return {
-    id: '00000000-0000-4000-8000-000000000000',
+    id: SAMPLE_ID,
+    templateId: SAMPLE_ID,
     templateName: template.name,
     templateVersion: template.version,
     definition,

@@ -14,8 +14,8 @@ export interface PageFlowOptions {
   layout?: 'portrait' | 'landscape';
 }
 
-const MARGIN = 40;
-const FOOTER_HEIGHT = 12;
+const MARGIN = 38;
+const FOOTER_HEIGHT = 8;
 const PAGE_NUMBER_WIDTH = 80;
 
 /** A PDF document with a vertical cursor, page breaks, and a footer with page numbers. */

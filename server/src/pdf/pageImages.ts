@@ -41,8 +41,11 @@ export async function renderPageImages({
     for (let pageIndex = firstPageIndex; pageIndex < endIndex; pageIndex++) {
       const page = document.getPage(pageIndex);
       const { originalWidth, originalHeight } = page.getOriginalSize();
+      const scale = longEdge / Math.max(originalWidth, originalHeight);
       const { width, height, data } = await page.render({
-        scale: longEdge / Math.max(originalWidth, originalHeight),
+        width: Math.max(1, Math.round(originalWidth * scale)),
+        height: Math.max(1, Math.round(originalHeight * scale)),
+        scale: 1,
         render: 'bitmap',
       });
       const bitmap = sharp(data, { raw: { width, height, channels: 4 } }).removeAlpha();

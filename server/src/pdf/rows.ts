@@ -3,8 +3,8 @@ import { drawBlocks, getBlocksHeight, type Block } from './text';
 import { PDF_COLORS, RULE_WIDTH } from './theme';
 
 export const CELL_PADDING_X = 7;
-export const CELL_PADDING_Y = 5;
-/** A row up to this share of a page moves to the next page whole; a taller row is split. */
+export const CELL_PADDING_Y = 4;
+/** A row, or a whole group of rows, up to this share of a page is never split across pages. */
 const MAX_UNSPLIT_PAGE_SHARE = 0.3;
 
 export interface Cell {
@@ -91,6 +91,11 @@ function inlineTallHeaders(rows: Row[], maxHeight: number): Row[] {
 export function drawRows(flow: PageFlow, rows: Row[]): void {
   const maxUnsplitHeight = flow.contentHeight * MAX_UNSPLIT_PAGE_SHARE;
   const headersOnPage = new Set<Row>();
+  const allRows = new Set(rows.flatMap(row => [...(row.headers ?? []), row]));
+  const groupHeight = [...allRows].reduce((height, row) => height + getRowHeight(row), 0);
+  if (groupHeight <= maxUnsplitHeight && groupHeight > flow.remainingHeight) {
+    flow.addPage();
+  }
 
   for (const row of inlineTallHeaders(rows, maxUnsplitHeight / 2)) {
     const getMissingHeaders = (): Row[] =>

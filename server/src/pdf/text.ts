@@ -1,7 +1,7 @@
 import type { Font } from 'fontkit';
 import { LineBreaker } from 'linebreak';
 
-import { getVisualRuns, isRightToLeftParagraph, splitGraphemes } from './textRuns';
+import { getVisualRuns, isRightToLeftParagraph, splitGraphemes, type TextRun } from './textRuns';
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -38,10 +38,18 @@ function setFont(pdf: Pdf, font: Font, size: number): Pdf {
   return pdf.font(font as unknown as Buffer, size);
 }
 
+/** Right-to-left kerning moves glyphs backwards, which makes Chrome copy a word out of order. */
+function getShapingOptions(run: TextRun): PDFKit.Mixins.TextOptions {
+  // fontkit takes an object to turn a feature off; @types/pdfkit declares only the array form.
+  const features = { kern: false } as unknown as PDFKit.Mixins.OpenTypeFeatures[];
+  return run.isReversedByShaper ? { features } : {};
+}
+
 /** Returns the width of `text` on one line, in points. */
 export function measureText(pdf: Pdf, text: string, style: TextStyle): number {
   return getVisualRuns(text, style.isBold ?? false, false).reduce(
-    (width, run) => width + setFont(pdf, run.font, style.size).widthOfString(run.text),
+    (width, run) =>
+      width + setFont(pdf, run.font, style.size).widthOfString(run.text, getShapingOptions(run)),
     0,
   );
 }
@@ -97,6 +105,7 @@ export function createLineBlock(pdf: Pdf, line: TextLine, style: TextStyle, widt
       pdf.fillColor(style.color);
       for (const run of getVisualRuns(line.text, style.isBold ?? false, line.isRightToLeft)) {
         setFont(pdf, run.font, style.size).text(run.text, runX, y + style.size * BASELINE_RATIO, {
+          ...getShapingOptions(run),
           lineBreak: false,
           baseline: 'alphabetic',
         });

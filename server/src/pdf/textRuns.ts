@@ -7,12 +7,13 @@ import { getDefaultFont, selectFont } from './fonts';
 export interface TextRun {
   text: string;
   font: Font;
+  /** Whether the text is in a right-to-left script, which fontkit reverses by itself. */
+  isReversedByShaper: boolean;
 }
 
 interface LogicalRun extends TextRun {
   startIndex: number;
   isRightToLeft: boolean;
-  isReversedByShaper: boolean;
 }
 
 /** Latin text and common punctuation, which need neither fallback fonts nor reordering. */
@@ -74,7 +75,7 @@ function getShaperInput({ text, isRightToLeft, isReversedByShaper }: LogicalRun)
 /** Splits one line into runs in visual order, with font fallback and bidi reordering. */
 export function getVisualRuns(line: string, isBold: boolean, isRightToLeft: boolean): TextRun[] {
   if (!isRightToLeft && SIMPLE_TEXT.test(line)) {
-    return [{ text: line, font: getDefaultFont(isBold) }];
+    return [{ text: line, font: getDefaultFont(isBold), isReversedByShaper: false }];
   }
   const embedding = bidi.getEmbeddingLevels(line, isRightToLeft ? 'rtl' : 'ltr');
   const runsByStartIndex = new Map(
@@ -82,6 +83,6 @@ export function getVisualRuns(line: string, isBold: boolean, isRightToLeft: bool
   );
   return bidi.getReorderedIndices(line, embedding).flatMap(index => {
     const run = runsByStartIndex.get(index);
-    return run ? [{ text: getShaperInput(run), font: run.font }] : [];
+    return run ? [{ ...run, text: getShaperInput(run) }] : [];
   });
 }

@@ -25,6 +25,7 @@ export function buildOutputForm(
 ): OutputForm {
   return {
     id: 'form-1',
+    templateId: 'template-1',
     templateName: 'Service report',
     templateVersion: 1,
     definition,

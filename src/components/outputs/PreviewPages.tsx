@@ -3,8 +3,12 @@ import { ActivityIndicator, Image, View } from 'react-native';
 import { colors } from '../../config/theme';
 import type { PreviewState } from '../../hooks/outputs/useOutputPreview';
 import { formatCount } from '../../utils/format';
-import { describeOutputError, getOutputErrorTexts } from '../../utils/outputs/describeOutputError';
-import { AppText, Banner, Button, ErrorState, Touchable } from '../base';
+import {
+  describeOutputError,
+  getOutputErrorTexts,
+  isLayoutError,
+} from '../../utils/outputs/describeOutputError';
+import { AppText, Banner, Button, EmptyState, ErrorState, Touchable } from '../base';
 import { PageViewer } from './PageViewer';
 import { styles } from './PreviewPages.styles';
 
@@ -13,6 +17,16 @@ export function PreviewPages({ preview }: { preview: PreviewState }): React.JSX.
   const { data, error, isFetching } = preview;
   const [enlargedIndex, setEnlargedIndex] = useState<number | null>(null);
 
+  if (isLayoutError(error)) {
+    return (
+      <EmptyState
+        icon="edit-note"
+        tone="warning"
+        title="The layout needs a correction"
+        message={describeOutputError(error)}
+      />
+    );
+  }
   if (data === undefined) {
     return error && !isFetching ? (
       <ErrorState error={error} errorTexts={getOutputErrorTexts(error)} onRetry={preview.refetch} />

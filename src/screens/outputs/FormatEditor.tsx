@@ -60,7 +60,7 @@ export function FormatEditor({
     initialDraft.invoice.lines.length > 0 ? initialDraft.templateId : null,
   );
   const save = useSaveOutputFormat(formatId);
-  const { isDirty } = form.formState;
+  const { isDirty, isSubmitted, errors } = form.formState;
   const { kind } = initialDraft;
   const { label, description } = OUTPUT_KIND_APPEARANCES[kind];
   const templateOptions = templates.map(({ id, name }) => ({ value: id, label: name }));
@@ -72,28 +72,25 @@ export function FormatEditor({
     }
   }, [save.isSuccess, onClose]);
 
+  const hasInvalidSettings = isSubmitted && Object.keys(errors).length > 0;
+  const saveErrorText = hasInvalidSettings
+    ? 'Check the settings that are marked in red.'
+    : save.error && describeOutputError(save.error);
   const submitDraft = form.handleSubmit(
     draft =>
       save.mutate(toFormatInput(draft), {
         onSuccess: format => showToast('success', 'Format saved', format.name),
       }),
-    () => {
-      setTab('settings');
-      showToast('warning', 'Not saved yet', 'Check the settings that are marked in red.');
-    },
+    () => setTab('settings'),
   );
 
   return (
     <Screen
-      title={formatId === null ? `New format: ${label}` : initialDraft.name}
-      subtitle={!isPhone && description}
+      title={formatId === null ? label : initialDraft.name}
+      subtitle={isPhone ? formatId === null && 'New format' : description}
       onBack={onClose}
       actions={<Button label="Save" isLoading={save.isPending} onPress={submitDraft} />}
-      banner={
-        save.isError && (
-          <Banner tone="danger" title="Not saved." message={describeOutputError(save.error)} />
-        )
-      }
+      banner={saveErrorText && <Banner tone="danger" title="Not saved." message={saveErrorText} />}
     >
       <UnsavedChangesGuard hasChanges={isDirty && !save.isSuccess} />
       {isPhone && (
@@ -139,11 +136,10 @@ export function FormatEditor({
               <ExtraDataSettings />
             </ScreenScroll>
           </View>
-          {(!isPhone || tab === 'preview') && (
-            <View role="region" aria-label="Preview" style={styles.pane}>
-              <FormatPreviewPane templateOptions={templateOptions} />
-            </View>
-          )}
+          <FormatPreviewPane
+            templateOptions={templateOptions}
+            isVisible={!isPhone || tab === 'preview'}
+          />
         </View>
       </FormProvider>
     </Screen>

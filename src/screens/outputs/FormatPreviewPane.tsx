@@ -23,12 +23,17 @@ function LivePreview({
   return <PreviewPages preview={useOutputPreview({ kind: 'format', request: settledRequest })} />;
 }
 
+interface FormatPreviewPaneProps {
+  templateOptions: Option[];
+  /** A hidden pane keeps the chosen form and requests no preview. */
+  isVisible: boolean;
+}
+
 /** Previews the draft of the surrounding form on sample answers or on a recent form. */
 export function FormatPreviewPane({
   templateOptions,
-}: {
-  templateOptions: Option[];
-}): React.JSX.Element {
+  isVisible,
+}: FormatPreviewPaneProps): React.ReactNode {
   const { control, setValue } = useFormContext<FormatDraft>();
   // The default values are complete, so the watched draft is never partial.
   const draft = useWatch({ control }) as FormatDraft;
@@ -49,42 +54,48 @@ export function FormatPreviewPane({
     };
   }, [draft, formId]);
 
+  if (!isVisible) {
+    return null;
+  }
+
   const formOptions = recentForms.map(form => ({
     value: form.id,
     label: form.title ?? form.templateName,
     description: joinDetails(form.workOrder, form.submittedByName, formatDate(form.submittedAt)),
   }));
   return (
-    <ScreenScroll isNarrow>
-      {templateOptions.length > 0 && (
-        <View style={styles.sources}>
-          {draft.kind !== 'invoice' && (
-            <SelectField
-              label="Preview template"
-              options={templateOptions}
-              value={draft.templateId}
-              onChange={templateId => setValue('templateId', templateId)}
+    <View role="region" aria-label="Preview" style={styles.pane}>
+      <ScreenScroll isNarrow>
+        {templateOptions.length > 0 && (
+          <View style={styles.sources}>
+            {draft.kind !== 'invoice' && (
+              <SelectField
+                label="Preview template"
+                options={templateOptions}
+                value={draft.templateId}
+                onChange={templateId => setValue('templateId', templateId)}
+                style={styles.source}
+              />
+            )}
+            <SelectField<string | null>
+              label="Preview with"
+              options={[{ value: null, label: 'Sample answers' }, ...formOptions]}
+              value={formId}
+              onChange={setChosenFormId}
               style={styles.source}
             />
-          )}
-          <SelectField<string | null>
-            label="Preview with"
-            options={[{ value: null, label: 'Sample answers' }, ...formOptions]}
-            value={formId}
-            onChange={setChosenFormId}
-            style={styles.source}
+          </View>
+        )}
+        {firstError ? (
+          <EmptyState
+            icon="preview"
+            title="Finish the settings to see a preview"
+            message={firstError.message}
           />
-        </View>
-      )}
-      {firstError ? (
-        <EmptyState
-          icon="preview"
-          title="Finish the settings to see a preview"
-          message={firstError.message}
-        />
-      ) : (
-        <LivePreview request={request} />
-      )}
-    </ScreenScroll>
+        ) : (
+          <LivePreview request={request} />
+        )}
+      </ScreenScroll>
+    </View>
   );
 }

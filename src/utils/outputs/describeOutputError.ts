@@ -1,4 +1,4 @@
-import { describeError, type ErrorTexts } from '../describeError';
+import { describeError, getErrorCode, type ErrorTexts } from '../describeError';
 
 const OUTPUT_ERROR_TEXTS: ErrorTexts = {
   invalidJsonOutput: 'The result is not valid JSON. Check the quotes, commas and brackets.',
@@ -15,6 +15,12 @@ export function getOutputErrorTexts(error: unknown): ErrorTexts {
   const { line, reason } = (error as { details?: Record<string, unknown> } | null)?.details ?? {};
   const invalidOutputTemplate = `There is a mistake on line ${line} of the layout: ${reason}`;
   return { ...OUTPUT_ERROR_TEXTS, invalidOutputTemplate };
+}
+
+/** Whether the cause is a custom layout, so that trying again cannot help. */
+export function isLayoutError(error: unknown): boolean {
+  const codes = ['invalidOutputTemplate', 'invalidJsonOutput', 'outputTooLarge'];
+  return codes.includes(getErrorCode(error) ?? '');
 }
 
 export function describeOutputError(error: unknown): string {

@@ -27,6 +27,7 @@ export interface OutputAuditEntry {
 
 export interface OutputForm {
   id: string;
+  templateId: string;
   templateName: string;
   templateVersion: number;
   definition: TemplateDefinition;

@@ -1,6 +1,13 @@
 import type { PhotoValue, SignatureValue } from '@triplicate/form-engine';
 
-import { createSpacerBlock, createTextBlocks, getLineHeight, type Block } from '../../../pdf/text';
+import {
+  createSpacerBlock,
+  createTextBlocks,
+  getLineHeight,
+  measureText,
+  type Block,
+  type TextStyle,
+} from '../../../pdf/text';
 import { PDF_COLORS, RULE_WIDTH, TEXT_STYLES } from '../../../pdf/theme';
 import { formatTimestamp } from '../formatting';
 import type { Answer } from '../resolveForm';
@@ -11,6 +18,7 @@ const THUMBNAIL_HEIGHT = 88;
 const PHOTO_GAP = 5;
 const SIGNATURE_HEIGHT = 36;
 const CHECKBOX_SIZE = 10;
+const MIN_WORD_FONT_SIZE = 6.5;
 
 /** Returns one block for each line of photos. */
 export function createPhotoBlocks(
@@ -78,6 +86,20 @@ function createCheckboxBlock({ flow: { pdf } }: PdfContext, isChecked: boolean):
   };
 }
 
+/** A single word, such as a number or an email address, shrinks a little to stay on one line. */
+function createValueTextBlocks(
+  { flow: { pdf } }: PdfContext,
+  text: string,
+  style: TextStyle,
+  width: number,
+): Block[] {
+  const fittingSize = /[ \n]/.test(text)
+    ? style.size
+    : (style.size * width) / measureText(pdf, text, style);
+  const size = fittingSize < MIN_WORD_FONT_SIZE ? style.size : Math.min(style.size, fittingSize);
+  return createTextBlocks(pdf, text, { ...style, size }, width);
+}
+
 function createValueBlocks(context: PdfContext, answer: Answer, width: number): Block[] {
   const { field, value, text } = answer;
   if (field.type === 'checkbox') {
@@ -93,9 +115,9 @@ function createValueBlocks(context: PdfContext, answer: Answer, width: number): 
     case 'signature':
       return createSignatureBlocks(context, value as SignatureValue, width);
     case 'calculated':
-      return createTextBlocks(context.flow.pdf, text, TEXT_STYLES.strongValue, width);
+      return createValueTextBlocks(context, text, TEXT_STYLES.strongValue, width);
     default:
-      return createTextBlocks(context.flow.pdf, text, TEXT_STYLES.value, width);
+      return createValueTextBlocks(context, text, TEXT_STYLES.value, width);
   }
 }
 
