@@ -22,3 +22,11 @@ test('flags an overdue form', () => {
 
   expect(line).toMatchObject({ needsAttention: true, text: expect.stringMatching(/^Was due/) });
 });
+
+test("shows the server's message for a refusal with an unknown code", () => {
+  const syncError = { code: 'siteClosed', message: 'The site is closed', isRefusal: true };
+
+  const line = getFormStatusLine(buildFormSummary({ syncError }), false);
+
+  expect(line.text).toBe('Not accepted: The site is closed');
+});

@@ -5,7 +5,7 @@ import { AppText, Avatar, CountBadge, Icon, Logo, Touchable } from '../component
 import { ROLE_LABELS } from '../config/labels';
 import { colors } from '../config/theme';
 import { useAccount } from '../hooks/useWorkspaceState';
-import { findScreen, getScreensForRole } from './screenRegistry';
+import { findMenuScreen, getScreensForRole } from './screenRegistry';
 import { styles } from './SideNavigation.styles';
 import type { MenuItem, ScreenDefinition } from './types';
 
@@ -62,7 +62,7 @@ export function SideNavigation({
   const adminScreens = getMenuScreens(screens, 'admin');
   const [workspaceRoute] = state.routes;
   const routeNames = workspaceRoute.state?.routes.map(route => route.name) ?? [];
-  const activeName = routeNames.filter(name => findScreen(name)?.menuItem).at(-1) ?? 'Inbox';
+  const activeName = routeNames.flatMap(name => findMenuScreen(name)?.name ?? []).at(-1) ?? 'Inbox';
 
   function renderLinks(menuScreens: MenuScreen[]): React.ReactNode {
     return menuScreens.map(screen => (

@@ -29,3 +29,9 @@ export function getScreensForRole(role: User['role']): ScreenDefinition[] {
 export function findScreen(name: string | undefined): ScreenDefinition | undefined {
   return allScreens.find(screen => screen.name === name);
 }
+
+/** Returns the menu screen that `name` belongs to: itself, or the one whose address it extends. */
+export function findMenuScreen(name: string): ScreenDefinition | undefined {
+  const [firstSegment] = findScreen(name)?.path.split('/') ?? [];
+  return allScreens.find(screen => screen.menuItem && screen.path === firstSegment);
+}

@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
+import { View } from 'react-native';
 import {
   AppText,
   ConfirmDialog,
@@ -24,6 +25,7 @@ import type { FormSummary } from '../services/forms/FormSummary';
 import { getFormHeading } from '../utils/describeForm';
 import { formatRelativeDateTime } from '../utils/format';
 import { EMPTY_INBOX_FILTERS, filterInbox, sortInbox } from '../utils/inboxFilters';
+import { SetupChecklist } from './admin/SetupChecklist';
 import { styles } from './InboxScreen.styles';
 
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): React.JSX.Element {
@@ -102,7 +104,10 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): React.JSX.Ele
           />
         )}
         ListHeaderComponent={
-          isEmpty ? null : <InboxFilterBar forms={forms} filters={filters} onChange={setFilters} />
+          <View style={styles.header}>
+            <SetupChecklist />
+            {!isEmpty && <InboxFilterBar forms={forms} filters={filters} onChange={setFilters} />}
+          </View>
         }
         ListEmptyComponent={renderEmptyList()}
         ListFooterComponent={

@@ -37,7 +37,9 @@ export function getFormSubheading({ title, templateName, workOrder }: FormName):
 }
 
 export function describeSyncError(error: SyncError): string {
-  return describeError(error, SYNC_ERROR_TEXTS);
+  // A newer server can refuse a form with a code that this version of the app does not know.
+  const refusalText = error.isRefusal ? { [error.code]: `Not accepted: ${error.message}` } : {};
+  return describeError(error, { ...refusalText, ...SYNC_ERROR_TEXTS });
 }
 
 export interface FormStatusLine {

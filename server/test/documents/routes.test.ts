@@ -1,0 +1,32 @@
+import { expect, test } from 'vitest';
+import { createGridPdf } from '../support/paperForms';
+import { getSuccessBody } from '../support/testClient';
+import { createTestServer } from '../support/testServer';
+
+const server = await createTestServer();
+const org = await server.createOrganisation();
+const { id } = await getSuccessBody(
+  org.admin.post('/documents?fileName=sheets.pdf', await createGridPdf(2, 4)),
+);
+
+test('serves a page image to a field user', async () => {
+  const response = await org.field.get(`/documents/${id}/pages/1`);
+
+  expect(response.headers.get('Content-Type')).toBe('image/jpeg');
+});
+
+test('returns 404 for a pageIndex beyond the document', async () => {
+  expect((await org.field.get(`/documents/${id}/pages/2`)).status).toBe(404);
+});
+
+test('returns 404 to another organisation', async () => {
+  const otherOrg = await server.createOrganisation();
+
+  expect((await otherOrg.admin.get(`/documents/${id}/pages/0`)).status).toBe(404);
+});
+
+test('returns the cause of a refusal from the worker thread', async () => {
+  const response = await org.admin.post('/documents?fileName=notes.txt', Buffer.from('notes'));
+
+  expect(response).toMatchObject({ status: 422, body: { code: 'documentUnsupported' } });
+});
