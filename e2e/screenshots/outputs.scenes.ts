@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { submitServiceReport } from '../../dev/demo/serviceReports';
+import { ROUTINE_VISIT } from '../support/routineVisit';
 import { expect, scene } from './scene';
 
 async function showTab(page: Page, name: 'Settings' | 'Preview'): Promise<void> {
@@ -76,4 +78,15 @@ scene('no output formats', async ({ app, page, organisation, capture }) => {
   await app.pressButton(/^PDF/);
   await expect(page.getByText('You are offline')).toBeVisible();
   await capture('editor-offline');
+});
+
+scene('stored outputs', async ({ app, page, freshDemo, capture }) => {
+  const formId = await submitServiceReport(freshDemo, ROUTINE_VISIT);
+  await app.signIn(freshDemo.users.office, `submitted/${formId}`);
+  await page.getByRole('radio', { name: 'Documents' }).click();
+  await expect(page.getByText(/^Invoice · \d+ kB/)).toBeVisible();
+  await capture('documents');
+  await app.pressButton('Preview Form PDF');
+  await expect(page.getByRole('img', { name: /^Page 1 of/ })).toBeVisible();
+  await capture('stored-output');
 });

@@ -4,6 +4,7 @@ import { alias } from 'drizzle-orm/pg-core';
 
 import { attachments } from '../attachments/tables';
 import type { Database } from '../database/connection';
+import { documents } from '../documents/tables';
 import { auditEntries, formEvents, forms } from '../forms/tables';
 import { findOrganisationLogo, getOrganisation } from '../organisations/queries';
 import { getCompiledTemplate } from '../templates/compiledTemplates';
@@ -104,6 +105,23 @@ async function loadAttachments(
   return contents;
 }
 
+async function loadDocuments(
+  db: Database,
+  orgId: string,
+  outputForms: OutputForm[],
+): Promise<Map<string, Uint8Array>> {
+  const sections = outputForms.flatMap(form => form.definition.sections);
+  const documentIds = [...new Set(sections.flatMap(section => section.page?.documentId ?? []))];
+  if (documentIds.length === 0) {
+    return new Map();
+  }
+  const rows = await db
+    .select({ id: documents.id, pdfBytes: documents.pdfBytes })
+    .from(documents)
+    .where(and(eq(documents.orgId, orgId), inArray(documents.id, documentIds)));
+  return new Map(rows.map(row => [row.id, row.pdfBytes]));
+}
+
 /** Adds the organisation and the files that `format` draws to a description of an output. */
 export async function loadRenderRequest(
   db: Database,
@@ -116,6 +134,6 @@ export async function loadRenderRequest(
     ...output,
     organisation: await loadOrganisation(db, orgId),
     attachments: sampleAttachments ?? (await loadAttachments(db, orgId, drawnForms)),
-    documents: new Map(),
+    documents: await loadDocuments(db, orgId, drawnForms),
   };
 }

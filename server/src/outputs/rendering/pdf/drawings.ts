@@ -21,7 +21,7 @@ import {
 } from '../../../pdf/text';
 import { PDF_COLORS, TEXT_STYLES } from '../../../pdf/theme';
 
-const SIGNATURE_LINE_WIDTH = 1.1;
+const MAX_SIGNATURE_LINE_WIDTH = 1.1;
 const MAX_LABEL_WIDTH_SHARE = 0.9;
 const PHOTO_CORNER_RADIUS = 3;
 
@@ -111,7 +111,7 @@ export function drawSignature(pdf: Pdf, json: Uint8Array | undefined, rect: Page
   pdf
     .lineCap('round')
     .lineJoin('round')
-    .lineWidth(SIGNATURE_LINE_WIDTH / scale);
+    .lineWidth(Math.min(MAX_SIGNATURE_LINE_WIDTH, rect.height / 20) / scale);
   for (const points of strokes) {
     pdf.path(buildStrokePath(points)).stroke(SIGNATURE_INK_COLOR);
   }

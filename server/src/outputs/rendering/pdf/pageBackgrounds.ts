@@ -5,43 +5,16 @@ import {
   PDFDocument,
   popGraphicsState,
   pushGraphicsState,
-  type PDFPage,
 } from '@cantoo/pdf-lib';
 import type { PageBackground } from '@triplicate/form-engine';
+import { getPageAngle, getVisibleBox, type Box } from '../../../pdf/visibleBox';
 
 type Matrix = [number, number, number, number, number, number];
-
-interface Box {
-  left: number;
-  bottom: number;
-  right: number;
-  top: number;
-}
-
-function toBox({ x, y, width, height }: ReturnType<PDFPage['getCropBox']>): Box {
-  return {
-    left: Math.min(x, x + width),
-    bottom: Math.min(y, y + height),
-    right: Math.max(x, x + width),
-    top: Math.max(y, y + height),
-  };
-}
-
-/** A viewer displays the intersection of the crop box and the media box. */
-function getVisibleBox(page: PDFPage): Box {
-  const [crop, media] = [toBox(page.getCropBox()), toBox(page.getMediaBox())];
-  return {
-    left: Math.max(crop.left, media.left),
-    bottom: Math.max(crop.bottom, media.bottom),
-    right: Math.min(crop.right, media.right),
-    top: Math.min(crop.top, media.top),
-  };
-}
 
 /** Maps `box`, moved to the origin and turned clockwise by `angle`, onto a page of the given size. */
 function getPlacement(box: Box, angle: number, { width, height }: PageBackground): Matrix {
   const [boxWidth, boxHeight] = [box.right - box.left, box.top - box.bottom];
-  switch (((angle % 360) + 360) % 360) {
+  switch (angle) {
     case 90:
       return [0, -height / boxWidth, width / boxHeight, 0, 0, height];
     case 180:
@@ -81,7 +54,7 @@ export async function addPageBackgrounds(
         continue;
       }
       const { node } = output.getPage(outputPageIndex);
-      const angle = sourcePage.getRotation().angle;
+      const angle = getPageAngle(sourcePage);
       const backgroundStream = PDFContentStream.of(context.obj({}), [
         pushGraphicsState(),
         concatTransformationMatrix(...getPlacement(getVisibleBox(sourcePage), angle, background)),

@@ -20,8 +20,8 @@ const FONT_SIZES = [10, 9, 8, 7, 6];
 const MIN_FONT_SIZE = FONT_SIZES[FONT_SIZES.length - 1];
 const MAX_TICK_SIZE = 14;
 const PADDING = 1.5;
-/** A box up to this height holds one line on paper, so its text is centred vertically. */
-const MAX_SINGLE_LINE_BOX_HEIGHT = 30;
+/** Text is centred vertically in a low box, and starts this far down in a tall one. */
+const MAX_TOP_OFFSET = 4;
 
 const getInkStyle = (size: number): TextStyle => ({ size, color: PDF_COLORS.primary });
 
@@ -36,8 +36,7 @@ function getMaxLineCount(rect: PageRect, style: TextStyle): number {
 
 function drawLines(pdf: Pdf, lines: TextLine[], style: TextStyle, rect: PageRect): void {
   const freeHeight = rect.height - lines.length * getLineHeight(style);
-  const offset =
-    rect.height <= MAX_SINGLE_LINE_BOX_HEIGHT ? freeHeight / 2 : Math.min(PADDING, freeHeight / 2);
+  const offset = Math.min(freeHeight / 2, MAX_TOP_OFFSET);
   const blocks = lines.map(line => createLineBlock(pdf, line, style, rect.width));
   drawBlocks(blocks, rect.x, rect.y + offset);
 }
