@@ -1,0 +1,83 @@
+import { hasValue, type Field } from '@triplicate/form-engine';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../../config/theme';
+import { useLayout } from '../../../hooks/useLayout';
+import { getInputName } from '../../../utils/templateEdits/selection';
+import { AppText } from '../../base';
+import { ruleStyles } from '../../sheet/GridRow';
+import { describeInputType } from '../describeField';
+
+const MAX_SHOWN_OPTION_COUNT = 4;
+
+/** Stands in for a field's input on the builder's sheet. */
+export function FieldPreview({ field }: { field: Field }): React.JSX.Element {
+  const { isPhone } = useLayout();
+  const options = field.type === 'option' && !field.lookup ? (field.options ?? []) : [];
+  if (field.type === 'table' && field.columns?.length) {
+    return (
+      <View style={styles.table}>
+        {field.columns.map((column, index) => (
+          <View
+            key={column.id}
+            style={[styles.column, { flex: column.width ?? 1 }, index > 0 && ruleStyles.left]}
+          >
+            <AppText variant="label" color="label" numberOfLines={1}>
+              {getInputName(column)}
+            </AppText>
+            <AppText variant="caption" color="muted" numberOfLines={1}>
+              {describeInputType(column)}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    );
+  }
+  if (!isPhone && options.length > 0 && options.length <= MAX_SHOWN_OPTION_COUNT) {
+    return (
+      <View style={styles.options}>
+        {options.map(option => (
+          <View key={option.value} style={styles.option}>
+            <AppText variant="bodyStrong" numberOfLines={1}>
+              {option.label}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    );
+  }
+  return hasValue(field) ? (
+    <AppText
+      variant={isPhone ? 'body' : 'value'}
+      color="muted"
+      numberOfLines={1}
+      style={styles.type}
+    >
+      {describeInputType(field)}
+    </AppText>
+  ) : (
+    <AppText numberOfLines={4} style={styles.type}>
+      {field.staticText}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  type: { marginTop: 2 },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs },
+  option: {
+    maxWidth: '100%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: radii.input,
+  },
+  table: {
+    flexDirection: 'row',
+    marginVertical: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.surfaceMuted,
+  },
+  column: { minWidth: 0, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import {
+  EmptyState,
+  PillGroup,
+  QueryView,
+  Screen,
+  ScreenList,
+  SearchField,
+  type ButtonProps,
+} from '../../components/base';
+import { OfflineBanner } from '../../components/status/OfflineBanner';
+import { TEMPLATE_STATUSES, TemplateCard } from '../../components/templates/TemplateCard';
+import { useTemplateList } from '../../hooks/templates/useTemplateQueries';
+import type { ScreenProps } from '../../navigation/types';
+import type { Schemas } from '../../services/api/apiTypes';
+import { joinDetails } from '../../utils/format';
+import { filterBySearch } from '../../utils/search';
+import { styles } from './TemplatesScreen.styles';
+
+type TemplateListItem = Schemas['TemplateListItem'];
+
+const STATUS_OPTIONS = [
+  { value: 'all', label: 'All' },
+  ...Object.entries(TEMPLATE_STATUSES).map(([value, { label }]) => ({ value, label })),
+];
+
+export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>): React.JSX.Element {
+  const templatesQuery = useTemplateList();
+  const [query, setQuery] = useState('');
+  const [status, setStatus] = useState('all');
+  const newAction: ButtonProps = {
+    label: 'New template',
+    icon: 'add',
+    onPress: () => navigation.navigate('NewTemplate'),
+  };
+
+  function renderList(templates: TemplateListItem[]): React.JSX.Element {
+    if (templates.length === 0) {
+      return (
+        <EmptyState
+          icon="dashboard-customize"
+          title="No templates yet"
+          message="A template is the blank form that your team fills in. Start from a ready-made one or build your own."
+          action={{ ...newAction, label: 'Create the first template' }}
+        />
+      );
+    }
+    const templatesWithStatus = templates.filter(
+      item => status === 'all' || item.status === status,
+    );
+    return (
+      <ScreenList
+        data={filterBySearch(templatesWithStatus, query, item =>
+          joinDetails(item.name, item.description),
+        )}
+        keyExtractor={template => template.id}
+        renderItem={({ item }) => (
+          <TemplateCard
+            template={item}
+            onOpen={templateId => navigation.navigate('TemplateBuilder', { templateId })}
+            onPublish={() =>
+              navigation.navigate('TemplateBuilder', { templateId: item.id, action: 'publish' })
+            }
+          />
+        )}
+        ListHeaderComponent={
+          <View style={styles.filters}>
+            <SearchField
+              placeholder="Search templates"
+              value={query}
+              onChangeText={setQuery}
+              style={styles.search}
+            />
+            <PillGroup
+              label="Status"
+              options={STATUS_OPTIONS}
+              value={status}
+              onChange={setStatus}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-off"
+            title="No templates match"
+            message="Try other words or another status."
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title="Templates"
+      primaryAction={newAction}
+      banner={
+        templatesQuery.data && <OfflineBanner message="Changing templates needs a connection." />
+      }
+    >
+      <QueryView query={templatesQuery}>{renderList}</QueryView>
+    </Screen>
+  );
+}
