@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import type { Field, TemplateDefinition } from '@triplicate/form-engine';
-import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import {
@@ -8,6 +7,7 @@ import {
   type InMemoryServer,
 } from '../../dev/inMemoryServer/createInMemoryServer';
 import type { Switches } from '../../dev/standIns/switches';
+import { stackFields } from '../../e2e/support/acceptanceTemplates';
 import { enterText, pressButton, renderApp } from './renderApp';
 
 type FieldInput = Omit<Field, 'layout'>;
@@ -16,16 +16,6 @@ export const YES_NO_OPTIONS = [
   { value: 'yes', label: 'Yes' },
   { value: 'no', label: 'No' },
 ];
-
-export function setWindowWidth(width: number) {
-  const size = { width, height: 844, scale: 2, fontScale: 1 };
-  act(() => Dimensions.set({ window: size, screen: size }));
-}
-
-/** Gives each field a full-width row. */
-export function stackFields(fields: FieldInput[]): Field[] {
-  return fields.map((field, y) => ({ ...field, layout: { x: 0, y, w: 12, h: 1 } }));
-}
 
 export function defineTemplate(
   fields: FieldInput[],

@@ -1,14 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import * as formInputModule from '../../../src/components/fields/useFormInput';
-import {
-  defineTemplate,
-  drawStroke,
-  openSignaturePad,
-  renderEditor,
-  setWindowWidth,
-} from '../../support/editor';
-import { enterText, pressButton } from '../../support/renderApp';
+import { VIEWPORTS } from '../../../e2e/support/viewports';
+import { defineTemplate, drawStroke, openSignaturePad, renderEditor } from '../../support/editor';
+import { enterText, pressButton, setWindowSize } from '../../support/renderApp';
 
 /** Every box calls `useFormInput` once per render. Returns a reader of the rendered field ids. */
 function recordRenders() {
@@ -92,7 +87,7 @@ test('jumps from the alert to each missing field in turn', async () => {
 });
 
 test('replaces the actions with Next while the keyboard is open on a phone', async () => {
-  setWindowWidth(390);
+  setWindowSize(VIEWPORTS.phone);
   await renderEditor(entryTemplate);
 
   fireEvent(screen.getByLabelText('Qty'), 'focus');
@@ -106,11 +101,11 @@ test('replaces the actions with Next while the keyboard is open on a phone', asy
 });
 
 test('keeps typed text through a rotation', async () => {
-  setWindowWidth(390);
+  setWindowSize(VIEWPORTS.phone);
   await renderEditor(entryTemplate);
   await enterText('Qty', '1,.2');
 
-  setWindowWidth(844);
+  act(() => setWindowSize({ width: 844, height: 390 }));
 
   expect(screen.getByLabelText('Qty')).toHaveDisplayValue('1,.2');
 });

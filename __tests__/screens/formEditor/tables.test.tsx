@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { defineTemplate, renderEditor, setWindowWidth, submitForm } from '../../support/editor';
-import { enterText, pressButton } from '../../support/renderApp';
+import { VIEWPORTS } from '../../../e2e/support/viewports';
+import { defineTemplate, renderEditor, submitForm } from '../../support/editor';
+import { enterText, pressButton, setWindowSize } from '../../support/renderApp';
 
 const definition = defineTemplate([
   {
@@ -21,11 +22,8 @@ async function addRow(rowNumber: number, name: string, quantity: string) {
   await enterText(`Qty, row ${rowNumber}`, quantity);
 }
 
-describe.each([
-  ['phone', 390],
-  ['tablet', 1180],
-])('on a %s', (_name, width) => {
-  beforeEach(() => setWindowWidth(width));
+describe.each(['phone', 'tablet'] as const)('on a %s', size => {
+  beforeEach(() => setWindowSize(VIEWPORTS[size]));
 
   test('totals the calculated column', async () => {
     await renderEditor(definition);

@@ -1,9 +1,9 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { stackFields } from '../../../e2e/support/acceptanceTemplates';
 import {
   chooseOption,
   defineTemplate,
   renderEditor,
-  stackFields,
   submitForm,
   YES_NO_OPTIONS,
 } from '../../support/editor';

@@ -35,6 +35,6 @@ export function ValueText({ input, placeholder, icon }: ValueTextProps): React.J
 const styles = StyleSheet.create({
   row: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   labelled: { marginTop: 2 },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   rightAligned: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

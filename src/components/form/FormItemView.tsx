@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { Icon } from '../base';
 import { InputBox } from '../fields/InputBox';
+import { PageView } from '../pages/PageView';
 import { GridRow, RuledRow } from '../sheet/GridRow';
 import { SectionHeader } from '../sheet/SectionHeader';
 import { TableCardRow } from '../tables/TableCardRow';
@@ -45,6 +46,8 @@ function renderContent(item: FormItem): React.JSX.Element {
   switch (item.kind) {
     case 'sectionHeader':
       return <SectionBand section={item.section} number={item.sectionNumber} />;
+    case 'page':
+      return <PageView section={item.section} page={item.page} />;
     case 'gridRow':
       return <GridRow row={item.row} renderField={renderGridField} />;
     case 'field':

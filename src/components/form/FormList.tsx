@@ -19,16 +19,20 @@ import {
   useSessionSelector,
   useViewSelector,
 } from './FormViewContext';
-import { useListScrolling } from './useListScrolling';
+import { type ListScrolling, useListScrolling } from './useListScrolling';
 
 const SHEET_MARGIN = 20;
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
+const INITIAL_STACKED_ITEM_COUNT = 24;
+const INITIAL_GRID_ITEM_COUNT = 16;
+const INITIAL_PAGE_ITEM_COUNT = 3;
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10 };
 
 export interface FormListHandle {
   scrollToSection: (sectionId: string) => void;
+  anchorNextResize: ListScrolling['anchorNextResize'];
 }
 
-interface FormListProps extends FormLayout {
+export interface FormListProps extends FormLayout {
   title: string;
   subtitle?: string;
   ref: React.Ref<FormListHandle>;
@@ -44,6 +48,7 @@ export function FormList({
   subtitle,
   isStacked,
   maxColumnCount,
+  showsPages,
   ref,
 }: FormListProps): React.JSX.Element {
   const { session, viewStore } = useFormViewContext();
@@ -53,14 +58,20 @@ export function FormList({
     () =>
       structureKeys.length === 0
         ? []
-        : listFormItems(session.store.getState().formState, { isStacked, maxColumnCount }),
-    [session, structureKeys, isStacked, maxColumnCount],
+        : listFormItems(session.store.getState().formState, {
+            isStacked,
+            maxColumnCount,
+            showsPages,
+          }),
+    [session, structureKeys, isStacked, maxColumnCount, showsPages],
   );
-  const { viewportProps, anchorRef, listProps, revealView, scrollToItem } = useListScrolling(
-    isStacked ? 0 : SHEET_MARGIN + sheetStyles.sheet.paddingTop,
-  );
+  const rowItemCount = isStacked ? INITIAL_STACKED_ITEM_COUNT : INITIAL_GRID_ITEM_COUNT;
+  const hasSheet = !isStacked && !showsPages;
+  const { viewportProps, anchorRef, listProps, revealView, scrollToItem, anchorNextResize } =
+    useListScrolling(hasSheet ? SHEET_MARGIN + sheetStyles.sheet.paddingTop : 0);
 
   useImperativeHandle(ref, () => ({
+    anchorNextResize,
     scrollToSection: sectionId => {
       scrollToItem(items.findIndex(item => item.section.id === sectionId));
       viewStore.setState({ activeSectionId: sectionId });
@@ -89,7 +100,7 @@ export function FormList({
           {...listProps}
           data={items}
           renderItem={renderItem}
-          initialNumToRender={isStacked ? 24 : 16}
+          initialNumToRender={showsPages ? INITIAL_PAGE_ITEM_COUNT : rowItemCount}
           windowSize={5}
           // Clipping a focused text box closes the keyboard on Android.
           removeClippedSubviews={false}
@@ -98,12 +109,12 @@ export function FormList({
           viewabilityConfig={VIEWABILITY_CONFIG}
           onViewableItemsChanged={trackActiveSection}
           contentContainerStyle={[
-            isStacked ? styles.stack : [sheetStyles.sheet, styles.sheet],
+            hasSheet ? [sheetStyles.sheet, styles.sheet] : styles.stack,
             { marginBottom: bottomClearance },
           ]}
           ListHeaderComponent={
             <View ref={anchorRef} collapsable={false}>
-              {!isStacked && <FormTitle title={title} subtitle={subtitle} />}
+              {hasSheet && <FormTitle title={title} subtitle={subtitle} />}
             </View>
           }
         />

@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useValueFormatter } from '../../hooks/editor/useValueFormatter';
 import type { EditSession } from '../../services/editing/EditSession';
+import { PaperFormList } from '../pages/PaperFormList';
 import { listProblemAddresses } from './focusOrder';
 import { FormDialogs, type SendBackOffer } from './FormDialogs';
 import { FormList, type FormListHandle } from './FormList';
@@ -19,7 +20,7 @@ const MIN_TABLE_COLUMN_WIDTH = 110;
 const MAX_SHEET_WIDTH = 1080;
 const MIN_INDEX_STRIP_WINDOW_HEIGHT = 600;
 
-export interface FormViewHandle extends FormListHandle {
+export interface FormViewHandle extends Pick<FormListHandle, 'scrollToSection'> {
   /** Returns whether the form can be submitted; if not, shows the alert and the first problem. */
   checkAnswers: () => boolean;
 }
@@ -46,11 +47,12 @@ export function FormView({
   ref,
 }: FormViewProps): React.JSX.Element {
   const formatValue = useValueFormatter();
+  const [viewStore] = useState(createFormViewStore);
   const context = useMemo(
-    () => ({ session, formatValue, viewStore: createFormViewStore() }),
-    [session, formatValue],
+    () => ({ session, formatValue, viewStore }),
+    [session, formatValue, viewStore],
   );
-  const hasCheckedAnswers = useStore(context.viewStore, state => state.hasCheckedAnswers);
+  const hasCheckedAnswers = useStore(viewStore, state => state.hasCheckedAnswers);
   const listRef = useRef<FormListHandle>(null);
   const windowSize = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState(0);
@@ -65,6 +67,9 @@ export function FormView({
     windowSize.height >= MIN_INDEX_STRIP_WINDOW_HEIGHT;
   const indexWidth = hasSideIndex ? SECTION_INDEX_WIDTH : 0;
   const sheetWidth = Math.min(width - indexWidth, MAX_SHEET_WIDTH);
+  const maxColumnCount = Math.floor(sheetWidth / MIN_TABLE_COLUMN_WIDTH);
+  const listProps = { title, subtitle, isStacked, maxColumnCount };
+  const hasPages = session.template.definition.sections.some(section => section.page);
 
   const scrollToSection = useCallback((sectionId: string) => {
     listRef.current?.scrollToSection(sectionId);
@@ -76,7 +81,7 @@ export function FormView({
     if (listProblemAddresses(session.store.getState().formState).length === 0) {
       return true;
     }
-    context.viewStore.setState({ hasCheckedAnswers: true, lastProblemKey: null, typingKey: null });
+    viewStore.setState({ hasCheckedAnswers: true, lastProblemKey: null, typingKey: null });
     focusNextProblem(context);
     return false;
   }
@@ -93,13 +98,11 @@ export function FormView({
         {hasIndexStrip && <SectionIndex isHorizontal onSelect={scrollToSection} />}
         <View style={[styles.columns, { maxWidth: MAX_SHEET_WIDTH + indexWidth }]}>
           {hasSideIndex && <SectionIndex isHorizontal={false} onSelect={scrollToSection} />}
-          <FormList
-            ref={listRef}
-            title={title}
-            subtitle={subtitle}
-            isStacked={isStacked}
-            maxColumnCount={Math.floor(sheetWidth / MIN_TABLE_COLUMN_WIDTH)}
-          />
+          {hasPages ? (
+            <PaperFormList {...listProps} listRef={listRef} />
+          ) : (
+            <FormList {...listProps} ref={listRef} showsPages={false} />
+          )}
         </View>
         <KeyboardToolbar />
         <FormDialogs sendBack={sendBack} />

@@ -5,13 +5,16 @@ import {
   getLayoutRows,
   isSectionVisible,
   type LayoutRow,
+  type PageBackground,
   type Section,
 } from '@triplicate/form-engine';
+import { isFilledOnPage } from '../pages/pageGeometry';
 import type { InputAddress } from './formViewStore';
 
 /** One entry of the virtualised list. A table contributes one per row. */
 export type FormItem = { key: string; section: Section } & (
   | { kind: 'sectionHeader'; sectionNumber: number }
+  | { kind: 'page'; page: PageBackground }
   | { kind: 'gridRow'; row: LayoutRow }
   | { kind: 'field'; fieldId: string }
   | { kind: 'tableHeader' | 'tableFooter'; fieldId: string; hasCards: boolean }
@@ -23,6 +26,8 @@ export interface FormLayout {
   isStacked: boolean;
   /** A table with more columns shows its rows as cards. */
   maxColumnCount: number;
+  /** A section that has an imported page shows it, with the fields on it. */
+  showsPages: boolean;
 }
 
 /** Changes only when the list of items does: the visible sections and the rows of their tables. */
@@ -82,15 +87,28 @@ function listRowItems(
   return [...fieldItems, ...tableItems];
 }
 
+function listSectionItems(formState: FormState, section: Section, layout: FormLayout): FormItem[] {
+  const page = layout.showsPages ? section.page : null;
+  const fields = page ? section.fields.filter(field => !isFilledOnPage(field)) : section.fields;
+  const rowItems = getLayoutRows({ fields }).flatMap(row =>
+    listRowItems(formState, section, row, layout),
+  );
+  return page
+    ? [{ kind: 'page', key: `page:${section.id}`, section, page }, ...rowItems]
+    : rowItems;
+}
+
 export function listFormItems(formState: FormState, layout: FormLayout): FormItem[] {
   return listVisibleSections(formState).flatMap((section, index): FormItem[] => [
     { kind: 'sectionHeader', key: `section:${section.id}`, section, sectionNumber: index + 1 },
-    ...getLayoutRows(section).flatMap(row => listRowItems(formState, section, row, layout)),
+    ...listSectionItems(formState, section, layout),
   ]);
 }
 
 export function containsInput(item: FormItem, { fieldId, rowId }: InputAddress): boolean {
   switch (item.kind) {
+    case 'page':
+      return item.section.fields.some(field => field.id === fieldId && isFilledOnPage(field));
     case 'gridRow':
       return item.row.fields.some(field => field.id === fieldId);
     case 'field':

@@ -11,7 +11,7 @@ export interface InputAddress {
 export type FormDialog =
   | { kind: 'options'; address: InputAddress }
   | { kind: 'photo'; fieldId: string; photoId: string; isAnnotating: boolean }
-  | { kind: 'signature' | 'clearSignature' | 'locked' | 'pageField'; fieldId: string }
+  | { kind: 'signature' | 'clearSignature' | 'locked'; fieldId: string }
   | { kind: 'removeRow'; fieldId: string; rowId: string };
 
 /** What the view shows besides the form's values. Keys come from `getInputKey`. */
@@ -51,6 +51,10 @@ export function createFormViewStore(): FormViewStore {
 
 export function getInputKey({ fieldId, rowId, columnId }: InputAddress): string {
   return rowId === undefined ? fieldId : `${fieldId}/${rowId}/${columnId}`;
+}
+
+export function isCellKey(key: string): boolean {
+  return key.includes('/');
 }
 
 export function requestFocus(store: FormViewStore, address: InputAddress): void {

@@ -134,7 +134,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.lg,
   },
-  shrinking: { flexShrink: 1 },
+  shrinking: { flexShrink: 1, minWidth: 0 },
   total: { textAlign: 'right' },
   photos: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });
