@@ -170,6 +170,21 @@ describe('a conflict copy', () => {
     expect(verifySignatures(evaluateForm(template.compiled, copy.values))).toEqual([]);
   });
 
+  test('keeps the clearing of a signature by someone who is no longer the owner', async () => {
+    const { tablet, database, formId, ann, bob } = await createSharedForm();
+    await signForm(tablet, formId);
+    await tablet.sync();
+    await tablet.editForm(formId, editor => editor.clearSignature('signature'));
+    const original = database.getForm(formId);
+    reassignForm(original, bob);
+    original.assigneeId = ann.id;
+    await tablet.sync();
+    expect([...database.forms.values()].map(form => 'signature' in form.values)).toEqual([
+      true,
+      false,
+    ]);
+  });
+
   test('takes over an editor that is open', async () => {
     const { tablet, database, formId, bob } = await createSharedForm();
     const editor = await tablet.openEditor(formId);

@@ -1,4 +1,4 @@
-import { compileTemplate, getFieldValue, type PhotoValue } from '@triplicate/form-engine';
+import { compileTemplate, getFieldValue, LIMITS, type PhotoValue } from '@triplicate/form-engine';
 import { createStandInDevice } from '../../dev/standIns/createStandInDevice';
 import { COMMIT_DELAY_MS } from '../../src/services/editing/createEditSession';
 import { createTrialSession } from '../../src/services/editing/createTrialSession';
@@ -174,6 +174,11 @@ describe('photo limits', () => {
       status: 'formTooLarge',
     });
   });
+});
+
+test('text over the length limit is not entered, so it cannot block the audit trail', async () => {
+  const { tablet, formId } = await openDraft({ notes: 'x'.repeat(LIMITS.textLength + 1) });
+  expect(await tablet.readAuditEntries(formId)).toEqual([]);
 });
 
 test('a keystroke does not update the Inbox', async () => {

@@ -1,13 +1,10 @@
-/* Hermes has no TextDecoder. The URI functions convert UTF-8 on every platform. */
+// The `buffer` package, because Hermes has no TextDecoder.
+import { Buffer } from 'buffer';
 
 export function decodeUtf8(bytes: Uint8Array): string {
-  const escapes = Array.from(bytes, byte => `%${byte.toString(16).padStart(2, '0')}`);
-  return decodeURIComponent(escapes.join(''));
+  return Buffer.from(bytes).toString('utf8');
 }
 
 export function encodeUtf8(text: string): Uint8Array {
-  const binaryText = encodeURIComponent(text).replace(/%([0-9A-F]{2})/g, (_escape, hex: string) =>
-    String.fromCharCode(parseInt(hex, 16)),
-  );
-  return Uint8Array.from(binaryText, character => character.charCodeAt(0));
+  return new Uint8Array(Buffer.from(text, 'utf8'));
 }

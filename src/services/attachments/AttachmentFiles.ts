@@ -19,6 +19,7 @@ interface AttachmentFilesOptions {
 /** The files of a partition's attachments. A file exists as long as a stored form lists it. */
 export class AttachmentFiles {
   private readonly fileCache: FileCache;
+  private readonly existingFileIds = new Set<string>();
   private readonly releasedFileIds = new Set<string>();
 
   constructor(private readonly options: AttachmentFilesOptions) {
@@ -30,7 +31,13 @@ export class AttachmentFiles {
   async ensureFile({ id, fileId, isUploaded }: LocalAttachment): Promise<string> {
     const path = this.options.partition.getAttachmentPath(fileId);
     await this.downloadIfMissing(path, isUploaded ? id : fileId);
+    this.existingFileIds.add(fileId);
     return path;
+  }
+
+  /** Spares each sync a file system call per attachment. */
+  isKnownToExist({ fileId }: LocalAttachment): boolean {
+    return this.existingFileIds.has(fileId);
   }
 
   /** An attachment that no stored form lists, as in the archive, is cached until the next start. */
@@ -58,7 +65,10 @@ export class AttachmentFiles {
     const listedIds = new Set(
       forms.listForms().flatMap(form => form.attachments.map(({ fileId }) => fileId)),
     );
-    candidateIds.forEach(fileId => this.releasedFileIds.delete(fileId));
+    for (const fileId of candidateIds) {
+      this.releasedFileIds.delete(fileId);
+      this.existingFileIds.delete(fileId);
+    }
     // A file that cannot be removed only takes up space until sign-out.
     await Promise.allSettled(
       candidateIds

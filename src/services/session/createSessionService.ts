@@ -40,30 +40,18 @@ class DeviceSessionService implements SessionService {
 
   private documents: DocumentStore | null = null;
   private activeSession: ActiveSession | null = null;
+  private activeRestore: Promise<void> | null = null;
   private lockAcquisition: Promise<void> | null = null;
   /** A workspace outlives a 401, so that writes in progress are not lost. Keyed by partition. */
   private readonly handles = new Map<string, WorkspaceHandle>();
 
   constructor(private readonly platformAdapters: PlatformAdapters) {}
 
-  restoreSession = async (): Promise<void> => {
-    try {
-      const documents = this.documents ?? (await this.openStorage());
-      const [formatVersion, session, token] = await Promise.all([
-        documents.readDocument<number>(FORMAT_VERSION_KEY),
-        documents.readDocument<SessionDocument>(SESSION_KEY),
-        this.platformAdapters.tokenStorage.getToken(),
-      ]);
-      if (formatVersion !== null && formatVersion > STORAGE_FORMAT_VERSION) {
-        this.store.setState({ status: 'failed', reason: 'appOutdated' }, true);
-      } else if (session?.user && token) {
-        await this.activateSession(session.serverUrl, session.user.id, token);
-      } else {
-        await this.restoreSignedOutState();
-      }
-    } catch {
-      this.store.setState({ status: 'failed', reason: 'storageUnreadable' }, true);
-    }
+  restoreSession = (): Promise<void> => {
+    this.activeRestore ??= this.readStoredSession().finally(() => {
+      this.activeRestore = null;
+    });
+    return this.activeRestore;
   };
 
   signIn = async ({ serverUrl, email, password }: Credentials): Promise<void> => {
@@ -126,7 +114,9 @@ class DeviceSessionService implements SessionService {
   dispose = (): void => {
     this.activeSession = null;
     this.handles.forEach(handle => handle.closeWorkspace());
+    this.handles.clear();
     this.documents?.closeStore();
+    this.documents = null;
   };
 
   private getDocuments(): DocumentStore {
@@ -134,6 +124,26 @@ class DeviceSessionService implements SessionService {
       throw new Error('restoreSession() must succeed before a sign-in');
     }
     return this.documents;
+  }
+
+  private async readStoredSession(): Promise<void> {
+    try {
+      const documents = this.documents ?? (await this.openStorage());
+      const [formatVersion, session, token] = await Promise.all([
+        documents.readDocument<number>(FORMAT_VERSION_KEY),
+        documents.readDocument<SessionDocument>(SESSION_KEY),
+        this.platformAdapters.tokenStorage.getToken(),
+      ]);
+      if (formatVersion !== null && formatVersion > STORAGE_FORMAT_VERSION) {
+        this.store.setState({ status: 'failed', reason: 'appOutdated' }, true);
+      } else if (session?.user && token) {
+        await this.activateSession(session.serverUrl, session.user.id, token);
+      } else {
+        await this.restoreSignedOutState();
+      }
+    } catch {
+      this.store.setState({ status: 'failed', reason: 'storageUnreadable' }, true);
+    }
   }
 
   private async openStorage(): Promise<DocumentStore> {
@@ -146,8 +156,8 @@ class DeviceSessionService implements SessionService {
       DocumentStore.openStore(keyValueStorage),
       this.removeFiles(TEMPORARY_DIRECTORY),
     ]);
-    this.documents ??= documents;
-    return this.documents;
+    this.documents = documents;
+    return documents;
   }
 
   private async activateSession(serverUrl: string, userId: string, token: string): Promise<void> {

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { ApiError, hasErrorCode } from '../api/ApiError';
+import { ApiError, hasErrorCode, hasErrorStatus } from '../api/ApiError';
 import type { LocalAttachment } from '../forms/LocalForm';
 import type { WorkspaceContext } from '../workspace/WorkspaceContext';
 import { LocalSyncError } from './syncErrors';
@@ -80,11 +80,14 @@ export class AttachmentUploader {
     if (!listPendingUploads(this.context, formId).includes(attachment)) {
       return;
     }
-    await api.upload('/attachments', {
-      query: { id, formId, fieldId, kind },
-      bytes: await this.readAttachment(attachment),
-      contentType: CONTENT_TYPES[kind],
-    });
+    const bytes = await this.readAttachment(attachment);
+    if (bytes) {
+      const query = { id, formId, fieldId, kind };
+      await api.upload('/attachments', { query, bytes, contentType: CONTENT_TYPES[kind] });
+    } else if (JSON.stringify(forms.getForm(formId)?.values ?? {}).includes(id)) {
+      // A lost file that only the history refers to, such as a cleared signature, is skipped.
+      throw new LocalSyncError('attachmentUnreadable', `File of attachment ${id} is missing`);
+    }
     forms.updateForm(formId, form => ({
       ...form,
       attachments: form.attachments.map(item =>
@@ -93,12 +96,16 @@ export class AttachmentUploader {
     }));
   }
 
-  private async readAttachment(attachment: LocalAttachment): Promise<Uint8Array> {
+  /** Resolves with null if neither the device nor the server has the file. */
+  private async readAttachment(attachment: LocalAttachment): Promise<Uint8Array | null> {
     const { attachmentFiles, platformAdapters } = this.context;
     try {
       return await platformAdapters.files.readBytes(await attachmentFiles.ensureFile(attachment));
     } catch (error) {
-      if (error instanceof ApiError && error.status !== 404) {
+      if (hasErrorStatus(error, 404)) {
+        return null;
+      }
+      if (error instanceof ApiError) {
         throw error;
       }
       throw new LocalSyncError(

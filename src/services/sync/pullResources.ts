@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
+import { hasErrorCode } from '../api/ApiError';
 import type { Catalog } from '../api/apiTypes';
 import { isOpenForm } from '../forms/LocalForm';
 import { RESOURCE_PULL_STEPS } from '../resources/resourcePullSteps';
@@ -22,18 +23,18 @@ export async function pullCatalog(context: WorkspaceContext, catalog: Catalog): 
   }
 }
 
-/** Downloads the attachments of open forms. It yields to a waiting run, which resumes the work. */
-export async function pullAttachments({ context, isNextRunWaiting }: SyncRun): Promise<void> {
-  const limit = pLimit(MAX_PARALLEL_REQUESTS);
-  let failure: unknown = null;
-  const attachments = context.forms
+async function downloadAttachments(run: SyncRun, concurrency: number): Promise<void> {
+  const { forms, attachmentFiles } = run.context;
+  const attachments = forms
     .listForms()
     .filter(isOpenForm)
-    .flatMap(form => form.attachments);
-  await limit.map(attachments, async attachment => {
+    .flatMap(form => form.attachments)
+    .filter(attachment => !attachmentFiles.isKnownToExist(attachment));
+  let failure: unknown = null;
+  await pLimit(concurrency).map(attachments, async attachment => {
     try {
-      if (!failure && !isNextRunWaiting()) {
-        await context.attachmentFiles.ensureFile(attachment);
+      if (!failure && !run.isNextRunWaiting()) {
+        await attachmentFiles.ensureFile(attachment);
       }
     } catch (error) {
       // One attachment that the server withholds must not keep the others off the device.
@@ -42,6 +43,18 @@ export async function pullAttachments({ context, isNextRunWaiting }: SyncRun): P
   });
   if (failure) {
     throw failure;
+  }
+}
+
+/** Downloads the attachments of open forms. It yields to a waiting run, which resumes the work. */
+export async function pullAttachments(run: SyncRun): Promise<void> {
+  try {
+    await downloadAttachments(run, MAX_PARALLEL_REQUESTS);
+  } catch (error) {
+    if (!hasErrorCode(error, 'timeout')) {
+      throw error;
+    }
+    await downloadAttachments(run, 1);
   }
 }
 
