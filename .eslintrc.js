@@ -51,7 +51,8 @@ module.exports = {
   root: true,
   extends: '@react-native',
   ignorePatterns: ['dist/', '/server/', '/android/', '/ios/', '/.dev-data/', 'src/types/api.ts'],
-  rules: { 'no-void': ['error', { allowAsStatement: true }] },
+  // `void` marks a promise that is deliberately not awaited.
+  rules: { 'no-void': 'off' },
   overrides: [
     {
       files: ['*.ts', '*.tsx'],
