@@ -24,6 +24,13 @@ const dispatchState = sql<DispatchState>`case
   when ${forms.startedAt} is not null or ${forms.assignedById} is null then 'inProgress'
   else 'notStarted' end`;
 
+/** The held form can be either the original or a conflict copy of it. */
+const earlierFormId = sql<string | null>`case when ${isHeld} then (
+  select earlier.id from ${forms} earlier
+  where coalesce(${forms.originalFormId}, ${forms.id}) in (earlier.id, earlier.original_form_id)
+    and earlier.id <> ${forms.id} and earlier.submitted_at is not null
+  order by earlier.submitted_at limit 1) end`;
+
 function isDue(due: NonNullable<BoardFilter['due']>, today: string): SQL {
   switch (due) {
     case 'overdue':
@@ -72,7 +79,7 @@ export async function getBoardPage(
       isOverdue: sql<boolean>`${isAssigned} and ${isDue('overdue', today)}`,
       isReceived: sql<boolean>`coalesce(${users.lastSyncAt} >= coalesce(${forms.assignedAt}, ${forms.createdAt}), false)`,
       canRecall: sql<boolean>`${dispatchState} = 'notStarted'`,
-      originalFormId: forms.originalFormId,
+      earlierFormId,
       createdAt: forms.createdAt,
     })
     .from(forms)

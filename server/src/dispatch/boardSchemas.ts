@@ -40,7 +40,7 @@ const dispatchFormSchema = z
     isOverdue: z.boolean(),
     isReceived: z.boolean().describe('Whether the assignee has synced since the form was assigned'),
     canRecall: z.boolean(),
-    originalFormId: idSchema.nullable().describe('The form that a possible duplicate repeats'),
+    earlierFormId: idSchema.nullable().describe('The form that a possible duplicate repeats'),
   })
   .openapi('DispatchForm');
 

@@ -1,4 +1,9 @@
-import type { Field, FieldType, TemplateDefinition } from '@triplicate/form-engine';
+import {
+  type Field,
+  type FieldType,
+  hasValue,
+  type TemplateDefinition,
+} from '@triplicate/form-engine';
 import { UnprocessableError } from '../http/errors';
 import { getMatchKey } from '../spreadsheets/cells';
 import type { BulkColumnSetting } from './bulkSchemas';
@@ -51,7 +56,7 @@ export function getFieldTargetKey(field: Field): string {
 export function getColumnTargets(definition: TemplateDefinition): ColumnTarget[] {
   const fieldTargets = definition.sections.flatMap(section =>
     section.fields
-      .filter(field => PREFILLABLE_TYPES.includes(field.type) && !field.staticText)
+      .filter(field => PREFILLABLE_TYPES.includes(field.type) && hasValue(field))
       .map(field => ({
         key: getFieldTargetKey(field),
         label: field.label,

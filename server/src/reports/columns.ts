@@ -1,4 +1,12 @@
-import type { Field, TableColumn, TemplateDefinition } from '@triplicate/form-engine';
+import {
+  compileDraftTemplate,
+  type Field,
+  getFields,
+  hasValue,
+  isNumericField,
+  type TableColumn,
+  type TemplateDefinition,
+} from '@triplicate/form-engine';
 import type { ReportCatalog, ReportColumn } from './schemas';
 
 export type FormProperty = 'submittedAt' | 'submittedBy' | 'status' | 'version';
@@ -19,7 +27,7 @@ export interface SourcedCatalog extends ReportCatalog {
   columns: SourcedColumn[];
 }
 
-const SUGGESTED_FIELD_COUNT = 6;
+const SUGGESTED_FIELD_COUNT = 4;
 
 const PROPERTY_COLUMNS: (Pick<ReportColumn, 'label' | 'type' | 'isSuggested'> & {
   property: FormProperty;
@@ -30,10 +38,8 @@ const PROPERTY_COLUMNS: (Pick<ReportColumn, 'label' | 'type' | 'isSuggested'> & 
   { property: 'version', label: 'Template version', type: 'text', isSuggested: false },
 ];
 
-function getColumnType(input: Input): ReportColumn['type'] {
+function getColumnType(input: Input, isNumeric: boolean): ReportColumn['type'] {
   switch (input.type) {
-    case 'number':
-    case 'calculated':
     case 'photo':
       return 'number';
     case 'date':
@@ -41,12 +47,12 @@ function getColumnType(input: Input): ReportColumn['type'] {
     case 'timestamp':
       return 'dateTime';
     default:
-      return 'text';
+      return isNumeric ? 'number' : 'text';
   }
 }
 
 function getValueFields(definition: TemplateDefinition): Field[] {
-  return definition.sections.flatMap(section => section.fields).filter(field => !field.staticText);
+  return getFields(definition).filter(hasValue);
 }
 
 /** The title, the work order and amounts first, then other short fields in template order. */
@@ -78,8 +84,13 @@ export function buildCatalog(
   const columnsByKey = new Map<string, SourcedColumn>();
   const tableLabels = new Map<string, string>();
 
-  function addInput(version: number, input: Input, tableFieldId: string | null): void {
-    const type = getColumnType(input);
+  function addInput(
+    version: number,
+    input: Input,
+    tableFieldId: string | null,
+    isNumeric: boolean,
+  ): void {
+    const type = getColumnType(input, isNumeric);
     const key = [input.type === 'photo' ? 'photo' : type, tableFieldId, input.id]
       .filter(Boolean)
       .join('.');
@@ -101,12 +112,15 @@ export function buildCatalog(
   }
 
   for (const { version, definition } of versions) {
+    const template = compileDraftTemplate(definition);
     for (const field of getValueFields(definition)) {
       if (field.type === 'table') {
         tableLabels.set(field.id, tableLabels.get(field.id) ?? field.label);
-        field.columns?.forEach(column => addInput(version, column, field.id));
+        field.columns?.forEach(column =>
+          addInput(version, column, field.id, isNumericField(template, field.id, column.id)),
+        );
       } else {
-        addInput(version, field, null);
+        addInput(version, field, null, isNumericField(template, field.id));
       }
     }
   }

@@ -1,9 +1,9 @@
-import { getDecimalSeparator } from '@triplicate/form-engine';
+import { getDecimalSeparator, isDecimalString } from '@triplicate/form-engine';
 import { stringify } from 'csv-stringify/sync';
 import type { Database } from '../database/connection';
 import { protectText } from '../spreadsheets/protectText';
 import { readFormBatches } from './formQueries';
-import { buildLines, isDecimalCell, type Line } from './lines';
+import { buildLines, type Line } from './lines';
 import type { Report } from './resolveReport';
 
 /** Yields the report as UTF-8 with a byte order mark, one batch of forms per chunk. */
@@ -20,7 +20,7 @@ export async function* generateCsv(db: Database, report: Report): AsyncGenerator
   function formatLine(line: Line): string[] {
     return line.map((cell, index) => {
       const { type } = columns[index];
-      if (type === 'number' && isDecimalCell(cell)) {
+      if (type === 'number' && isDecimalString(cell)) {
         return isDecimalComma ? cell.replace('.', ',') : cell;
       }
       return type === 'date' || type === 'dateTime' ? cell : protectText(cell);

@@ -117,7 +117,7 @@ function getNumberExpression(column: SourcedColumn): SQL {
   const hasColumn = sql`${forms.templateVersion} = any(${sql.param([...column.inputsByVersion.keys()])}::int[])`;
   // A field of the form is counted once, on the form's first line.
   const isCounted = column.tableFieldId === null ? sql`coalesce(line.position, 1) = 1` : sql`true`;
-  return sql`case when ${isCounted} and ${hasColumn} and ${value} ~ '^-?(0|[1-9][0-9]*)([.][0-9]+)?$' then (${value})::numeric end`;
+  return sql`case when ${isCounted} and ${hasColumn} and ${value} ~ '^-?[0-9]+([.][0-9]+)?$' then (${value})::numeric end`;
 }
 
 /** Sums in PostgreSQL's exact `numeric` type. */

@@ -1,5 +1,5 @@
+import { isDecimalString } from '@triplicate/form-engine';
 import type { OrganisationRow } from '../organisations/queries';
-import { isDecimalCell } from './lines';
 import type { ReportColumn } from './schemas';
 
 export type CellFormatter = (
@@ -30,7 +30,7 @@ export function createCellFormatter({
   });
 
   return (cell, { type, isCurrency }) => {
-    if (type === 'number' && isDecimalCell(cell)) {
+    if (type === 'number' && isDecimalString(cell)) {
       // A numeric string is formatted exactly, without conversion to a double.
       return (isCurrency ? currencyFormat : numberFormat).format(cell as `${number}`);
     }

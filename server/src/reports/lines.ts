@@ -21,13 +21,6 @@ export const STATUS_LABELS: Record<ReportStatus, string> = {
   possibleDuplicate: 'Possible duplicate',
 };
 
-const DECIMAL_PATTERN = /^-?(0|[1-9]\d*)(\.\d+)?$/;
-
-/** A number column can also hold text: the result of a text formula, or invalid input. */
-export function isDecimalCell(cell: string): boolean {
-  return DECIMAL_PATTERN.test(cell);
-}
-
 function formatLocalTime(instant: Date, timeZone: string): string {
   const localTime = new Date(instant.getTime() + tzOffset(timeZone, instant) * 60_000);
   return localTime.toISOString().slice(0, 16).replace('T', ' ');

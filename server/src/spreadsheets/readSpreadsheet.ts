@@ -10,7 +10,7 @@ import { SPREADSHEET_LIMITS } from './spreadsheetLimits';
 
 export interface SpreadsheetSource {
   bytes: Uint8Array;
-  /** The first sheet that holds a value by default. */
+  /** The first sheet that holds a table by default. */
   sheetName?: string;
   /** Detected by default. */
   headerRowNumber?: number;
@@ -75,6 +75,13 @@ function getNonEmptyRows(sheet: Sheet): DataRow[] {
     .filter(row => row.cells.some(cell => cell !== ''));
 }
 
+/** Tells a sheet of data from a cover sheet with a few lines of text. */
+function hasTable(rows: DataRow[]): boolean {
+  return (
+    rows.slice(0, HEADER_CANDIDATE_COUNT).filter(row => getFilledCells(row).length > 1).length > 1
+  );
+}
+
 function detectHeaderRow(candidates: DataRow[]): DataRow {
   const filledCounts = candidates.map(row => getFilledCells(row).length).sort((a, b) => a - b);
   // The upper quartile, so that one malformed row does not set the width of the table.
@@ -122,9 +129,10 @@ export async function readSpreadsheet(source: SpreadsheetSource): Promise<Spread
   const sheets = (await readSheets(source.bytes))
     .map(sheet => ({ name: sheet.name, rows: getNonEmptyRows(sheet) }))
     .filter(sheet => sheet.rows.length > 0);
-  const sheet = sheets.find(
-    ({ name }) => source.sheetName === undefined || name === source.sheetName,
-  );
+  const sheet =
+    source.sheetName === undefined
+      ? (sheets.find(({ rows }) => hasTable(rows)) ?? sheets.at(0))
+      : sheets.find(({ name }) => name === source.sheetName);
   if (!sheet) {
     throw new UnprocessableError(
       'spreadsheetEmpty',

@@ -22,7 +22,7 @@ export const spreadsheetUploadSchema = z
 export const spreadsheetSelectionSchema = z
   .object({
     uploadId: idSchema,
-    sheetName: z.string().max(200).optional().describe('The first sheet with a value by default'),
+    sheetName: z.string().max(200).optional().describe('The first sheet with a table by default'),
     headerRowNumber: z.int().min(1).optional().describe('Detected by default'),
   })
   .openapi('SpreadsheetSelection');

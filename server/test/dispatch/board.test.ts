@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { forms } from '../../src/forms/tables';
 import { buildDefinition, publishTemplate, saveForm, submitForm } from '../support/fixtures';
 import { getSuccessBody } from '../support/testClient';
 import { createTestServer } from '../support/testServer';
@@ -107,14 +105,19 @@ describe('list', () => {
     expect([formBeforeSync.isReceived, (await listForms())[0].isReceived]).toEqual([false, true]);
   });
 
-  test('lists a possible duplicate under its own state', async () => {
-    const { id } = await submitForm(org.field, template, { customer: 'Twice' });
-    await server.db
-      .update(forms)
-      .set({ status: 'submitted', duplicateStatus: 'held' })
-      .where(eq(forms.id, id));
+  test('lists a possible duplicate with the form that was submitted before it', async () => {
+    const originalId = await createJob('Original');
+    const copy = await submitForm(
+      org.field,
+      template,
+      { customer: 'Copy' },
+      { sourceFormId: originalId, isConflictCopy: true },
+    );
+    await submitForm(org.field, template, { customer: 'Original' }, { id: originalId, syncRev: 1 });
 
-    expect(await listTitles('state=possibleDuplicate')).toEqual(['Twice']);
+    expect(await listForms('state=possibleDuplicate')).toMatchObject([
+      { id: originalId, earlierFormId: copy.id },
+    ]);
   });
 
   test('refuses a malformed cursor', async () => {

@@ -163,6 +163,17 @@ describe('preview', () => {
     expect((await previewReport(['number.amount'])).totals).toEqual(['9,007,199,254,740,992.3']);
   });
 
+  test('treats the result of a text formula as text', async () => {
+    template = await publishNextVersion(
+      org.admin,
+      template,
+      buildDefinition([{ id: 'grade', type: 'calculated', formula: '"007"' }]),
+    );
+    await submitWith({});
+
+    expect(await previewReport(['text.grade'])).toMatchObject({ lines: [['007']], totals: [null] });
+  });
+
   test('shows option labels and dates as people read them', async () => {
     await submitWith({ result: 'ok', visit: '2027-03-01' });
 

@@ -118,8 +118,23 @@ describe('XLSX', () => {
     expect(await readTexts(bytes)).toEqual([['Code'], ['#N/A']]);
   });
 
+  test('skips a cover sheet', async () => {
+    const bytes = await createXlsx({
+      Notes: [['Read me'], ['Updated weekly']],
+      Customers: EXPECTED_TABLE,
+    });
+
+    expect(await readTexts(bytes)).toEqual(EXPECTED_TABLE);
+  });
+
   test('reads the selected sheet', async () => {
-    const bytes = await createXlsx({ Notes: [['Read me']], Customers: EXPECTED_TABLE });
+    const bytes = await createXlsx({
+      Parts: [
+        ['Part', 'Qty'],
+        ['Valve', 1],
+      ],
+      Customers: EXPECTED_TABLE,
+    });
 
     expect(await readTexts(bytes, { sheetName: 'Customers' })).toEqual(EXPECTED_TABLE);
   });

@@ -32,15 +32,15 @@ interface DispatchCardProps {
 }
 
 function getMenuActions({ form, onOpen, onAction }: DispatchCardProps): (MenuAction | null)[] {
-  const { originalFormId, canRecall } = form;
+  const { earlierFormId, canRecall } = form;
   if (form.state === 'possibleDuplicate') {
     return [
-      originalFormId === null
+      earlierFormId === null
         ? null
         : {
-            label: 'Open the original form',
+            label: 'Open the earlier form',
             icon: 'description',
-            onPress: () => onOpen(originalFormId),
+            onPress: () => onOpen(earlierFormId),
           },
       {
         label: 'Release',
@@ -110,14 +110,12 @@ function DispatchCardView(props: DispatchCardProps): React.JSX.Element {
         </View>
         <View style={[styles.inline, !isPhone && styles.stateColumn]}>
           {isPhone && <Badge label={label} tone={tone} />}
-          {!isDuplicate && (
-            <AppText
-              variant={form.isOverdue ? 'bodyStrong' : 'body'}
-              color={form.isOverdue ? 'danger' : 'muted'}
-            >
-              {describeDueDate(form)}
-            </AppText>
-          )}
+          <AppText
+            variant={form.isOverdue ? 'bodyStrong' : 'body'}
+            color={form.isOverdue ? 'danger' : 'muted'}
+          >
+            {isDuplicate ? 'On hold' : describeDueDate(form)}
+          </AppText>
           {!isPhone && <Badge label={label} tone={tone} />}
         </View>
       </Touchable>

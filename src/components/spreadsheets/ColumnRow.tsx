@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, tones } from '../../config/theme';
 import type { Schemas } from '../../services/api/apiTypes';
-import { formatDate } from '../../utils/format';
+import { decimalSeparator, formatDate } from '../../utils/format';
 import { AppText, PillGroup } from '../base';
 import { FieldRow, rowFieldStyle } from './FieldRow';
 
@@ -18,15 +18,12 @@ interface ColumnRowProps {
   onFormatChange: (format: ColumnFormat) => void;
 }
 
-/** An ambiguous number has three digits after its separator. Words cannot be misread as it can. */
 function describeChoice({ format, value }: Schemas['FormatQuestion']['choices'][number]): string {
   if (format !== 'decimalPoint' && format !== 'decimalComma') {
     return formatDate(value);
   }
-  const [integerPart, fraction] = value.split('.');
-  return fraction === undefined
-    ? `${value} (a whole number)`
-    : `${integerPart} and ${Number(fraction)} thousandths`;
+  const number = String(Number(value)).replace('.', decimalSeparator);
+  return `${number} (${value.includes('.') ? 'decimals' : 'thousands'})`;
 }
 
 /** A spreadsheet column with its first values, its setting as `children`, and any format question. */

@@ -1,6 +1,7 @@
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, spacing } from '../../config/theme';
-import { AppText } from '../base';
+import { AppText, IconButton } from '../base';
 
 export interface DataColumn {
   label: string;
@@ -17,6 +18,7 @@ interface DataTableProps {
 }
 
 const TEXT_VARIANTS = { header: 'label', body: 'body', totals: 'bodyStrong' } as const;
+const SCROLL_STEP_RATIO = 0.8;
 const CHARACTER_WIDTH = 7.6;
 const MIN_CHARACTER_COUNT = 5;
 const MAX_CHARACTER_COUNT = 32;
@@ -24,6 +26,9 @@ const MAX_CHARACTER_COUNT = 32;
 /** A read-only table that scrolls sideways when its columns do not fit. */
 export function DataTable({ label, columns, rows, totals }: DataTableProps): React.JSX.Element {
   const { fontScale } = useWindowDimensions();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollOffset = useRef(0);
+  const [visibleWidth, setVisibleWidth] = useState(Infinity);
   const totalsRow = totals?.some(total => total !== null)
     ? totals.map((total, index) => total ?? (index === 0 ? 'Total' : ''))
     : null;
@@ -64,22 +69,56 @@ export function DataTable({ label, columns, rows, totals }: DataTableProps): Rea
     );
   }
 
+  function scrollByPage(direction: -1 | 1): void {
+    scrollViewRef.current?.scrollTo({
+      x: scrollOffset.current + direction * visibleWidth * SCROLL_STEP_RATIO,
+    });
+  }
+
   return (
-    <ScrollView horizontal tabIndex={0} style={styles.frame} contentContainerStyle={styles.content}>
-      <View role="table" aria-label={label} style={styles.content}>
-        {renderRow(
-          columns.map(column => column.label),
-          'header',
-        )}
-        {rows.map((row, index) => renderRow(row, 'body', index))}
-        {totalsRow && renderRow(totalsRow, 'totals')}
-      </View>
-    </ScrollView>
+    <View>
+      {widths.reduce((sum, width) => sum + width, 0) > visibleWidth && (
+        <View style={styles.scrollControls}>
+          <AppText
+            variant="label"
+            color="muted"
+            style={styles.columnCount}
+          >{`${columns.length} columns`}</AppText>
+          <IconButton
+            icon="chevron-left"
+            label="Previous columns"
+            onPress={() => scrollByPage(-1)}
+          />
+          <IconButton icon="chevron-right" label="Next columns" onPress={() => scrollByPage(1)} />
+        </View>
+      )}
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        tabIndex={0}
+        scrollEventThrottle={16}
+        onScroll={event => (scrollOffset.current = event.nativeEvent.contentOffset.x)}
+        onLayout={event => setVisibleWidth(event.nativeEvent.layout.width)}
+        style={styles.frame}
+        contentContainerStyle={styles.content}
+      >
+        <View role="table" aria-label={label} style={styles.content}>
+          {renderRow(
+            columns.map(column => column.label),
+            'header',
+          )}
+          {rows.map((row, index) => renderRow(row, 'body', index))}
+          {totalsRow && renderRow(totalsRow, 'totals')}
+        </View>
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 0, borderWidth: 1, borderColor: colors.border, borderRadius: radii.input },
+  scrollControls: { flexDirection: 'row', alignItems: 'center' },
+  columnCount: { flex: 1 },
   content: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   header: { backgroundColor: colors.tint },

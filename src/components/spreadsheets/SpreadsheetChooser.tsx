@@ -63,7 +63,7 @@ export function SpreadsheetChooser({ upload, layout }: SpreadsheetChooserProps):
         <View style={styles.emptyBox}>
           <IconTile icon="upload-file" tone="primary" />
           <AppText color="muted" style={styles.hint}>
-            An Excel workbook or a CSV file, up to 20 MB and 50,000 rows
+            An Excel workbook or a CSV file, up to 20&nbsp;MB and 50,000 rows
           </AppText>
           <Button
             label="Choose file"

@@ -33,15 +33,17 @@ export interface BulkDispatch {
   confirmation: UseMutationResult<Schemas['BulkDispatchResult'], Error, number>;
 }
 
-export function useBulkDispatch(initialTemplateId: string | null): BulkDispatch {
+/** `defaultTemplateId` applies until the user selects a template. */
+export function useBulkDispatch(defaultTemplateId: string | null): BulkDispatch {
   const api = useApi();
-  const [options, setOptions] = useState<BulkDispatchOptions>({
-    templateId: initialTemplateId,
+  const [selectedOptions, setOptions] = useState<BulkDispatchOptions>({
+    templateId: null,
     defaultAssigneeId: null,
     defaultDueDate: null,
   });
   const upload = useSpreadsheetUpload();
-  const { templateId } = options;
+  const templateId = selectedOptions.templateId ?? defaultTemplateId;
+  const options = { ...selectedOptions, templateId };
   const tableKey = JSON.stringify([templateId, upload.selection]);
   const columns = useColumnSettings<Schemas['BulkDispatchColumnSetting']>(tableKey);
   // Permission to send repeats applies to one file only.

@@ -104,6 +104,14 @@ export function DispatchScreen({ navigation }: ScreenProps<'Dispatch'>): React.J
             onChange={changeFilters}
           />
         )}
+        {isShowingDuplicates && (
+          <Banner
+            isInline
+            tone="warning"
+            icon="info"
+            message="Each of these jobs was submitted twice, from two devices. The later form waits here, so that nobody is billed twice. Compare the two, then release or dismiss it."
+          />
+        )}
         {forms.length > 1 && !isShowingDuplicates && (
           <View style={styles.selectAll}>
             <Checkbox
