@@ -20,6 +20,8 @@ const configSchema = z.object({
   ...deliveryConfigShape,
 });
 
+export const CONFIG_VARIABLE_NAMES = Object.keys(configSchema.shape);
+
 export type Config = z.infer<typeof configSchema>;
 
 /** Validates environment variables. A variable that is set to an empty string counts as unset. */

@@ -8,6 +8,9 @@ const SHUTDOWN_TIMEOUT_MS = 25_000;
 await runCommand(async () => {
   const dependencies = createDependencies(parseConfig(process.env));
   const { logger } = dependencies;
+  // graphile-worker does not await the query that records a job's result, so a dropped connection
+  // would end the process. Job recovery frees the lock that is left behind.
+  process.on('unhandledRejection', err => logger.error({ err }, 'Unhandled rejection'));
   const server = await startServer(dependencies);
 
   const signal = await new Promise((resolve, reject) => {

@@ -1,12 +1,14 @@
 import { z } from '@hono/zod-openapi';
 import type { FieldValue } from '@triplicate/form-engine';
-import { boundedArray } from '../http/schemas';
+import { boundedArray, boundedRecord } from '../http/schemas';
 
 // These schemas check structure. The engine checks each value against its field and the limits.
 const MAX_ITEM_COUNT = 5000;
-const MAX_COORDINATE_COUNT = 200_000;
 
-export const pointsSchema = boundedArray(z.number(), MAX_COORDINATE_COUNT);
+/** Coordinates are most of a form's numbers, so they are checked in one plain loop. */
+export const pointsSchema = z
+  .custom<number[]>(points => Array.isArray(points) && points.every(Number.isFinite))
+  .openapi({ type: 'array', items: { type: 'number' } });
 
 const colorSchema = z.enum(['red', 'yellow', 'blue']);
 
@@ -52,7 +54,7 @@ const gpsSchema = z
 const cellSchemas = [z.string(), z.boolean(), z.object({ invalidText: z.string() })] as const;
 
 const tableRowSchema = z
-  .object({ id: z.string(), cells: z.record(z.string(), z.union(cellSchemas)) })
+  .object({ id: z.string(), cells: boundedRecord(z.union(cellSchemas), MAX_ITEM_COUNT) })
   .openapi('TableRow');
 
 export const fieldValueSchema = z
@@ -66,4 +68,6 @@ export const fieldValueSchema = z
   ])
   .openapi('FieldValue') satisfies z.ZodType<FieldValue>;
 
-export const formValuesSchema = z.record(z.string(), fieldValueSchema).openapi('FormValues');
+export const formValuesSchema = boundedRecord(fieldValueSchema, MAX_ITEM_COUNT).openapi(
+  'FormValues',
+);

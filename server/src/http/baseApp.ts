@@ -14,6 +14,10 @@ export function createBaseApp(logger: Logger): App {
     const { method, path } = context.req;
     return sendError(new NotFoundError(`No route matches ${method} ${path}`), context);
   });
-  app.use(requestId(), createRequestLog(logger));
+  app.use(requestId(), createRequestLog(logger), (context, next) => {
+    // A default that a handler can replace. Forms must not stay in a shared computer's cache.
+    context.header('Cache-Control', 'no-store');
+    return next();
+  });
   return app;
 }

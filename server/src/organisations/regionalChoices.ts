@@ -5,6 +5,17 @@ const LOCALES = `cs-CZ da-DK de-AT de-CH de-DE el-GR en-AU en-CA en-GB en-IE en-
   en-ZA es-ES es-MX fi-FI fr-BE fr-CA fr-CH fr-FR he-IL hu-HU id-ID it-IT ja-JP ko-KR nb-NO nl-BE
   nl-NL pl-PL pt-BR pt-PT ro-RO ru-RU sv-SE tr-TR uk-UA vi-VN zh-CN`.split(/\s+/);
 
+/** ICU identifies these zones by a city's former name, which users would not search for. */
+const CITY_NAMES = new Map([
+  ['Asmera', 'Asmara'],
+  ['Calcutta', 'Kolkata'],
+  ['Godthab', 'Nuuk'],
+  ['Katmandu', 'Kathmandu'],
+  ['Kiev', 'Kyiv'],
+  ['Rangoon', 'Yangon'],
+  ['Saigon', 'Ho Chi Minh City'],
+]);
+
 const SAMPLE_DATE = new Date('2030-12-31T12:00:00Z');
 const SAMPLE_NUMBER = 1234.56;
 
@@ -30,7 +41,10 @@ function buildRegionalChoices(): RegionalChoices {
   return {
     timeZones: [...new Set(['UTC', ...Intl.supportedValuesOf('timeZone')])].map(value => ({
       value,
-      label: value.replaceAll('_', ' ').replaceAll('/', ' / '),
+      label: value
+        .split('/')
+        .map(name => CITY_NAMES.get(name) ?? name.replaceAll('_', ' '))
+        .join(' / '),
       description: describeTimeZone(value),
     })),
     currencies: Intl.supportedValuesOf('currency').map(value => ({

@@ -6,6 +6,7 @@ import {
 } from '@triplicate/form-engine';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../database/connection';
+import { findSectionsWithoutPage } from '../documents/queries';
 import { lookupLists } from '../lookups/tables';
 import { findTemplateVersion } from './queries';
 import type { TemplateRow } from './tables';
@@ -31,6 +32,20 @@ async function findLookupIssues(
         property: 'lookup',
       })),
   );
+}
+
+async function findPageIssues(
+  db: Database,
+  orgId: string,
+  definition: TemplateDefinition,
+): Promise<TemplateIssue[]> {
+  const sectionIds = await findSectionsWithoutPage(db, orgId, definition);
+  return sectionIds.map(sectionId => ({
+    code: 'invalidReference',
+    message: `The imported page of section ${sectionId} does not exist`,
+    sectionId,
+    property: 'page',
+  }));
 }
 
 async function findFollowUpIssues(
@@ -68,6 +83,7 @@ export async function findReferenceIssues(
 ): Promise<TemplateIssue[]> {
   return [
     ...(await findLookupIssues(db, template.orgId, template.definition)),
+    ...(await findPageIssues(db, template.orgId, template.definition)),
     ...(await findFollowUpIssues(db, template)),
   ];
 }

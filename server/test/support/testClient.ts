@@ -1,6 +1,6 @@
 import type { App } from '../../src/http/route';
 
-/** Calls the app in process. A `Uint8Array` body is sent raw and any other body as JSON. */
+/** Calls the app in process. Bytes and streams are sent raw, and any other body as JSON. */
 export function createTestClient(app: App, token?: string) {
   async function sendRequest(
     method: string,
@@ -8,9 +8,10 @@ export function createTestClient(app: App, token?: string) {
     body?: unknown,
     headers: Record<string, string> = {},
   ) {
-    const isRaw = body instanceof Uint8Array;
+    const isRaw = body instanceof Uint8Array || body instanceof ReadableStream;
     const response = await app.request(path, {
       method,
+      duplex: 'half',
       body: isRaw ? body : JSON.stringify(body),
       headers: {
         ...(token && { Authorization: `Bearer ${token}` }),
