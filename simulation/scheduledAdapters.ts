@@ -78,7 +78,8 @@ function createFaultyNetwork(context: ProcessContext): AxiosAdapter {
         await deliver();
         return fail(AxiosError.ERR_NETWORK);
       case 'lateRequest':
-        void scheduler.schedule(null, () => void deliver());
+        // Waiting for a turn before it is queued makes the request arrive later.
+        void scheduler.schedule(null, () => null).then(deliver);
         return fail(AxiosError.ETIMEDOUT);
       case 'errorBeforeCommit':
         return respond(serverError);

@@ -11,8 +11,12 @@ const server = await createTestServer();
 const totals = new Ledger();
 
 // No timer of the app fires, so a schedule depends on its seed and not on the machine's speed.
-beforeEach(() => void vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] }));
-afterEach(() => void vi.useRealTimers());
+beforeEach(() => {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+});
+afterEach(() => {
+  vi.useRealTimers();
+});
 afterAll(() => {
   const lines = [...totals.eventCounts].sort().map(([name, count]) => `${name}: ${count}\n`);
   process.stdout.write(lines.join(''));
