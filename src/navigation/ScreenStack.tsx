@@ -1,4 +1,8 @@
-import { useNavigationState, type ParamListBase } from '@react-navigation/native';
+import {
+  useNavigationState,
+  usePreventRemoveContext,
+  type ParamListBase,
+} from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackScreenProps,
@@ -9,7 +13,10 @@ import type { ScreenDefinition, ScreenName } from './types';
 
 const Stack = createNativeStackNavigator();
 
-/** Unmounts a menu screen under a later one, so that each visit starts with current data. */
+/**
+ * Unmounts a menu screen under a later one, so that each visit starts with current data. A screen
+ * with unsaved changes stays mounted.
+ */
 function MenuScreenLayout({
   routeKey,
   children,
@@ -19,7 +26,8 @@ function MenuScreenLayout({
       .slice(routes.findIndex(route => route.key === routeKey) + 1)
       .some(route => route.key !== routeKey && findScreen(route.name)?.menuItem),
   );
-  return isSuperseded ? null : children;
+  const hasUnsavedChanges = usePreventRemoveContext().preventedRoutes[routeKey]?.preventRemove;
+  return isSuperseded && !hasUnsavedChanges ? null : children;
 }
 
 function renderScreenLayout({
