@@ -1,4 +1,6 @@
 import { EditorDriver } from '../support/EditorDriver';
+import { publishPaperTemplate } from '../support/editorFixtures';
+import { STARTER_FORMS } from '../support/starterForms';
 import { expect, scene } from './scene';
 
 scene('filling a service report', async ({ app, page, demo, capture }) => {
@@ -103,4 +105,38 @@ scene('forms from other people', async ({ app, page, demo, capture }) => {
   await editor.enterText('Phone', '0113 496 0000');
   await expect(page.getByRole('alert').getByText('Not saved.')).toBeVisible();
   await capture('not-saved');
+});
+
+scene('the other starter templates', async ({ app, demo, capture }) => {
+  const editor = new EditorDriver(app);
+  await app.signIn(demo.users.field);
+  await app.goOffline();
+  for (const { name, fillForm } of STARTER_FORMS.slice(1)) {
+    await editor.createForm(name);
+    await fillForm(app, editor);
+    await capture(name.toLowerCase().replace(' ', '-'));
+    await app.pressButton('Back');
+  }
+  await editor.createForm('Contract visit');
+  await editor.pressControl(editor.getFieldButton('Customer'));
+  await editor.pressControl(app.page.getByRole('radio', { name: /Harbour View Hotel/ }));
+  await capture('lookup-filled');
+});
+
+scene('filling on the page', async ({ app, page, organisation, capture }) => {
+  const editor = new EditorDriver(app);
+  await publishPaperTemplate(organisation.users.admin.api);
+  await app.signIn(organisation.users.field);
+  await editor.createForm('Pressure test');
+  await editor.pressControl(page.getByRole('radio', { name: 'List' }));
+  await capture('paper-list');
+  await editor.pressControl(page.getByRole('radio', { name: 'Page' }));
+  await editor.enterText('Pressure', '2.5');
+  await editor.pressControl(page.getByRole('radio', { name: 'Result: Pass' }));
+  await editor.signField('Tester');
+  await app.pressButton('Submit');
+  await capture('paper-page');
+  await app.pressButton('Zoom in');
+  await app.pressButton('Zoom in');
+  await capture('paper-zoomed');
 });

@@ -9,6 +9,12 @@ export class EditorDriver {
     this.page = app.page;
   }
 
+  /** Taps on a touch screen, and clicks otherwise. */
+  async pressControl(control: Locator): Promise<void> {
+    const hasTouch = await this.page.evaluate(() => navigator.maxTouchPoints > 0);
+    await (hasTouch ? control.tap() : control.click());
+  }
+
   /** Starts in the Inbox. */
   async createForm(templateName: string): Promise<void> {
     await this.page.getByRole('button', { name: 'New form' }).first().click();
@@ -37,7 +43,7 @@ export class EditorDriver {
 
   async chooseButtonOption(label: string, option: string): Promise<void> {
     const group = this.page.getByRole('radiogroup', { name: label, exact: true });
-    await group.getByRole('radio', { name: option, exact: true }).click();
+    await this.pressControl(group.getByRole('radio', { name: option, exact: true }));
   }
 
   /** `cells` maps column labels to the text to type. */
@@ -49,7 +55,7 @@ export class EditorDriver {
   }
 
   async signField(label: string): Promise<void> {
-    await this.getFieldButton(label).click();
+    await this.pressControl(this.getFieldButton(label));
     await this.app.drawSignature(this.page.getByRole('img', { name: 'Signature pad' }));
     await this.app.pressButton('Save signature');
     await expect(this.page.getByRole('img', { name: `${label}, signed` })).toBeVisible();
