@@ -58,9 +58,9 @@ scene('template builder', async ({ app, page, demo, capture }) => {
   await capture('builder-options');
   await builder.getSection(3).click();
   await capture('builder-section-condition');
-  await builder.getField('Total').click();
+  await builder.getField('Total before tax').click();
   await capture('builder-formula');
-  await builder.getField('Parts[^,]*').first().click();
+  await builder.getField('Parts and labour').click();
   await capture('builder-table');
   await builder.getField('Phone').click();
   await app.pressButton('Position and size');

@@ -34,7 +34,7 @@ export function BuilderPanes({ record, sheetSubtitle }: BuilderPanesProps): Reac
           </AppText>
           <Palette />
           <AppText variant="caption" color="muted">
-            Press to add, or drag onto the sheet.
+            Press a tile, or drag it onto the sheet.
           </AppText>
         </ScrollView>
       )}

@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { FIELD_TYPE_APPEARANCES } from '../../config/fieldTypes';
 import { colors, radii, shadows, spacing } from '../../config/theme';
 import { formatCount } from '../../utils/format';
+import { addPaperForm, type ImportedDocument } from '../../utils/paperEdits';
 import type { FieldSlot } from '../../utils/templateEdits/layoutEdits';
 import { AppText, Icon, showToast, Touchable } from '../base';
+import { PaperImportButton } from '../paper/PaperImportButton';
 import { useBuilderContext } from './BuilderContext';
 import type { DragItem } from './drag/DragController';
 import { Draggable } from './drag/Draggable';
@@ -25,6 +27,17 @@ export function Palette({ onAdded }: PaletteProps): React.JSX.Element {
     } else {
       showToast('warning', `A template can have ${formatCount(LIMITS.templateFields, 'field')}`);
     }
+  }
+
+  function addPages(document: ImportedDocument): void {
+    const { draft, editDraft } = store.getState();
+    const definition = addPaperForm(draft.definition, document);
+    const firstPage = definition.sections.find(({ page }) => page?.documentId === document.id);
+    editDraft(
+      { definition },
+      { selection: firstPage ? { kind: 'section', sectionId: firstPage.id } : null },
+    );
+    onAdded?.();
   }
 
   function renderTile(item: DragItem, addItem: () => void): React.JSX.Element {
@@ -77,6 +90,9 @@ export function Palette({ onAdded }: PaletteProps): React.JSX.Element {
         { ...SECTION_APPEARANCE, kind: 'section', onDrop: index => addNewSection(store, index) },
         () => addNewSection(store),
       )}
+      <View style={styles.fullWidth}>
+        <PaperImportButton onImport={addPages} />
+      </View>
     </View>
   );
 }
@@ -94,6 +110,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
+  fullWidth: { width: '100%', marginTop: spacing.xs },
   tinted: { backgroundColor: colors.background },
   label: { fontSize: 13, textAlign: 'center' },
 });

@@ -94,6 +94,9 @@ export function describeIssue(template: CompiledTemplate, issue: TemplateIssue):
     if (code === 'circularReference') {
       return describeCycle(template, issue.cycle ?? []);
     }
+    if (property === 'page') {
+      return 'This page is from a paper form that your organisation does not have. Import the PDF again.';
+    }
     if (position === undefined) {
       return STRUCTURE_TEXTS[code as StructureIssueCode];
     }

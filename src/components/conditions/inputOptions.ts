@@ -1,9 +1,10 @@
 import type { ExpressionInput } from '@triplicate/form-engine';
 import { FIELD_TYPE_APPEARANCES } from '../../config/fieldTypes';
+import { getInputName } from '../../utils/templateEdits/selection';
 import type { Option } from '../base';
 
 export function getInputLabel({ input, summedTable }: ExpressionInput): string {
-  const label = input.label.trim() || 'Untitled field';
+  const label = getInputName(input).replace(/[?:]$/, '');
   return summedTable ? `${label} in ${summedTable.label}` : label;
 }
 

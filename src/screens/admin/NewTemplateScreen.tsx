@@ -9,14 +9,17 @@ import {
   Screen,
   ScreenScroll,
 } from '../../components/base';
+import { PaperImportDialog } from '../../components/paper/PaperImportDialog';
 import { TemplateNameDialog } from '../../components/templates/TemplateNameDialog';
 import { useCreateTemplate, useImportTemplate } from '../../hooks/templates/useTemplateActions';
 import { useStarterTemplates } from '../../hooks/templates/useTemplateQueries';
+import { usePaperImport } from '../../hooks/usePaperImport';
 import type { ScreenProps } from '../../navigation/types';
 import type { Schemas } from '../../services/api/apiTypes';
 import type { TemplateDraft } from '../../services/builder/builderStore';
 import { describeError } from '../../utils/describeError';
 import { formatCount } from '../../utils/format';
+import { addPaperForm } from '../../utils/paperEdits';
 import { createBlankDefinition } from '../../utils/templateEdits/sectionEdits';
 import { styles } from './NewTemplateScreen.styles';
 
@@ -31,6 +34,7 @@ export function NewTemplateScreen({ navigation }: ScreenProps<'NewTemplate'>): R
   const startersQuery = useStarterTemplates();
   const createTemplate = useCreateTemplate();
   const importTemplate = useImportTemplate();
+  const paperImport = usePaperImport();
   const [draft, setDraft] = useState<TemplateDraft | null>(null);
 
   function openBuilder(template: Schemas['Template'] | null): void {
@@ -87,6 +91,12 @@ export function NewTemplateScreen({ navigation }: ScreenProps<'NewTemplate'>): R
           }
         />
         <ListCard
+          title={paperImport.isPending ? 'Reading the PDF…' : 'From a paper form'}
+          subtitle="Import a PDF and fill it in on its own pages."
+          leading={<IconTile icon="picture-as-pdf" tone="info" />}
+          onPress={paperImport.mutate}
+        />
+        <ListCard
           title={importTemplate.isPending ? 'Importing…' : 'Import a template file'}
           subtitle="Use a template that was exported from Triplicate."
           leading={<IconTile icon="upload" tone="info" />}
@@ -99,6 +109,16 @@ export function NewTemplateScreen({ navigation }: ScreenProps<'NewTemplate'>): R
           {starters => starters.map(renderStarter)}
         </QueryView>
       </ScreenScroll>
+      <PaperImportDialog
+        paperImport={paperImport}
+        onImport={(document, name) =>
+          setDraft({
+            name,
+            description: '',
+            definition: addPaperForm(createBlankDefinition(), document),
+          })
+        }
+      />
       {draft && (
         <TemplateNameDialog
           title="Name your template"

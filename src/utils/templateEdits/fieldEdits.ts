@@ -11,6 +11,7 @@ import {
   type TemplateDefinition,
 } from '@triplicate/form-engine';
 import { FIELD_TYPE_APPEARANCES } from '../../config/fieldTypes';
+import { addPageField } from '../paperEdits';
 import { findNextSlot, placeField, removeFromSheet, type FieldSlot } from './layoutEdits';
 import { createLabel, createName, getTakenNames } from './names';
 import { removeLookupTargets, removeReferences } from './references';
@@ -80,9 +81,15 @@ export function addField(
   slot?: FieldSlot,
 ): TemplateDefinition {
   const { sections } = definition;
-  const section = findSelectedSection(definition, selection) ?? sections[sections.length - 1];
-  if (!section) {
-    return addField(insertSection(definition, createSection(definition), 0), field, null);
+  const section = slot
+    ? sections.find(({ id }) => id === slot.sectionId)
+    : (findSelectedSection(definition, selection) ?? sections[sections.length - 1]);
+  if (!section || (section.page && field.type === 'table')) {
+    const withSection = insertSection(definition, createSection(definition), sections.length);
+    return addField(withSection, field, null);
+  }
+  if (section.page) {
+    return addPageField(definition, section.id, field);
   }
   const anchorFieldId = selection?.kind === 'field' ? selection.fieldId : undefined;
   return placeField(definition, field, slot ?? findNextSlot(section, field, anchorFieldId));

@@ -62,7 +62,7 @@ function describeNode(expression: Expression, findInput: NodeFinder): string {
     case 'text':
       return `“${expression.value}”`;
     case 'name':
-      return findInput(expression)?.input.label ?? expression.value;
+      return findInput(expression)?.input.label.replace(/[?:]\s*$/, '') ?? expression.value;
     case 'sign':
       return `${expression.isNegative ? '−' : ''}${describeChild(expression.operand)}`;
     case 'arithmetic':

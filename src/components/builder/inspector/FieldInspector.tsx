@@ -1,5 +1,6 @@
 import { describeCondition, hasValue, isLockable, type Field } from '@triplicate/form-engine';
 import { FIELD_TYPE_APPEARANCES } from '../../../config/fieldTypes';
+import { setPageRect } from '../../../utils/paperEdits';
 import {
   changeFieldType,
   deleteInput,
@@ -7,9 +8,10 @@ import {
   setFieldLocked,
 } from '../../../utils/templateEdits/fieldEdits';
 import { findUsages } from '../../../utils/templateEdits/references';
-import { getInputName } from '../../../utils/templateEdits/selection';
+import { findSectionOfField, getInputName } from '../../../utils/templateEdits/selection';
 import { IconButton, SelectField, SwitchRow, TextField } from '../../base';
 import { ConditionEditor } from '../../conditions';
+import { PageRectControls } from '../../paper/PageRectControls';
 import { useBuilder } from '../BuilderContext';
 import { FIELD_TYPES } from '../paletteItems';
 import { DeleteButton } from './controls';
@@ -48,6 +50,7 @@ export function FieldInspector({ field }: { field: Field }): React.JSX.Element {
   const { setProperties, typeProperties } = useInputEditor(path);
   const { label: typeLabel, icon } = FIELD_TYPE_APPEARANCES[field.type];
   const name = getInputName(field);
+  const page = findSectionOfField(template.definition, field.id)?.page;
   const canBeRequired = hasValue(field) && field.type !== 'calculated';
 
   function addCopy(): void {
@@ -103,7 +106,15 @@ export function FieldInspector({ field }: { field: Field }): React.JSX.Element {
         </Disclosure>
       )}
       <Disclosure title="Position and size">
-        <PositionControls field={field} />
+        {page && field.pageRect ? (
+          <PageRectControls
+            rect={field.pageRect}
+            page={page}
+            onChange={rect => editDefinition(definition => setPageRect(definition, field.id, rect))}
+          />
+        ) : (
+          <PositionControls field={field} />
+        )}
       </Disclosure>
       <Disclosure title="More settings" summary="Help text, starting value, type">
         <TextField
@@ -116,7 +127,7 @@ export function FieldInspector({ field }: { field: Field }): React.JSX.Element {
         <DefaultValueField input={field} path={path} />
         <SelectField
           label="Type"
-          options={TYPE_OPTIONS}
+          options={TYPE_OPTIONS.filter(({ value }) => !page || value !== 'table')}
           value={field.type}
           onChange={type =>
             type !== field.type &&

@@ -1,4 +1,4 @@
-import { areValuesEqual } from '@triplicate/form-engine';
+import { areValuesEqual, type TemplateIssue } from '@triplicate/form-engine';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../../config/theme';
 import { useLayout } from '../../../hooks/useLayout';
@@ -22,12 +22,16 @@ interface InspectorFrameProps {
   actions?: React.ReactNode;
 }
 
-/** The problems of the selected item, except a formula's error, which its editor shows. */
+/** An expression's editor marks its own error, but an option's editor is closed by default. */
+function isShownElsewhere({ code, position, optionValue }: TemplateIssue): boolean {
+  const isExpressionError = position !== undefined && optionValue === undefined;
+  return isExpressionError || code === 'missingFormula' || code === 'noFields';
+}
+
 function SelectionProblems(): React.ReactNode {
   const { template, issues, selection } = useBuilder(state => state);
   return issues
-    .filter(issue => !(issue.property === 'formula' && issue.code !== 'circularReference'))
-    .filter(issue => issue.code !== 'noFields' && issue.code !== 'unexpectedEnd')
+    .filter(issue => !isShownElsewhere(issue))
     .map(issue => describeIssue(template, issue))
     .filter(problem => areValuesEqual(problem.selection, selection ?? { kind: 'template' }))
     .map(({ text }, index) => <Banner key={index} isInline tone="danger" message={text} />);

@@ -47,6 +47,7 @@ export function TemplateInspector({ record }: { record: Schemas['Template'] }): 
       <TextField
         label="Description"
         placeholder="When to use this form"
+        multiline
         maxLength={MAX_DESCRIPTION_LENGTH}
         value={draft.description}
         onChangeText={description => editDraft({ description }, { mergeKey: 'description' })}

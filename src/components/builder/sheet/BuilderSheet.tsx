@@ -3,10 +3,11 @@ import { useCallback, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
 import { spacing } from '../../../config/theme';
 import { useLayout } from '../../../hooks/useLayout';
-import { findSelectedSection, getInputName } from '../../../utils/templateEdits/selection';
+import { findSelectedSection } from '../../../utils/templateEdits/selection';
 import { Button, Touchable, useBottomClearance } from '../../base';
 import { sheetStyles, SheetTitle } from '../../sheet/PaperSheet';
 import { useBuilder, useBuilderContext } from '../BuilderContext';
+import { describeInputType } from '../describeField';
 import { addNewSection } from '../paletteItems';
 import { SectionBlock } from './SectionBlock';
 
@@ -31,7 +32,7 @@ function SheetHeading({ subtitle }: { subtitle: string }): React.JSX.Element {
       <SheetTitle
         title={name}
         subtitle={subtitle}
-        workOrder={workOrderField && `‹${getInputName(workOrderField)}›`}
+        workOrder={workOrderField && describeInputType(workOrderField)}
       />
     </Touchable>
   );

@@ -10,6 +10,7 @@ import { useBuilder, useBuilderContext } from '../BuilderContext';
 import { Draggable } from '../drag/Draggable';
 import { SECTION_APPEARANCE } from '../paletteItems';
 import { SectionGrid } from './SectionGrid';
+import { SectionPage } from './SectionPage';
 import { useReveal } from './useReveal';
 
 interface SectionBlockProps {
@@ -77,7 +78,7 @@ export const SectionBlock = memo(function SectionBlockContent({
     <View style={styles.gap}>
       <View ref={dragController.createViewRef(section.id)} collapsable={false}>
         <SectionBand section={section} index={index} />
-        <SectionGrid section={section} />
+        {section.page ? <SectionPage section={section} /> : <SectionGrid section={section} />}
       </View>
     </View>
   );
