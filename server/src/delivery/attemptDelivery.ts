@@ -1,10 +1,10 @@
-import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
+import { and, DrizzleQueryError, eq, lte, sql, type SQL } from 'drizzle-orm';
 import { runInTransaction, type Database } from '../database/connection';
 import type { Dependencies } from '../dependencies';
 import { forms } from '../forms/tables';
 import { organisations } from '../organisations/tables';
 import { getOutputFiles } from '../outputs';
-import { outputFormats } from '../outputs/tables';
+import { invoices, outputFormats } from '../outputs/tables';
 import { templates } from '../templates/tables';
 import { DeliveryError } from './DeliveryError';
 import { enqueueAttempt } from './jobQueue';
@@ -51,6 +51,9 @@ async function loadFiles(dependencies: Dependencies, outputId: string): Promise<
   try {
     return await getOutputFiles(dependencies, outputId);
   } catch (error) {
+    if (error instanceof DrizzleQueryError) {
+      throw error;
+    }
     dependencies.logger.error({ err: error, outputId }, 'Rendering failed');
     throw new DeliveryError('renderingFailed', `output ${outputId} failed; see the server log`);
   }
@@ -64,19 +67,21 @@ async function sendJob(
   if (job.attempts > MAX_ATTEMPT_COUNT) {
     throw new DeliveryError('timeout', 'the last attempt was interrupted before it finished');
   }
-  const [{ target, organisation, form, templateName, formatName }] = await dependencies.db
+  const [{ target, organisation, form, ...names }] = await dependencies.db
     .select({
       target: deliveryTargets,
       organisation: { name: organisations.name, email: organisations.email },
       form: { title: forms.title, workOrder: forms.workOrder },
       templateName: templates.name,
       formatName: outputFormats.name,
+      invoiceNumber: invoices.number,
     })
     .from(forms)
     .innerJoin(templates, eq(templates.id, forms.templateId))
     .innerJoin(organisations, eq(organisations.id, forms.orgId))
     .innerJoin(deliveryTargets, eq(deliveryTargets.id, job.targetId))
     .innerJoin(outputFormats, eq(outputFormats.id, job.formatId))
+    .leftJoin(invoices, and(eq(invoices.formId, forms.id), eq(outputFormats.kind, 'invoice')))
     .where(eq(forms.id, job.formId));
   const delivery = {
     id: job.id,
@@ -85,8 +90,7 @@ async function sendJob(
     files: await loadFiles(dependencies, job.outputId),
     organisationName: organisation.name,
     replyAddress: organisation.email || null,
-    templateName,
-    formatName,
+    ...names,
     formTitle: form.title ?? '',
     workOrder: form.workOrder ?? '',
   };

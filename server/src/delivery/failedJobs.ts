@@ -1,4 +1,4 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { runInTransaction, type Database, type Transaction } from '../database/connection';
 import type { Dependencies } from '../dependencies';
 import { ConflictError, NotFoundError } from '../http/errors';
@@ -17,7 +17,7 @@ async function getJob(db: Database, orgId: string, jobId: string): Promise<Deliv
   return job;
 }
 
-/** Gives each failed job that meets `condition` a new set of attempts, and returns their count. */
+/** Restarts the jobs that meet `condition` and whose last attempt failed. Returns their count. */
 async function restartJobs(
   transaction: Transaction,
   condition: SQL | undefined,
@@ -35,7 +35,7 @@ async function restartJobs(
       alertDismissedAt: null,
       recipientAddress,
     })
-    .where(and(condition, eq(deliveryJobs.status, 'failed')))
+    .where(and(condition, isNotNull(deliveryJobs.lastErrorCode)))
     .returning();
   for (const job of jobs) {
     await enqueueAttempt(transaction, job);
@@ -54,7 +54,7 @@ export function resendJob(
     const job = await getJob(transaction, orgId, jobId);
     const address = job.recipientAddress === null ? undefined : recipientAddress;
     if ((await restartJobs(transaction, eq(deliveryJobs.id, jobId), address)) === 0) {
-      throw new ConflictError('deliveryNotFailed', `Delivery job ${jobId} is not in status failed`);
+      throw new ConflictError('deliveryNotFailed', `Delivery job ${jobId} has no failed attempt`);
     }
   });
 }

@@ -65,7 +65,7 @@ export function registerJobRoutes(app: App, dependencies: Dependencies): void {
       method: 'post',
       path: '/deliveries/{id}/resend',
       operationId: 'resendDelivery',
-      summary: 'Queue a failed delivery again, optionally to a corrected email address',
+      summary: 'Restart a failed or retrying delivery, optionally to a corrected email address',
       access: ADMIN_ROLES,
       request: { params: idParamsSchema, body: jsonBody(resendRequestSchema) },
       responses: { 204: noContentResponse },

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { createTestServer } from '../support/testServer';
-import { createWorkflowFixture } from '../workflows/workflowFixtures';
+import { buildInvoiceFormat, createWorkflowFixture } from '../workflows/workflowFixtures';
 import { startSmtpServer } from './servers/smtpServer';
 
 const smtp = await startSmtpServer();
@@ -88,6 +88,18 @@ test('resends to a corrected address', async () => {
   await server.runJobs();
 
   expect(smtp.getMessagesTo(recipientAddress)).toHaveLength(1);
+});
+
+test('names the invoice in the subject', async () => {
+  const address = createAddress();
+  const org = await createWorkflowFixture(server);
+  const format = buildInvoiceFormat(org.template.id, 'a');
+  await org.routeToTarget({ kind: 'email', addresses: [address] }, { format });
+
+  await org.submit({ customer: 'Canal Mills', a: '50' });
+  await server.runJobs();
+
+  expect(smtp.getMessagesTo(address)[0].subject).toMatch(/^Invoice \S*1 · Canal Mills$/);
 });
 
 test("keeps a form's title as text in the subject", async () => {

@@ -107,6 +107,16 @@ test('resends failed jobs to the corrected target', async () => {
   expect(await getJob()).toMatchObject({ status: 'sent', attempts: 1 });
 });
 
+test('resends a retrying job without waiting for its delay', async () => {
+  const { webhook, org, getJob } = await queueWebhookDelivery(() => ({ status: 500 }));
+  await server.runJobs();
+
+  await org.admin.post(`/deliveries/${(await getJob()).id}/resend`, {});
+  await server.runJobs();
+
+  expect(webhook.requests).toHaveLength(2);
+});
+
 test('refuses to resend a job that has not failed', async () => {
   const { org, getJob } = await queueWebhookDelivery();
   await server.runJobs();

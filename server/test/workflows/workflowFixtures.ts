@@ -34,6 +34,18 @@ export function buildRoute(overrides = {}) {
   };
 }
 
+export function buildInvoiceFormat(templateId: string, unitPriceFieldId: string) {
+  const line = { kind: 'field', description: 'Visit', quantityFieldId: null, fixedUnitPrice: null };
+  return {
+    kind: 'invoice',
+    templateId,
+    invoiceMapping: {
+      customerNameFieldId: 'customer',
+      lineSources: [{ ...line, unitPriceFieldId }],
+    },
+  };
+}
+
 /** A new organisation with a published template, and shortcuts for its workflow. */
 export async function createWorkflowFixture(server: TestServer, definition = REPORT_DEFINITION) {
   const org = await server.createOrganisation();

@@ -1,18 +1,21 @@
-import { describeCondition, type CompiledTemplate } from '@triplicate/form-engine';
+import type { FormState } from '@triplicate/form-engine';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import type { Schemas } from '../../services/api/apiTypes';
-import { describeRecipients } from '../../utils/workflow/describeApproval';
+import {
+  describeMatchedCondition,
+  describeRecipients,
+} from '../../utils/workflow/describeApproval';
 import { AppText, Card, Icon } from '../base';
 
 interface ApprovalReasonProps {
   approval: Schemas['Approval'];
-  /** The form's own version; undefined while it loads. */
-  template: CompiledTemplate | undefined;
+  /** Undefined if the form could not be loaded. */
+  formState: FormState | undefined;
 }
 
 /** Returns the text before, inside and after the emphasis. */
-function getReasonParts({ approval, template }: ApprovalReasonProps): [string, string, string] {
+function getReasonParts({ approval, formState }: ApprovalReasonProps): [string, string, string] {
   if (approval.isConditionUndecided) {
     return [
       'Needs approval because an answer that the ',
@@ -20,8 +23,12 @@ function getReasonParts({ approval, template }: ApprovalReasonProps): [string, s
       ' route checks is missing.',
     ];
   }
-  if (approval.condition && template) {
-    return ['Needs approval because ', describeCondition(template, approval.condition), '.'];
+  if (approval.condition && formState) {
+    return [
+      'Needs approval because ',
+      describeMatchedCondition(formState, approval.condition),
+      '.',
+    ];
   }
   return ['Every form on the ', approval.routeName, ' route needs approval.'];
 }

@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../config/theme';
 import { useReassignment, type ApprovalQueue } from '../../hooks/workflow/useApprovals';
 import { useApprovers } from '../../hooks/workflow/useWorkflows';
 import { describeError } from '../../utils/describeError';
@@ -60,7 +62,7 @@ export function PendingApprovalList({
             leading={<Avatar name={item.approverName} />}
             detail={
               <AppText color="label">
-                With {item.approverName} for {formatAge(item.createdAt)}
+                {joinDetails(`With ${item.approverName}`, formatAge(item.createdAt))}
               </AppText>
             }
             action={
@@ -68,6 +70,7 @@ export function PendingApprovalList({
                 label="Reassign"
                 aria-label={`Reassign ${getApprovalHeading(item)}`}
                 variant="link"
+                style={styles.button}
                 onPress={() => setSelected(item)}
               />
             }
@@ -106,3 +109,5 @@ export function PendingApprovalList({
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { marginRight: spacing.sm } });

@@ -39,7 +39,7 @@ export function DeliveryJobCard({
         title={joinDetails(getDeliveryFormHeading(job), job.workOrder)}
         subtitle={describeDestination(job)}
         actions={
-          job.status === 'failed' && (
+          job.lastErrorCode !== null && (
             <>
               {isDismissible && (
                 <Button

@@ -22,7 +22,7 @@ export function FormDeliveries({ formId }: { formId: string }): React.JSX.Elemen
                 job={job}
                 title={job.targetName}
                 subtitle={joinDetails(job.formatName, job.recipientAddress)}
-                actions={isAdmin && job.status === 'failed' && <ResendButton job={job} />}
+                actions={isAdmin && job.lastErrorCode !== null && <ResendButton job={job} />}
               />
             ))
           )

@@ -9,7 +9,7 @@ const ERROR_TEXTS = {
   invalidRequest: 'Enter an address such as name@example.com.',
 };
 
-/** Resends a failed job. For an email it first offers to correct the address. */
+/** Resends a failed or retrying job. For an email it first offers to correct the address. */
 export function ResendButton({ job }: { job: DeliveryJob }): React.JSX.Element {
   const resending = useResendDelivery(job.id);
   const [address, setAddress] = useState<string | null>(null);

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { useWorkflowList } from '../../hooks/workflow/useWorkflows';
 import type { Schemas } from '../../services/api/apiTypes';
 import { formatCount, joinDetails } from '../../utils/format';
@@ -28,6 +29,7 @@ function WorkflowCard({
   onPress: () => void;
 }): React.JSX.Element {
   const { templateName, templateStatus, routes } = workflow;
+  const { isPhone } = useLayout();
   const hasRoutes = routes.length > 0;
   return (
     <ListCard
@@ -41,7 +43,7 @@ function WorkflowCard({
       leading={<IconTile icon="alt-route" tone={hasRoutes ? 'primary' : 'neutral'} />}
       trailing={
         <View style={styles.badges}>
-          {routes.some(route => route.hasApprover) && (
+          {!isPhone && routes.some(route => route.hasApprover) && (
             <Badge label="Approval" tone="info" icon="fact-check" />
           )}
           <Badge

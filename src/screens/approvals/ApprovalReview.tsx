@@ -40,19 +40,17 @@ function ReviewTabs({ approval }: { approval: Approval }): React.JSX.Element {
   const [tab, setTab] = useState<Tab>('preview');
   const [formatId, setFormatId] = useState(previewFormats.at(0)?.id ?? null);
   const formView = useFormView(formId);
-  const session = formView.data?.session;
+  const formState = formView.data?.session.store.getState().formState;
   const padding = { paddingHorizontal: gutter };
   return (
     <View style={styles.fill}>
       <View style={[styles.tabs, padding]}>
         <PillGroup label="View" options={TABS} value={tab} onChange={setTab} />
-        {session && <SignatureBadge formState={session.store.getState().formState} />}
+        {formState && <SignatureBadge formState={formState} />}
       </View>
       {tab === 'preview' && (
         <ScrollView contentContainerStyle={[styles.preview, padding]}>
-          {!formView.isPending && (
-            <ApprovalReason approval={approval} template={session?.template} />
-          )}
+          {!formView.isPending && <ApprovalReason approval={approval} formState={formState} />}
           {previewFormats.length > 1 && (
             <SelectField
               label="Document"

@@ -16,14 +16,20 @@ function fillPlaceholders(text: string, delivery: Delivery): string {
   );
 }
 
-function getDefaultSubject({ templateName, formTitle, workOrder }: Delivery): string {
-  return [...new Set([templateName, formTitle, workOrder])].filter(Boolean).join(' · ');
+function getDefaultSubject({
+  templateName,
+  invoiceNumber,
+  formTitle,
+  workOrder,
+}: Delivery): string {
+  const documentName = invoiceNumber ? `Invoice ${invoiceNumber}` : templateName;
+  return [...new Set([documentName, formTitle, workOrder])].filter(Boolean).join(' · ');
 }
 
 function getDefaultMessage(delivery: Delivery): string {
   return [
     'Hello,',
-    `Please find attached: ${getDefaultSubject(delivery)} (${delivery.formatName}).`,
+    `Please find attached: ${getDefaultSubject(delivery)}.`,
     delivery.organisationName,
   ].join('\n\n');
 }

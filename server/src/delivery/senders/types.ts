@@ -18,6 +18,8 @@ export interface Delivery {
   replyAddress: string | null;
   templateName: string;
   formatName: string;
+  /** Set if the files are the form's invoice. */
+  invoiceNumber?: string | null;
   formTitle: string;
   workOrder: string;
 }
