@@ -35,7 +35,9 @@ export function PageView({
         {uri !== undefined && (
           <Image
             source={{ uri }}
-            alt={`${section.title}, as printed`}
+            accessible
+            role="img"
+            aria-label={`${section.title}, as printed`}
             resizeMode="stretch"
             resizeMethod="none"
             style={styles.image}
