@@ -1,5 +1,6 @@
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 
+import { approvals, isPendingApproval } from '../approvals/tables';
 import type { Database } from '../database/connection';
 import { ConflictError, NotFoundError, UnprocessableError } from '../http/errors';
 import { findTemplateVersion } from '../templates/queries';
@@ -24,13 +25,24 @@ export async function listFormats(
   formatId?: string,
 ): Promise<OutputFormat[]> {
   const rows = await db
-    .select({ format: outputFormats, templateName: templates.name })
+    .select({
+      format: outputFormats,
+      templateName: templates.name,
+      pendingApprovalCount: db.$count(
+        approvals,
+        and(
+          eq(approvals.orgId, orgId),
+          isPendingApproval,
+          sql`${outputFormats.id} = any(${approvals.outputFormatIds})`,
+        ),
+      ),
+    })
     .from(outputFormats)
     .leftJoin(templates, eq(templates.id, outputFormats.templateId))
     .where(isLiveFormatOf(orgId, formatId))
     .orderBy(sql`lower(${outputFormats.name})`, outputFormats.createdAt);
   const routes = await listRouteUsages(db, orgId);
-  return rows.map(({ format, templateName }) => ({
+  return rows.map(({ format, templateName, pendingApprovalCount }) => ({
     id: format.id,
     name: format.name,
     kind: format.kind,
@@ -45,6 +57,7 @@ export async function listFormats(
     usages: routes
       .filter(route => route.outputFormatIds.includes(format.id))
       .map(route => ({ templateName: route.templateName, routeName: route.routeName })),
+    pendingApprovalCount,
     updatedAt: format.updatedAt.toISOString(),
   }));
 }
@@ -96,10 +109,11 @@ export async function createFormat(
   return getFormat(db, orgId, id);
 }
 
-function assertFormatUnused({ id, usages }: OutputFormat): void {
-  if (usages.length > 0) {
-    const message = `Output format ${id} is used by ${usages.length} routes`;
-    throw new ConflictError('outputFormatInUse', message, { usages });
+/** A pending approval keeps the formats that its route had when the form was submitted. */
+function assertFormatUnused({ id, usages, pendingApprovalCount }: OutputFormat): void {
+  if (usages.length > 0 || pendingApprovalCount > 0) {
+    const message = `Output format ${id} is used by ${usages.length} routes and ${pendingApprovalCount} pending approvals`;
+    throw new ConflictError('outputFormatInUse', message, { usages, pendingApprovalCount });
   }
 }
 

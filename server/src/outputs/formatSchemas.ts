@@ -125,6 +125,7 @@ export const outputFormatSchema = z
     templateText: z.string().nullable(),
     invoiceMapping: invoiceMappingSchema.nullable(),
     usages: z.array(z.object({ templateName: z.string(), routeName: z.string() })),
+    pendingApprovalCount: z.int().describe('Forms that get this output once they are approved'),
     updatedAt: z.iso.datetime(),
   })
   .openapi('OutputFormat');

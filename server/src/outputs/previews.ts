@@ -21,11 +21,11 @@ export const PREVIEW_TASK_OPTIONS = { timeoutMs: 25_000 };
 const STANDARD_PDF_FORMAT = formatDefinitionSchema.parse({ name: 'PDF', kind: 'pdf' });
 const DEFAULT_SAMPLE_TEMPLATE = { name: 'Service report', version: 1, definition: serviceReport };
 
-/** Gives each form that has no invoice the one that it would get, without a number. */
+/** Gives the previewed form the invoice that `format` would make, without a number. */
 function addDraftInvoices(request: RenderRequest): RenderRequest {
   const { format, organisation } = request;
   const forms = request.forms.map(form => {
-    if (form.invoice || !format.invoiceMapping) {
+    if (form !== request.forms.at(-1) || !format.invoiceMapping) {
       return form;
     }
     const content = buildInvoiceContent(form, format.invoiceMapping, organisation, new Date());

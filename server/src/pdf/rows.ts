@@ -93,7 +93,7 @@ export function drawRows(flow: PageFlow, rows: Row[]): void {
   const headersOnPage = new Set<Row>();
   const allRows = new Set(rows.flatMap(row => [...(row.headers ?? []), row]));
   const groupHeight = [...allRows].reduce((height, row) => height + getRowHeight(row), 0);
-  if (groupHeight <= maxUnsplitHeight && groupHeight > flow.remainingHeight) {
+  if (rows.length > 0 && groupHeight <= maxUnsplitHeight && groupHeight > flow.remainingHeight) {
     flow.addPage();
   }
 

@@ -62,10 +62,13 @@ function wrapParagraph(pdf: Pdf, paragraph: string, style: TextStyle, maxWidth: 
   const lines: string[] = [];
   let line = '';
   let lineWidth = 0;
+  const spaceWidth = measureText(pdf, ' ', style);
+  // Subtracting the trailing spaces avoids shaping each word twice.
+  const measureTrimmed = (text: string): number =>
+    measureText(pdf, text, style) - (text.length - text.replace(/ +$/, '').length) * spaceWidth;
   for (const { substring: word } of new LineBreaker(paragraph)) {
-    const isWordTooWide = !fitsWidth(measureText(pdf, word.trimEnd(), style));
-    for (const segment of isWordTooWide ? splitGraphemes(word) : [word]) {
-      if (line !== '' && !fitsWidth(lineWidth + measureText(pdf, segment.trimEnd(), style))) {
+    for (const segment of fitsWidth(measureTrimmed(word)) ? [word] : splitGraphemes(word)) {
+      if (line !== '' && !fitsWidth(lineWidth + measureTrimmed(segment))) {
         lines.push(line);
         line = '';
         lineWidth = 0;

@@ -33,6 +33,46 @@ test('refuses to delete a format in use, and names its routes', async () => {
   });
 });
 
+test('refuses to delete a format that a pending approval still needs', async () => {
+  const { admin, manager, routeToFormats, saveRoutes, submit } = await createOutputFixture(server);
+  const [id] = await routeToFormats([{}], { approverId: manager.id });
+  await submit();
+  await saveRoutes();
+
+  const { body } = await admin.delete(`/output-formats/${id}`);
+
+  expect(body).toMatchObject({ code: 'outputFormatInUse', details: { pendingApprovalCount: 1 } });
+});
+
+test('refuses a layout that is nested too deeply to parse', async () => {
+  const { admin } = await server.createOrganisation();
+  const templateText = '{%if a%}'.repeat(12_000);
+
+  const { body } = await admin.post('/output-formats', {
+    ...CUSTOMER_LIST_FORMAT,
+    name: 'List',
+    templateText,
+  });
+
+  expect(body.code).toBe('invalidOutputTemplate');
+});
+
+test('previews changed invoice settings on a form that is already invoiced', async () => {
+  const { admin, invoiceFormat, routeToFormats, submit } = await createOutputFixture(server);
+  await routeToFormats([invoiceFormat]);
+  const { id: formId } = await submit({ hours: '1' });
+  const previewWithTax = async (taxRate: string) => {
+    const format = {
+      ...invoiceFormat,
+      name: 'Invoice',
+      invoiceMapping: { ...INVOICE_MAPPING, taxRate },
+    };
+    return (await admin.post('/output-formats/preview', { format, formId })).body.pages[0].uri;
+  };
+
+  expect(await previewWithTax('20')).not.toBe(await previewWithTax('0'));
+});
+
 test('no longer lists a deleted format', async () => {
   const { admin, createFormat } = await createOutputFixture(server);
 

@@ -1,6 +1,8 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
 import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { getOutputFiles } from '../../src/outputs';
+import { buildDefinition, publishTemplate, submitForm } from '../support/fixtures';
 import { getSuccessBody } from '../support/testClient';
 import { createTestServer } from '../support/testServer';
 import { createOutputFixture, CUSTOMER_LIST_FORMAT } from './outputFixtures';
@@ -132,6 +134,24 @@ test("refuses a field user another person's output", async () => {
   const response = await (await addUser('field')).get(`/outputs/${outputId}/file`);
 
   expect(response.status).toBe(404);
+});
+
+test('prints a form of an imported document on its original page', async () => {
+  const { admin, field } = await server.createOrganisation();
+  const paper = await PDFDocument.create();
+  paper.addPage([600, 800]).drawText('Printed heading', { x: 50, y: 750 });
+  const document = await getSuccessBody(
+    admin.post('/documents?fileName=a.pdf', await paper.save()),
+  );
+  const definition = buildDefinition([
+    { id: 'name', pageRect: { x: 50, y: 100, width: 200, height: 20 } },
+  ]);
+  definition.sections[0].page = { documentId: document.id, pageIndex: 0, width: 600, height: 800 };
+  const { id } = await submitForm(field, await publishTemplate(admin, definition), { name: 'Ann' });
+
+  const { bytes } = await field.get(`/forms/${id}/pdf`);
+
+  expect(await readPdfText(bytes)).toBe('Printed heading Ann');
 });
 
 test('offers the standard PDF of a form that no route matched', async () => {

@@ -1,4 +1,5 @@
 import type { Schemas } from '../../services/api/apiTypes';
+import { formatCount } from '../../utils/format';
 import { AppText, Button, ConfirmDialog, Dialog } from '../base';
 
 interface DeleteFormatDialogProps {
@@ -9,7 +10,7 @@ interface DeleteFormatDialogProps {
   onClose: () => void;
 }
 
-/** Confirms the deletion of an unused format, or lists the routes that prevent it. */
+/** Confirms the deletion of an unused format, or says what uses it. */
 export function DeleteFormatDialog({
   format,
   isDeleting,
@@ -17,15 +18,20 @@ export function DeleteFormatDialog({
   onDelete,
   onClose,
 }: DeleteFormatDialogProps): React.JSX.Element {
-  if (format.usages.length > 0) {
+  const { usages, pendingApprovalCount } = format;
+  if (usages.length > 0 || pendingApprovalCount > 0) {
     return (
       <Dialog
         title={`${format.name} is in use`}
-        message="To delete it, first remove it from these workflow routes:"
+        message={
+          usages.length > 0
+            ? 'To delete it, first remove it from these workflow routes:'
+            : `It is needed for ${formatCount(pendingApprovalCount, 'form')} waiting for approval. You can delete it after the decision.`
+        }
         onClose={onClose}
         actions={<Button label="OK" onPress={onClose} />}
       >
-        {format.usages.map(({ templateName, routeName }, index) => (
+        {usages.map(({ templateName, routeName }, index) => (
           <AppText key={index}>
             <AppText variant="bodyStrong">{templateName}</AppText>: {routeName}
           </AppText>

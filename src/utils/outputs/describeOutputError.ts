@@ -5,7 +5,7 @@ const OUTPUT_ERROR_TEXTS: ErrorTexts = {
   outputTooLarge: 'This layout produces a file that is too large.',
   invalidInvoiceMapping: 'The template no longer has one of the chosen fields. Choose it again.',
   formatTemplateMismatch: 'This invoice is set up for another template.',
-  outputFormatInUse: 'A workflow route uses this format. Remove it from the route first.',
+  outputFormatInUse: 'A workflow route, or a form waiting for approval, still uses this format.',
   processingTimeout: 'This took too long to prepare. Please try again.',
   processingMemoryLimit: 'This is too large to prepare.',
 };
