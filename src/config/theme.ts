@@ -26,7 +26,7 @@ export const colors = {
   darkBackground: '#0f172a',
   darkSurface: '#2b3345',
   scrim: 'rgba(15, 23, 42, 0.5)',
-  pageField: 'rgba(219, 234, 254, 0.6)',
+  pageField: 'rgba(59, 130, 246, 0.14)',
   logoYellow: '#fde68a',
   logoPink: '#f9a8d4',
   transparent: 'transparent',

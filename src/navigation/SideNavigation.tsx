@@ -1,4 +1,4 @@
-import type { DrawerContentComponentProps } from '@react-navigation/drawer';
+import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Avatar, CountBadge, Icon, Logo, Touchable } from '../components/base';
@@ -24,10 +24,11 @@ function useNoBadge(): number {
 interface MenuLinkProps {
   screen: MenuScreen;
   isActive: boolean;
+  isFocusable: boolean;
   onPress: () => void;
 }
 
-function MenuLink({ screen, isActive, onPress }: MenuLinkProps): React.JSX.Element {
+function MenuLink({ screen, isActive, isFocusable, onPress }: MenuLinkProps): React.JSX.Element {
   const { icon, useBadgeCount = useNoBadge } = screen.menuItem;
   const count = useBadgeCount();
   const color = isActive ? 'primary' : 'onPrimary';
@@ -36,6 +37,7 @@ function MenuLink({ screen, isActive, onPress }: MenuLinkProps): React.JSX.Eleme
       aria-label={count > 0 ? `${screen.title}, ${count}` : screen.title}
       aria-current={isActive && 'page'}
       accessibilityState={{ selected: isActive }}
+      tabIndex={isFocusable ? 0 : -1}
       onPress={onPress}
       style={[styles.item, isActive && styles.activeItem]}
     >
@@ -55,12 +57,16 @@ function MenuLink({ screen, isActive, onPress }: MenuLinkProps): React.JSX.Eleme
 export function SideNavigation({
   state,
   navigation,
+  descriptors,
 }: DrawerContentComponentProps): React.JSX.Element {
   const { user, organisation } = useAccount();
   const insets = useSafeAreaInsets();
   const screens = getScreensForRole(user.role);
   const adminScreens = getMenuScreens(screens, 'admin');
   const [workspaceRoute] = state.routes;
+  const isOpen = useDrawerStatus() === 'open';
+  // A closed drawer is only moved off the screen, so the keyboard could still reach it.
+  const isShown = isOpen || descriptors[workspaceRoute.key].options.drawerType === 'permanent';
   const routeNames = workspaceRoute.state?.routes.map(route => route.name) ?? [];
   const activeName = routeNames.flatMap(name => findMenuScreen(name)?.name ?? []).at(-1) ?? 'Inbox';
 
@@ -69,6 +75,7 @@ export function SideNavigation({
       <MenuLink
         key={screen.name}
         screen={screen}
+        isFocusable={isShown}
         isActive={screen.name === activeName}
         onPress={() => {
           navigation.navigate('Workspace', { screen: screen.name, pop: true });
@@ -82,6 +89,7 @@ export function SideNavigation({
     <ScrollView
       role="navigation"
       aria-label="Menu"
+      aria-hidden={!isShown}
       contentContainerStyle={[
         styles.content,
         { paddingTop: insets.top, paddingBottom: insets.bottom, marginLeft: insets.left },

@@ -11,6 +11,7 @@ import { SelectedPageBox } from './SelectedPageBox';
 
 const MAX_ZOOM = 4;
 const ZOOM_STEP = 0.5;
+const MIN_LABELLED_BOX_HEIGHT = 14;
 
 const TYPE_OPTIONS = (Object.keys(FIELD_TYPE_APPEARANCES) as FieldType[])
   .filter(type => type !== 'table')
@@ -56,9 +57,11 @@ function PageCanvas({
           onPress={() => onSelectField(field.id)}
           style={[styles.box, isInvalid && styles.invalidBox, getRectStyle(field.pageRect, scale)]}
         >
-          <AppText color="focus" allowFontScaling={false} numberOfLines={1} style={styles.label}>
-            {field.label}
-          </AppText>
+          {field.pageRect.height * scale >= MIN_LABELLED_BOX_HEIGHT && (
+            <AppText color="focus" allowFontScaling={false} numberOfLines={1} style={styles.label}>
+              {field.label}
+            </AppText>
+          )}
         </Touchable>
       )
     );
