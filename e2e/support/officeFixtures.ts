@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Field, FormValues } from '@triplicate/form-engine';
 import type { Organisation, TestUser } from '../../dev/demo/organisation';
 import { publishTemplate, type PublishedTemplate } from '../../dev/demo/templates';
+import { stackFields } from './acceptanceTemplates';
 
 type FieldInput = Omit<Field, 'layout'>;
 
@@ -25,7 +26,7 @@ export function publishJobTemplate(
         {
           id: 'details',
           title: 'Details',
-          fields: fields.map((field, y) => ({ ...field, layout: { x: 0, y, w: 12, h: 1 } })),
+          fields: stackFields(fields),
         },
       ],
     },

@@ -32,9 +32,8 @@ const reportStatus = sql<ReportStatus>`case
   when ${forms.status} in ('submitted', 'awaitingApproval') then 'awaitingApproval'
   when ${forms.status} in ('approved', 'distributed') then 'completed' end`;
 
-function isFormInReport({
+function isFormInPeriod({
   templateId,
-  statuses,
   range,
   organisation: { timeZone },
 }: Report): SQL | undefined {
@@ -42,7 +41,6 @@ function isFormInReport({
     eq(forms.templateId, templateId),
     isNotNull(forms.submittedAt),
     not(forms.deleted),
-    inArray(reportStatus, statuses),
     range.from
       ? sql`${forms.submittedAt} >= ${range.from}::timestamp at time zone ${timeZone}`
       : undefined,
@@ -52,11 +50,14 @@ function isFormInReport({
   );
 }
 
-export function selectReportForms(
+function isFormInReport(report: Report): SQL | undefined {
+  return and(isFormInPeriod(report), inArray(reportStatus, report.statuses));
+}
+
+function selectForms(
   db: Database,
-  report: Report,
+  condition: SQL | undefined,
   limit: number,
-  condition?: SQL,
 ): Promise<ReportForm[]> {
   return db
     .select({
@@ -68,9 +69,17 @@ export function selectReportForms(
       values: forms.values,
     })
     .from(forms)
-    .where(and(isFormInReport(report), condition))
+    .where(condition)
     .orderBy(forms.submittedAt, forms.id)
     .limit(limit);
+}
+
+export function selectFirstForms(
+  db: Database,
+  report: Report,
+  limit: number,
+): Promise<ReportForm[]> {
+  return selectForms(db, isFormInReport(report), limit);
 }
 
 /** Holds no connection between batches, so a slow download cannot exhaust the pool. */
@@ -81,14 +90,21 @@ export async function* readFormBatches(db: Database, report: Report): AsyncGener
   );
   const isBeforeStart = sql`${forms.submittedAt} <= ${rows[0].startedAt}::timestamptz(3)`;
 
-  let batch = await selectReportForms(db, report, BATCH_SIZE, isBeforeStart);
-  while (batch.length === BATCH_SIZE) {
-    yield batch;
-    const { submittedAt, id } = batch[BATCH_SIZE - 1];
-    const isAfterBatch = sql`(${forms.submittedAt}, ${forms.id}) > (${submittedAt.toISOString()}, ${id})`;
-    batch = await selectReportForms(db, report, BATCH_SIZE, and(isBeforeStart, isAfterBatch));
-  }
-  yield batch;
+  let lastForm: ReportForm | undefined;
+  do {
+    const isAfterLastForm =
+      lastForm &&
+      sql`(${forms.submittedAt}, ${forms.id}) > (${lastForm.submittedAt.toISOString()}, ${lastForm.id})`;
+    const batch = await selectForms(
+      db,
+      and(isFormInPeriod(report), isBeforeStart, isAfterLastForm),
+      BATCH_SIZE,
+    );
+    // The planner cannot estimate a condition on `reportStatus`, and with one it may sort all
+    // remaining forms for every batch instead of reading the index in order.
+    yield batch.filter(form => report.statuses.includes(form.status));
+    lastForm = batch.at(BATCH_SIZE - 1);
+  } while (lastForm);
 }
 
 /** Returns the number of forms per submit day, in day order. */

@@ -46,10 +46,9 @@ function getOptionLabel(input: Input, value: string): string {
 function getInputCell(input: Input, value: FieldValue, timeZone: string): string {
   switch (input.type) {
     case 'option':
-      return [value as string | string[]]
-        .flat()
-        .map(item => getOptionLabel(input, item))
-        .join(', ');
+      return typeof value === 'string'
+        ? getOptionLabel(input, value)
+        : (value as string[]).map(item => getOptionLabel(input, item)).join(', ');
     case 'photo':
       return String((value as unknown[]).length);
     case 'signature':

@@ -2,7 +2,7 @@ import type { Database } from '../database/connection';
 import { buildChart } from './chart';
 import { describeColumn } from './columns';
 import { createCellFormatter } from './formatCell';
-import { computeTotals, countFormsByDay, selectReportForms } from './formQueries';
+import { computeTotals, countFormsByDay, selectFirstForms } from './formQueries';
 import { buildLines } from './lines';
 import type { Report } from './resolveReport';
 import type { ReportPreview } from './schemas';
@@ -17,7 +17,7 @@ export async function summarizeReport(
     async transaction => ({
       dayCounts: await countFormsByDay(transaction, report),
       ...(await computeTotals(transaction, report)),
-      firstForms: await selectReportForms(transaction, report, maxLineCount),
+      firstForms: await selectFirstForms(transaction, report, maxLineCount),
     }),
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
   );

@@ -252,6 +252,13 @@ describe('CSV', () => {
     expect(bytes.toString()).toContain('Süd;-5,25');
   });
 
+  test('continues after a batch in which no form has a selected status', async () => {
+    await copyForm(await submitWith({ customer: 'Waiting' }, { status: 'awaitingApproval' }), 600);
+    await submitWith({ customer: 'Done' });
+
+    expect(await exportRecords(['text.customer'])).toEqual([['customer'], ['Done']]);
+  });
+
   test('writes each form once when more than a batch share a submit time', async () => {
     await copyForm(await submitWith({ customer: 'Original' }), 1200);
 
