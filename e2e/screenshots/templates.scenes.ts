@@ -62,9 +62,23 @@ scene('template builder', async ({ app, page, demo, capture }) => {
   await capture('builder-formula');
   await builder.getField('Parts and labour').click();
   await capture('builder-table');
+  await builder.inspector.getByRole('button', { name: /^Amount/ }).click();
+  await capture('builder-column');
   await builder.getField('Phone').click();
   await app.pressButton('Position and size');
   await capture('builder-position');
   await builder.startDrag(builder.getField('Phone'), builder.getField('Customer'), [0.8, 0.5]);
   await capture('builder-drag');
+});
+
+scene('lookup and follow-up settings', async ({ app, page, demo, capture }) => {
+  const builder = new BuilderDriver(app);
+  await app.signIn(demo.users.admin, `templates/${demo.templates.contractVisit.id}`);
+  await builder.getField('Customer').click();
+  await expect(page.getByRole('button', { name: /^Column to show/ })).toBeVisible();
+  await capture('builder-lookup');
+  await app.pressButton('Form settings');
+  await app.pressButton('Follow-up form');
+  await page.getByRole('button', { name: 'Copy a field' }).scrollIntoViewIfNeeded();
+  await capture('builder-follow-up');
 });

@@ -1,6 +1,6 @@
 import type Big from 'big.js';
 import { isDateString, isTimestampString } from '../values/dates';
-import type { CompiledExpression, Operand, OperandType, Reference } from './operands';
+import type { CompiledExpression, Evaluator, Operand, OperandType, Reference } from './operands';
 import type { ComparisonOperator, Expression } from './syntax';
 
 type Comparator = (left: Operand, right: Operand) => boolean;
@@ -14,8 +14,12 @@ const ORDER_TESTS = {
   '>=': (order: number) => order >= 0,
 };
 
+function createConstantEvaluator(operand: Operand): Evaluator {
+  return () => operand;
+}
+
 export function createConstant(type: OperandType, operand: Operand): CompiledExpression {
-  return { type, evaluate: () => operand };
+  return { type, evaluate: createConstantEvaluator(operand) };
 }
 
 /**

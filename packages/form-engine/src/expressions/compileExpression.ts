@@ -62,6 +62,10 @@ function compileNumberLiteral(literal: ExpressionOf<'number'>): CompiledExpressi
   return createConstant('number', number);
 }
 
+function createReader(reference: Reference): Evaluator {
+  return context => context.readOperand(reference);
+}
+
 function compileName(name: ExpressionOf<'name'>, resolveName: NameResolver): CompiledExpression {
   const reference = resolveName(name.value);
   if (!reference) {
@@ -71,7 +75,7 @@ function compileName(name: ExpressionOf<'name'>, resolveName: NameResolver): Com
     const description = `Column "${name.value}" is only valid as an argument of SUM`;
     throw new ExpressionError('columnOutsideSum', description, name);
   }
-  return { type: reference.type, evaluate: context => context.readOperand(reference) };
+  return { type: reference.type, evaluate: createReader(reference) };
 }
 
 function compileArithmetic(
@@ -90,21 +94,25 @@ function compileArithmetic(
     );
 }
 
+function isLiteral(expression: Expression, resolveName: NameResolver): boolean {
+  const { kind } = expression;
+  return (
+    kind === 'text' || kind === 'number' || (kind === 'name' && !resolveName(expression.value))
+  );
+}
+
 function compileComparison(
   comparison: ExpressionOf<'comparison'>,
   resolveName: NameResolver,
 ): Evaluator {
-  const isLiteral = (side: Expression): boolean =>
-    side.kind === 'text' ||
-    side.kind === 'number' ||
-    (side.kind === 'name' && !resolveName(side.value));
   // The side that is not a literal is compiled first, because it gives the literal its meaning.
-  const isReversed = isLiteral(comparison.left) && !isLiteral(comparison.right);
+  const isReversed =
+    isLiteral(comparison.left, resolveName) && !isLiteral(comparison.right, resolveName);
   const [subjectNode, objectNode] = isReversed
     ? [comparison.right, comparison.left]
     : [comparison.left, comparison.right];
   const subject = compileNode(subjectNode, resolveName);
-  const literal = isLiteral(objectNode)
+  const literal = isLiteral(objectNode, resolveName)
     ? compileComparedLiteral(objectNode, subject.type, findReference(subjectNode, resolveName))
     : null;
   const object = literal ?? compileNode(objectNode, resolveName);

@@ -41,16 +41,18 @@ class Parser {
 
   private parseLogical(operator: LogicalOperator): Expression {
     const { start } = this.token;
-    const parseOperand = (): Expression =>
-      operator === 'OR' ? this.parseLogical('AND') : this.parseComparison();
-    const first = parseOperand();
+    const first = this.parseLogicalOperand(operator);
     const operands = [first];
     while (this.acceptSymbol([operator])) {
-      operands.push(parseOperand());
+      operands.push(this.parseLogicalOperand(operator));
     }
     return operands.length === 1
       ? first
       : { kind: 'logical', operator, operands, start, end: this.previousEnd };
+  }
+
+  private parseLogicalOperand(operator: LogicalOperator): Expression {
+    return operator === 'OR' ? this.parseLogical('AND') : this.parseComparison();
   }
 
   private parseComparison(): Expression {
@@ -66,19 +68,21 @@ class Parser {
 
   private parseArithmetic(operators: ArithmeticOperator[]): Expression {
     const { start } = this.token;
-    const parseOperand = (): Expression =>
-      operators === ADDITIVE_OPERATORS
-        ? this.parseArithmetic(MULTIPLICATIVE_OPERATORS)
-        : this.parseSigned();
-    const first = parseOperand();
+    const first = this.parseArithmeticOperand(operators);
     const steps: ExpressionOf<'arithmetic'>['steps'] = [];
     let operator: ArithmeticOperator | undefined;
     while ((operator = this.acceptSymbol(operators))) {
-      steps.push({ operator, operand: parseOperand() });
+      steps.push({ operator, operand: this.parseArithmeticOperand(operators) });
     }
     return steps.length === 0
       ? first
       : { kind: 'arithmetic', first, steps, start, end: this.previousEnd };
+  }
+
+  private parseArithmeticOperand(operators: ArithmeticOperator[]): Expression {
+    return operators === ADDITIVE_OPERATORS
+      ? this.parseArithmetic(MULTIPLICATIVE_OPERATORS)
+      : this.parseSigned();
   }
 
   private parseSigned(): Expression {
@@ -155,11 +159,10 @@ class Parser {
   }
 
   private acceptSymbol<T extends string>(symbols: readonly T[]): T | undefined {
-    const symbol = symbols.find(candidate => this.isAtSymbol(candidate));
-    if (symbol) {
-      this.consumeToken();
-    }
-    return symbol;
+    const { kind, value } = this.token;
+    return kind === 'symbol' && symbols.includes(value as T)
+      ? (this.consumeToken().value as T)
+      : undefined;
   }
 
   private consumeToken(): Token {

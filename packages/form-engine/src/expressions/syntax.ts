@@ -40,18 +40,17 @@ function getChildren(expression: Expression): Expression[] {
   }
 }
 
-/** Lists the nodes of one kind, in source order. */
+/** Appends the nodes of one kind to `matches`, in source order. */
 export function findNodes<Kind extends Expression['kind']>(
   root: Expression,
   kind: Kind,
+  matches: ExpressionOf<Kind>[] = [],
 ): ExpressionOf<Kind>[] {
-  const matches: ExpressionOf<Kind>[] = [];
-  const visitNode = (expression: Expression): void => {
-    if (expression.kind === kind) {
-      matches.push(expression as ExpressionOf<Kind>);
-    }
-    getChildren(expression).forEach(visitNode);
-  };
-  visitNode(root);
+  if (root.kind === kind) {
+    matches.push(root as ExpressionOf<Kind>);
+  }
+  for (const child of getChildren(root)) {
+    findNodes(child, kind, matches);
+  }
   return matches;
 }

@@ -1,3 +1,5 @@
+const PRINTABLE_ASCII = /^[ -~]*$/;
+
 // The first alternative matches valid surrogate pairs, so the second finds only unpaired halves.
 const PAIR_OR_UNSAFE_CHARACTER =
   // eslint-disable-next-line no-control-regex -- control characters are what this pattern removes
@@ -5,7 +7,7 @@ const PAIR_OR_UNSAFE_CHARACTER =
 
 /** Removes control characters other than tab and line feed, and whatever XML or jsonb refuses. */
 export function sanitizeText(text: string): string {
-  return text.replace(PAIR_OR_UNSAFE_CHARACTER, '$1');
+  return PRINTABLE_ASCII.test(text) ? text : text.replace(PAIR_OR_UNSAFE_CHARACTER, '$1');
 }
 
 function containsUnsafeText(value: unknown): boolean {

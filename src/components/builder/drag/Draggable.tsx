@@ -6,7 +6,9 @@ import type { TouchableProps } from '../../base/Touchable';
 import { useBuilderContext } from '../BuilderContext';
 import type { DragItem } from './DragController';
 
-const DRAG_THRESHOLD = 8;
+const HORIZONTAL_THRESHOLD = 12;
+/** Below the distance at which a native scroll view takes the touch. */
+const VERTICAL_THRESHOLD = 5;
 
 interface DraggableProps extends Omit<TouchableProps, 'onPress'> {
   item: DragItem;
@@ -30,12 +32,12 @@ export function Draggable({
   const hasDragged = useRef(false);
   // A mouse does not scroll by dragging, so it needs no selection first.
   const isFree = isGrabbed || isHovered || isDragging;
-  const verticalThreshold = isFree ? DRAG_THRESHOLD : Number.MAX_SAFE_INTEGER;
+  const verticalThreshold = isFree ? VERTICAL_THRESHOLD : Number.MAX_SAFE_INTEGER;
 
   const gesture = usePanGesture({
     disableReanimated: true,
     maxPointers: 1,
-    activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    activeOffsetX: [-HORIZONTAL_THRESHOLD, HORIZONTAL_THRESHOLD],
     activeOffsetY: [-verticalThreshold, verticalThreshold],
     onBegin: () => {
       hasDragged.current = false;
