@@ -83,26 +83,24 @@ async function loadOrganisation(db: Database, orgId: string): Promise<OutputOrga
   return { ...(await getOrganisation(db, orgId)), logo: await findOrganisationLogo(db, orgId) };
 }
 
-/** Reads one row at a time: decoding all of a large output's photos at once would block the API. */
 async function loadAttachments(
   db: Database,
   orgId: string,
   outputForms: OutputForm[],
 ): Promise<Map<string, Uint8Array>> {
-  const contents = new Map<string, Uint8Array>();
+  const ids: string[] = [];
   for (const { templateId, templateVersion, values } of outputForms) {
     const template = await getCompiledTemplate(db, { orgId, templateId, templateVersion });
-    for (const { id } of getAttachmentReferences(template, values)) {
-      const [attachment] = await db
-        .select({ content: attachments.content })
-        .from(attachments)
-        .where(and(eq(attachments.id, id), eq(attachments.orgId, orgId)));
-      if (attachment) {
-        contents.set(id, attachment.content);
-      }
-    }
+    ids.push(...getAttachmentReferences(template, values).map(reference => reference.id));
   }
-  return contents;
+  if (ids.length === 0) {
+    return new Map();
+  }
+  const rows = await db
+    .select({ id: attachments.id, content: attachments.content })
+    .from(attachments)
+    .where(and(eq(attachments.orgId, orgId), inArray(attachments.id, ids)));
+  return new Map(rows.map(row => [row.id, row.content]));
 }
 
 async function loadDocuments(

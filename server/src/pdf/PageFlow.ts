@@ -1,5 +1,3 @@
-import { buffer } from 'node:stream/consumers';
-
 import PDFDocument from 'pdfkit';
 
 import { createTextBlocks, drawBlocks, truncateText, type Block, type Pdf } from './text';
@@ -80,13 +78,17 @@ export class PageFlow {
   }
 
   /** Draws the footers and returns the file. */
-  finish(): Promise<Buffer> {
+  async finish(): Promise<Buffer> {
     for (const [pageIndex, footerText] of this.footerTextsByPageIndex) {
       this.pdf.switchToPage(pageIndex);
       this.drawFooter(footerText, `Page ${pageIndex + 1} of ${this.pageCount}`);
     }
     this.pdf.end();
-    return buffer(this.pdf);
+    const chunks: Buffer[] = [];
+    for await (const chunk of this.pdf) {
+      chunks.push(chunk as Buffer);
+    }
+    return Buffer.concat(chunks);
   }
 
   private drawFooter(footerText: string, pageNumberText: string): void {

@@ -234,6 +234,15 @@ describe('photos and signatures', () => {
     expect(pdf.toString('latin1').match(/DCTDecode/g)).toHaveLength(1);
   });
 
+  test('reduces photos that are too large to mail', async () => {
+    const jpeg = Buffer.concat([await createMarkedJpeg(6), Buffer.alloc(9 * 1024 * 1024)]);
+
+    const pdf = await renderPhoto(jpeg);
+
+    expect(pdf.length).toBeLessThan(100_000);
+    expect((await findColorBounds(pdf, isRed)).right).toBeGreaterThan(0);
+  });
+
   test('marks a damaged photo and still renders the form', async () => {
     const pdf = await renderPhoto(new Uint8Array([0xff, 0xd8, 1, 2, 3]));
 

@@ -9,7 +9,7 @@ import {
   type SignatureDrawing,
 } from '@triplicate/form-engine';
 
-import { openImage } from '../../../pdf/images';
+import { openImage, type OpenedImage } from '../../../pdf/images';
 import {
   createLineBlock,
   createTextBlocks,
@@ -59,6 +59,15 @@ function drawAnnotations(pdf: Pdf, photo: PhotoValue): void {
   }
 }
 
+/** Returns null for a damaged photo, which must not withhold the whole output. */
+function openPhoto(pdf: Pdf, jpeg: Uint8Array): OpenedImage | null {
+  try {
+    return openImage(pdf, jpeg);
+  } catch {
+    return null;
+  }
+}
+
 function drawMissingPhoto(pdf: Pdf, { x, y, width, height }: PageRect): void {
   pdf.rect(x, y, width, height).fill(PDF_COLORS.tint);
   const style = { ...TEXT_STYLES.label, align: 'center' } as const;
@@ -72,13 +81,14 @@ export function drawPhoto(
   jpeg: Uint8Array | undefined,
   rect: PageRect,
 ): void {
-  if (!jpeg) {
+  const image = jpeg && openPhoto(pdf, jpeg);
+  if (!image) {
     drawMissingPhoto(pdf, rect);
     return;
   }
   const { x, y, width, height } = rect;
   pdf.save().roundedRect(x, y, width, height, PHOTO_CORNER_RADIUS).clip();
-  pdf.image(openImage(pdf, jpeg), x, y, { width, height });
+  pdf.image(image, x, y, { width, height });
   pdf.translate(x, y).scale(width / photo.width);
   drawAnnotations(pdf.lineCap('round').lineJoin('round'), photo);
   pdf.restore();

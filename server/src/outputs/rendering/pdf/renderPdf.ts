@@ -6,7 +6,7 @@ import type { RenderRequest } from '../types';
 import { drawFormPages } from './formPages';
 import { drawInvoicePages } from './invoicePages';
 import { addPageBackgrounds } from './pageBackgrounds';
-import { preparePhotos } from './preparePhotos';
+import { reducePhotos } from './reducePhotos';
 import { drawSummaryPage } from './summaryPage';
 
 /** Renders the forms of `request`, or their invoices, as one PDF. */
@@ -14,7 +14,7 @@ export async function renderPdf(request: RenderRequest): Promise<Uint8Array> {
   const { format, organisation, forms, merge, baseName } = request;
   const { pageSize, footerText } = format.settings;
   const flow = new PageFlow({ title: baseName, author: organisation.name, pageSize });
-  const context = { ...request, flow, attachments: await preparePhotos(request.attachments) };
+  const context = { ...request, flow, attachments: await reducePhotos(request.attachments) };
   const backgrounds = new Map<number, PageBackground>();
   const getFooterText = (...parts: (string | null)[]): string =>
     footerText || [organisation.name, ...parts].filter(Boolean).join(' · ');
