@@ -19,7 +19,7 @@ function createServerWithAlerts() {
   const server = createInMemoryServer();
   const httpAdapter: typeof server.httpAdapter = async config =>
     config.url?.endsWith('/delivery-alerts')
-      ? { status: 200, statusText: 'OK', headers: {}, config, data: ALERTS }
+      ? { status: 200, statusText: 'OK', headers: {}, config, data: JSON.stringify(ALERTS) }
       : server.httpAdapter(config);
   return { ...server, httpAdapter };
 }

@@ -1,11 +1,15 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
-/** A server process that starts again whenever it ends, as under a process supervisor. */
+export function buildServer() {
+  execFileSync(process.execPath, ['build.js'], { cwd: SERVER_DIRECTORY });
+}
+
+/** A process of the production build that starts again whenever it ends, as under a process supervisor. */
 export class ServerProcess {
   /** Null while the process is starting. */
   url: string | null = null;
@@ -35,7 +39,7 @@ export class ServerProcess {
   }
 
   private startProcess() {
-    const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+    const child = spawn(process.execPath, ['dist/main.js'], {
       cwd: SERVER_DIRECTORY,
       env: { ...process.env, ...this.environment, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info' },
       stdio: ['ignore', 'pipe', 'inherit'],

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { onTestFinished, vi } from 'vitest';
 import { TEST_ENVIRONMENT, type TestServer, type TestUser } from '../support/testServer';
-import { ServerProcess } from './ServerProcess';
+import { buildServer, ServerProcess } from './ServerProcess';
 
 const APPLICATION_NAME = 'triplicate_crash_test';
 const RETRY_DELAY_MS = 50;
@@ -10,6 +10,7 @@ const START_TIMEOUT_MS = 120_000;
 
 /** Starts two API processes and two workers on the database of `server`, for the current test. */
 export async function startCluster(server: TestServer, environment: Record<string, string>) {
+  buildServer();
   const databaseUrl = new URL(server.dependencies.config.DATABASE_URL);
   databaseUrl.searchParams.set('application_name', APPLICATION_NAME);
   const startProcess = (role: string) =>

@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Schemas } from '../../services/api/apiTypes';
 import type { Route } from '../../utils/workflow/routeDraft';
+import { useUsers } from '../people/useUsers';
 import { useApi } from '../useWorkspace';
 
 export const WORKFLOW_LIST_KEY = ['workflows'];
@@ -24,15 +25,13 @@ export function useWorkflow(templateId: string): UseQueryResult<Schemas['Workflo
   });
 }
 
-export function useApprovers(): UseQueryResult<Schemas['ManagedUser'][]> {
-  const api = useApi();
-  return useQuery({
-    queryKey: ['approvers'],
-    queryFn: async () =>
-      (await api.get('/users')).users.filter(
-        user => user.role === 'manager' && user.status !== 'deactivated',
-      ),
-  });
+export function useApprovers(): Pick<
+  ReturnType<typeof useUsers>,
+  'data' | 'error' | 'isFetching' | 'refetch'
+> {
+  const { data: users, error, isFetching, refetch } = useUsers();
+  const data = users?.filter(user => user.role === 'manager' && user.status !== 'deactivated');
+  return { data, error, isFetching, refetch };
 }
 
 /** Runs again whenever the unsaved routes change. */
