@@ -5,17 +5,18 @@ import {
   type LookupFill,
   type TableColumn,
 } from '@triplicate/form-engine';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useLookupContent } from '../../hooks/useLookupLists';
 import type { LookupContent } from '../../services/lookups/lookupCache';
-import { formatCount, joinDetails } from '../../utils/format';
+import { joinDetails } from '../../utils/format';
 import { formatLookupCell } from '../../utils/formatLookupCell';
 import { searchLookupRows } from '../../utils/searchLookupRows';
 import { AppText, Button, Dialog, OptionRow, QueryView, SearchField } from '../base';
 
-const MAX_RESULT_COUNT = 50;
+/** A keystroke renders one page; scrolling adds more. */
+const PAGE_SIZE = 15;
 const MAX_DETAIL_COUNT = 4;
 
 const ERROR_TEXTS = {
@@ -53,10 +54,14 @@ function LookupResults({
   onSelectRow: (value: string, row: string[]) => void;
 }): React.JSX.Element {
   const valueIndex = columns.findIndex(column => column.name === binding.valueColumn);
+  const listRef = useRef<FlatList<string[]>>(null);
+  const [paging, setPaging] = useState({ query, rowCount: PAGE_SIZE });
+  const rowCount = paging.query === query ? paging.rowCount : PAGE_SIZE;
   const { rowIndexes, matchCount } = useMemo(
-    () => searchLookupRows(rows, query, MAX_RESULT_COUNT),
-    [rows, query],
+    () => searchLookupRows(rows, query, rowCount),
+    [rows, query, rowCount],
   );
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
   const matches = rowIndexes.map(rowIndex => rows[rowIndex]).filter(row => row[valueIndex]);
 
   function describeRow(row: string[]): string {
@@ -68,7 +73,9 @@ function LookupResults({
 
   return (
     <FlatList
+      ref={listRef}
       data={matches}
+      initialNumToRender={PAGE_SIZE}
       // Rows are keyed by position, so that a keystroke updates their text and mounts nothing.
       keyExtractor={(_row, index) => String(index)}
       keyboardShouldPersistTaps="handled"
@@ -87,13 +94,10 @@ function LookupResults({
           Nothing matches your search.
         </AppText>
       }
-      ListFooterComponent={
-        matchCount > MAX_RESULT_COUNT ? (
-          <AppText color="muted" style={styles.note}>
-            {`${formatCount(matchCount - MAX_RESULT_COUNT, 'more row')}. Keep typing to narrow the list.`}
-          </AppText>
-        ) : null
+      onEndReached={() =>
+        matchCount > rowCount && setPaging({ query, rowCount: rowCount + PAGE_SIZE })
       }
+      onEndReachedThreshold={0.3}
     />
   );
 }
