@@ -51,6 +51,18 @@ describe('lock set', () => {
     expect(getLockedFieldIds(template)).toEqual(['urgent', 'reason']);
   });
 
+  test('covers the inputs of a formula that reads a submit timestamp, but not its result', () => {
+    const fields = [
+      createField('due', 'timestamp'),
+      createField('sentOn', 'timestamp', { timestampTrigger: 'submit' }),
+      createField('status', 'calculated', { formula: 'IF(sentOn > due, "Late", "On time")' }),
+    ];
+
+    expect(getLockedFieldIds(createTemplate(fields, { signLockedFieldIds: ['status'] }))).toEqual([
+      'due',
+    ]);
+  });
+
   test('blocks signing while a locked field is missing', () => {
     expect(getSigningBlockerIds(evaluateForm(repairTemplate, { damage: 'yes' }))).toEqual([
       'repair',

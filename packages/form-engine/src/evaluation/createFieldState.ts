@@ -1,5 +1,5 @@
 import type { EvaluationContext } from '../expressions/operands';
-import { hasValue } from '../template/fields';
+import { hasValue, isSubmitTimestamp } from '../template/fields';
 import type { FieldNode } from '../template/graph';
 import type { CellValue, TableRow } from '../types';
 import { areArraysEqual, areValuesEqual } from '../values/records';
@@ -80,8 +80,7 @@ export function createFieldState(
   const field = node.input;
   const isVisible = readVisibility(state, node.sectionNode);
   // A submit timestamp is set after validation, so it is never the user's to complete.
-  const isAnswerable =
-    hasValue(field) && !(field.type === 'timestamp' && field.timestampTrigger === 'submit');
+  const isAnswerable = hasValue(field) && !isSubmitTimestamp(field);
   const isRequired =
     isVisible &&
     isAnswerable &&

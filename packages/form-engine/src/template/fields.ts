@@ -13,6 +13,10 @@ export function isLockingSignature(field: Field): boolean {
   return field.type === 'signature' && field.locksForm !== false;
 }
 
+export function isSubmitTimestamp(field: Field): boolean {
+  return field.type === 'timestamp' && field.timestampTrigger === 'submit';
+}
+
 export function isBlank(text: string | null | undefined): boolean {
   return !text || text.trim() === '';
 }

@@ -1,11 +1,23 @@
 import type { Field } from '../types';
-import { hasValue, isLockingSignature } from './fields';
+import { hasValue, isLockingSignature, isSubmitTimestamp } from './fields';
 import type { GraphNode, TemplateGraph } from './graph';
 
 /** Signatures and submit timestamps are set after signing, so a signature cannot cover them. */
 export function isLockable(field: Field): boolean {
-  const isSubmitTimestamp = field.type === 'timestamp' && field.timestampTrigger === 'submit';
-  return field.type !== 'signature' && !isSubmitTimestamp && hasValue(field);
+  return field.type !== 'signature' && !isSubmitTimestamp(field) && hasValue(field);
+}
+
+/** The formulas that read a submit timestamp: their results change after signing. */
+function findLateFormulas(graph: TemplateGraph): Set<GraphNode> {
+  const nodes = new Set<GraphNode>(graph.fieldNodes.filter(node => isSubmitTimestamp(node.input)));
+  nodes.forEach(node => {
+    for (const dependent of node.dependents) {
+      if (dependent.kind === 'field' && dependent.input.type === 'calculated') {
+        nodes.add(dependent);
+      }
+    }
+  });
+  return nodes;
 }
 
 /** The listed fields, all that they depend on, and all that decide a signature's visibility. */
@@ -31,9 +43,10 @@ export function findLockedFieldIds(
       node.requirement?.dependencies.forEach(addNode);
     }
   });
+  const lateFormulas = findLateFormulas(graph);
   return new Set(
     graph.fieldNodes
-      .filter(node => reachedNodes.has(node) && isLockable(node.input))
+      .filter(node => reachedNodes.has(node) && isLockable(node.input) && !lateFormulas.has(node))
       .map(node => node.input.id),
   );
 }

@@ -8,7 +8,11 @@ import { PairList } from './PairList';
 
 function FollowUpMapping({ targetFields }: { targetFields: readonly Field[] }): React.JSX.Element {
   const { template, editDefinition } = useBuilder(state => state);
-  const entries = Object.entries(template.definition.prefillMap ?? {});
+  const fieldIds = template.fields.map(field => field.id);
+  // The database does not keep the order of the map's keys.
+  const entries = Object.entries(template.definition.prefillMap ?? {}).sort(
+    ([firstId], [secondId]) => fieldIds.indexOf(firstId) - fieldIds.indexOf(secondId),
+  );
   return (
     <PairList
       pairs={entries.map(([source, target]) => ({ source, target }))}

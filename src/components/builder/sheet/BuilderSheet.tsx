@@ -41,7 +41,7 @@ function SheetHeading({ subtitle }: { subtitle: string }): React.JSX.Element {
 /** The paper sheet that the template is laid out on. Only sections near the viewport are mounted. */
 export function BuilderSheet({ subtitle }: { subtitle: string }): React.JSX.Element {
   const { store, dragController } = useBuilderContext();
-  const { isPhone } = useLayout();
+  const { hasPermanentDrawer: isWide } = useLayout();
   const bottomClearance = useBottomClearance();
   const sections = useBuilder(state => state.draft.definition.sections);
   const selectionKey = useBuilder(state => state.selectionKey);
@@ -86,11 +86,11 @@ export function BuilderSheet({ subtitle }: { subtitle: string }): React.JSX.Elem
           listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
           setTimeout(() => listRef.current && mountSelectedSection(), SCROLL_RETRY_DELAY_MS);
         }}
-        style={isPhone ? styles.phoneList : styles.list}
+        style={isWide ? styles.list : styles.narrowList}
         contentContainerStyle={[
           sheetStyles.sheet,
           styles.sheet,
-          isPhone && styles.phoneSheet,
+          !isWide && styles.narrowSheet,
           { marginBottom: bottomClearance },
         ]}
         ListHeaderComponent={<SheetHeading subtitle={subtitle} />}
@@ -111,7 +111,7 @@ export function BuilderSheet({ subtitle }: { subtitle: string }): React.JSX.Elem
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
   list: { paddingHorizontal: spacing.lg },
-  phoneList: { paddingHorizontal: spacing.sm },
+  narrowList: { paddingHorizontal: spacing.sm },
   sheet: {
     width: '100%',
     maxWidth: MAX_SHEET_WIDTH,
@@ -119,6 +119,6 @@ const styles = StyleSheet.create({
     marginTop: 20,
     paddingBottom: spacing.md,
   },
-  phoneSheet: { marginTop: spacing.sm, paddingHorizontal: spacing.sm, paddingTop: spacing.md },
+  narrowSheet: { marginTop: spacing.sm, paddingHorizontal: spacing.sm, paddingTop: spacing.md },
   addButton: { alignSelf: 'center', marginTop: spacing.md },
 });

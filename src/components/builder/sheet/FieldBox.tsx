@@ -23,7 +23,7 @@ export const FieldBox = memo(function FieldBoxContent({
 }: {
   field: Field;
 }): React.JSX.Element {
-  const { isPhone } = useLayout();
+  const { hasPermanentDrawer: isWide } = useLayout();
   const selectItem = useBuilder(state => state.selectItem);
   const editDefinition = useBuilder(state => state.editDefinition);
   const isSelected = useBuilder(
@@ -55,7 +55,7 @@ export const FieldBox = memo(function FieldBoxContent({
       >
         <RuledBox
           appearance={hasProblem ? 'error' : 'plain'}
-          style={[styles.box, { minHeight }, isPhone && styles.phoneBox]}
+          style={[styles.box, { minHeight }, !isWide && styles.narrowBox]}
         >
           {(hasValue(field) || field.label !== '') && (
             <BoxLabel
@@ -77,6 +77,6 @@ export const FieldBox = memo(function FieldBoxContent({
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   box: { overflow: 'hidden' },
-  phoneBox: { paddingHorizontal: spacing.sm },
+  narrowBox: { paddingHorizontal: spacing.sm },
   outline: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 });

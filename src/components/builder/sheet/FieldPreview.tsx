@@ -1,5 +1,6 @@
 import { hasValue, type Field } from '@triplicate/form-engine';
 import { StyleSheet, View } from 'react-native';
+import { FIELD_TYPE_APPEARANCES } from '../../../config/fieldTypes';
 import { colors, radii, spacing } from '../../../config/theme';
 import { useLayout } from '../../../hooks/useLayout';
 import { getInputName } from '../../../utils/templateEdits/selection';
@@ -11,7 +12,7 @@ const MAX_SHOWN_OPTION_COUNT = 4;
 
 /** Stands in for a field's input on the builder's sheet. */
 export function FieldPreview({ field }: { field: Field }): React.JSX.Element {
-  const { isPhone } = useLayout();
+  const { hasPermanentDrawer: isWide } = useLayout();
   const options = field.type === 'option' && !field.lookup ? (field.options ?? []) : [];
   if (field.type === 'table' && field.columns?.length) {
     return (
@@ -25,14 +26,14 @@ export function FieldPreview({ field }: { field: Field }): React.JSX.Element {
               {getInputName(column)}
             </AppText>
             <AppText variant="caption" color="muted" numberOfLines={1}>
-              {describeInputType(column)}
+              {FIELD_TYPE_APPEARANCES[column.type].label}
             </AppText>
           </View>
         ))}
       </View>
     );
   }
-  if (!isPhone && options.length > 0 && options.length <= MAX_SHOWN_OPTION_COUNT) {
+  if (isWide && options.length > 0 && options.length <= MAX_SHOWN_OPTION_COUNT) {
     return (
       <View style={styles.options}>
         {options.map(option => (
@@ -47,9 +48,9 @@ export function FieldPreview({ field }: { field: Field }): React.JSX.Element {
   }
   return hasValue(field) ? (
     <AppText
-      variant={isPhone ? 'body' : 'value'}
+      variant={isWide ? 'value' : 'body'}
       color="muted"
-      numberOfLines={1}
+      numberOfLines={2}
       style={styles.type}
     >
       {describeInputType(field)}

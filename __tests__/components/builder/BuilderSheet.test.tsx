@@ -1,0 +1,67 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { BuilderContext } from '../../../src/components/builder/BuilderContext';
+import { DragController } from '../../../src/components/builder/drag/DragController';
+import { Inspector } from '../../../src/components/builder/inspector/Inspector';
+import { addNewField, FIELD_TYPES } from '../../../src/components/builder/paletteItems';
+import { BuilderSheet } from '../../../src/components/builder/sheet/BuilderSheet';
+import { createBuilderStore } from '../../../src/services/builder/builderStore';
+import { findField } from '../../../src/utils/templateEdits/selection';
+import { describeLayout, timesheet } from '../../support/templateDrafts';
+
+function renderBuilder() {
+  const store = createBuilderStore({ name: 'Timesheet', description: '', definition: timesheet });
+  render(
+    <GestureHandlerRootView>
+      <BuilderContext value={{ store, dragController: new DragController(store) }}>
+        <BuilderSheet subtitle="" />
+        <Inspector record={{ id: 'id', versions: [] } as never} />
+      </BuilderContext>
+    </GestureHandlerRootView>,
+  );
+  return store;
+}
+
+function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+afterEach(() => {
+  jest.clearAllTimers();
+  jest.useRealTimers();
+});
+
+test.each(FIELD_TYPES)('labels a new %s field through its settings', type => {
+  const store = renderBuilder();
+  act(() => addNewField(store, type));
+
+  fireEvent.changeText(screen.getByLabelText('Label'), 'Site');
+
+  expect(findField(store.getState().draft.definition, 'site')).toMatchObject({
+    type,
+    label: 'Site',
+  });
+});
+
+test('moves a field with the buttons', () => {
+  const store = renderBuilder();
+  pressButton(/^hours, /);
+  pressButton('Position and size');
+
+  pressButton('Move right');
+
+  expect(describeLayout(store.getState().draft.definition)[0]).toBe('rate:6 hours:6 / total:6');
+});
+
+test('shows the lock that a locked formula implies', () => {
+  renderBuilder();
+  pressButton(/^total, /);
+  fireEvent.press(screen.getByRole('switch', { name: 'Lock after the customer signs' }));
+
+  pressButton(/^hours, /);
+
+  expect(screen.getByRole('switch', { name: 'Lock after the customer signs' })).toBeChecked();
+});
