@@ -1,6 +1,7 @@
 import { EditorDriver } from '../support/EditorDriver';
 import { publishPaperTemplate } from '../support/editorFixtures';
 import { STARTER_FORMS } from '../support/starterForms';
+import { VIEWPORTS } from '../support/viewports';
 import { expect, scene } from './scene';
 
 scene('filling a service report', async ({ app, page, demo, capture }) => {
@@ -60,6 +61,10 @@ scene('filling a service report', async ({ app, page, demo, capture }) => {
   await editor.enterText('Name of signer', 'Maya Lindqvist');
   await app.drawSignature(page.getByRole('img', { name: 'Signature pad' }));
   await capture('signature-pad');
+  const { width, height } = page.viewportSize() ?? VIEWPORTS.phone;
+  await page.setViewportSize({ width: height, height: width });
+  await capture('signature-pad-rotated');
+  await page.setViewportSize({ width, height });
   await app.pressButton('Save signature');
   await page.getByRole('img', { name: 'Customer signature, signed' }).scrollIntoViewIfNeeded();
   await capture('signed');

@@ -70,9 +70,7 @@ function FormEditor({ formId, session, summary, navigation }: FormEditorProps): 
   const { isPhone } = useLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
   const formViewRef = useRef<FormViewHandle>(null);
-  const [dialog, setDialog] = useState<'handOver' | 'sendBack' | 'sections' | 'delete' | null>(
-    null,
-  );
+  const [dialog, setDialog] = useState<'handOver' | 'sections' | 'delete' | null>(null);
   const closeDialog = (): void => setDialog(null);
   const actions = useEditorActions(formId, session, () => {
     closeDialog();
@@ -80,6 +78,7 @@ function FormEditor({ formId, session, summary, navigation }: FormEditorProps): 
   });
 
   const isEditable = summary.state !== 'pendingSync' && summary.state !== 'submitted';
+  const owner = coworkers.find(({ id }) => id === summary.ownerId);
   const canAssign = user.role !== 'field' && summary.state === 'draft';
 
   function openHistory(): void {
@@ -164,12 +163,16 @@ function FormEditor({ formId, session, summary, navigation }: FormEditorProps): 
         title={summary.templateName}
         subtitle={organisation.name}
         hasSectionIndex
-        sendBack={{ ownerName: summary.ownerName, onPress: () => setDialog('sendBack') }}
+        sendBack={
+          owner && {
+            ownerName: owner.displayName,
+            onSend: note => actions.handOverForm(owner, note),
+          }
+        }
       />
-      {(dialog === 'handOver' || dialog === 'sendBack') && (
+      {dialog === 'handOver' && (
         <HandOverDialog
           coworkers={coworkers}
-          initialRecipientId={dialog === 'sendBack' ? summary.ownerId : null}
           isSending={actions.isLeaving}
           onSend={actions.handOverForm}
           onClose={closeDialog}

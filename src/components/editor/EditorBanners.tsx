@@ -53,9 +53,10 @@ function describePendingForm({ pendingAction, syncError, canReopen }: FormSummar
     return { tone: 'danger', title: 'Not accepted.', message: describeSyncError(syncError) };
   }
   const recipient = pendingAction?.kind === 'handOver' ? ` to ${pendingAction.recipientName}` : '';
-  const status = syncError
-    ? describeSyncError(syncError)
-    : `It will be sent${recipient} as soon as there is a connection.`;
+  const status =
+    syncError && syncError.code !== 'offline'
+      ? describeSyncError(syncError)
+      : `It will be sent${recipient} as soon as there is a connection.`;
   return {
     tone: 'warning',
     icon: 'cloud-upload',

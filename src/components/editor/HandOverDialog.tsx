@@ -1,4 +1,3 @@
-import { sanitizeText } from '@triplicate/form-engine';
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { ROLE_LABELS } from '../../config/labels';
@@ -6,13 +5,11 @@ import { spacing } from '../../config/theme';
 import type { Coworker } from '../../services/api/apiTypes';
 import { joinDetails } from '../../utils/format';
 import { filterBySearch } from '../../utils/search';
-import { AppText, Avatar, Button, Dialog, OptionRow, SearchField, TextField } from '../base';
-
-const MAX_NOTE_LENGTH = 2000;
+import { AppText, Avatar, Button, Dialog, OptionRow, SearchField } from '../base';
+import { NoteField, toNote } from './NoteField';
 
 interface HandOverDialogProps {
   coworkers: Coworker[];
-  initialRecipientId: string | null;
   isSending: boolean;
   onSend: (recipient: Coworker, note: string | null) => void;
   onClose: () => void;
@@ -21,12 +18,11 @@ interface HandOverDialogProps {
 /** Asks for the recipient, then for an optional note, so that each step fits above the keyboard. */
 export function HandOverDialog({
   coworkers,
-  initialRecipientId,
   isSending,
   onSend,
   onClose,
 }: HandOverDialogProps): React.JSX.Element {
-  const [recipientId, setRecipientId] = useState(initialRecipientId);
+  const [recipientId, setRecipientId] = useState<string | null>(null);
   const [query, setQuery] = useState('');
   const [note, setNote] = useState('');
   const recipient = coworkers.find(({ id }) => id === recipientId);
@@ -43,18 +39,12 @@ export function HandOverDialog({
             <Button
               label="Send form"
               isLoading={isSending}
-              onPress={() => onSend(recipient, sanitizeText(note).trim() || null)}
+              onPress={() => onSend(recipient, toNote(note))}
             />
           </>
         }
       >
-        <TextField
-          label="Note (optional)"
-          value={note}
-          onChangeText={setNote}
-          maxLength={MAX_NOTE_LENGTH}
-          multiline
-        />
+        <NoteField value={note} onChangeText={setNote} />
       </Dialog>
     );
   }

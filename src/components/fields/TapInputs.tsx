@@ -27,7 +27,8 @@ interface TapInputProps {
 
 /** An input whose whole box is a button that sets the value. */
 export function TapInput({ input, placeholder, icon, onPress }: TapInputProps): React.JSX.Element {
-  const canClear = input.value !== null && !input.isRequired;
+  // An option is cleared in its picker.
+  const canClear = input.value !== null && !input.isRequired && input.definition.type !== 'option';
   return (
     <InputFrame
       input={input}

@@ -43,5 +43,15 @@ export function useFocusRequest(
     }
   }, [isFocused, fieldId, session, viewStore]);
 
+  // Otherwise a box that virtualisation mounts again would scroll the list back to itself.
+  useEffect(
+    () => () => {
+      if (viewStore.getState().focusedKey === key) {
+        viewStore.setState({ focusedKey: null, typingKey: null });
+      }
+    },
+    [key, viewStore],
+  );
+
   return boxRef;
 }

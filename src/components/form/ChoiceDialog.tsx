@@ -1,4 +1,4 @@
-import { OptionPicker } from '../base';
+import { Button, OptionPicker } from '../base';
 import { LookupPicker, type LookupSelection } from '../lookups/LookupPicker';
 import { useFormViewContext, useSessionSelector } from './FormViewContext';
 import type { InputAddress } from './formViewStore';
@@ -36,6 +36,11 @@ export function ChoiceDialog({ address, onClose }: ChoiceDialogProps): React.JSX
     commitInputValue(session, address, newValue);
   }
 
+  function clearValue(): void {
+    commitInputValue(session, address, null);
+    onClose();
+  }
+
   /** The session ignores a fill whose target is locked. */
   function selectLookupRow(selection: LookupSelection): void {
     for (const { targetId, value: fillValue } of selection.fills) {
@@ -53,7 +58,7 @@ export function ChoiceDialog({ address, onClose }: ChoiceDialogProps): React.JSX
         binding={definition.lookup}
         targets={requireField(session, address.fieldId).columns ?? session.template.fields}
         onSelect={selectLookupRow}
-        onClear={() => commitInputValue(session, address, null)}
+        onClear={clearValue}
       />
     );
   }
@@ -66,6 +71,10 @@ export function ChoiceDialog({ address, onClose }: ChoiceDialogProps): React.JSX
       isMultiple={isMultiple}
       emptyMessage="No option applies to your other answers yet."
       onSelect={selectOption}
+      footer={
+        value !== null &&
+        !isMultiple && <Button label="Clear" variant="secondary" onPress={clearValue} />
+      }
     />
   );
 }

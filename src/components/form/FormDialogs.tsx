@@ -9,7 +9,7 @@ import { useFormViewContext, useSessionSelector, useViewSelector } from './FormV
 
 export interface SendBackOffer {
   ownerName: string;
-  onPress: () => void;
+  onSend: (note: string | null) => void;
 }
 
 /** Shows the dialog that an input has asked for. */

@@ -2,7 +2,7 @@ import { type PageRect, SIGNATURE_INK_COLOR, type SignatureValue } from '@tripli
 import { formatISO } from 'date-fns';
 import { memo, useRef } from 'react';
 import { StyleSheet, Text, TextInput, View } from 'react-native';
-import { colors, tones } from '../../config/theme';
+import { colors } from '../../config/theme';
 import { Icon, Touchable } from '../base';
 import type { TouchableProps } from '../base/Touchable';
 import { getCheckboxControl } from '../fields/CheckboxInput';
@@ -170,8 +170,7 @@ const styles = StyleSheet.create({
   fill: StyleSheet.absoluteFill,
   tint: {
     ...StyleSheet.absoluteFill,
-    backgroundColor: tones.info.background,
-    opacity: 0.6,
+    backgroundColor: colors.pageField,
     pointerEvents: 'none',
   },
   ring: {

@@ -4,8 +4,10 @@ import {
   isLockingSignature,
   type FormState,
 } from '@triplicate/form-engine';
+import { useState } from 'react';
 import { formatRelativeDateTime } from '../../utils/format';
 import { Button, Dialog } from '../base';
+import { NoteField, toNote } from '../editor/NoteField';
 import type { SendBackOffer } from '../form/FormDialogs';
 import { useFormViewContext, useSessionSelector } from '../form/FormViewContext';
 import { requireField } from '../form/inputs';
@@ -64,6 +66,7 @@ function UnlockDialog({
 }: UnlockDialogProps): React.JSX.Element {
   const { session } = useFormViewContext();
   const canClearSignature = useSessionSelector(state => state.canClearSignature);
+  const [noteText, setNoteText] = useState('');
 
   function clearSignatures(): void {
     signatureIds.forEach(id => session.clearSignature(id));
@@ -101,12 +104,14 @@ function UnlockDialog({
               label="Send back to owner"
               onPress={() => {
                 onClose();
-                sendBack.onPress();
+                sendBack.onSend(toNote(noteText));
               }}
             />
           )}
         </>
       }
-    />
+    >
+      {sendBack && <NoteField value={noteText} onChangeText={setNoteText} />}
+    </Dialog>
   );
 }

@@ -15,6 +15,7 @@ import { SignedSummary } from './SignedSummary';
 
 const MIN_DRAWING_SIZE = { width: 400, height: 160 };
 const MAX_SIGNER_NAME_LENGTH = 100;
+const MIN_HEIGHT_FOR_NAME_ABOVE_PAD = 500;
 
 interface SignatureDialogProps {
   fieldId: string;
@@ -59,6 +60,7 @@ function SigningModal({ fieldId, onClose }: SignatureDialogProps): React.JSX.Ele
   const field = requireField(session, fieldId);
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
+  const isShort = isLandscape && height < MIN_HEIGHT_FOR_NAME_ABOVE_PAD;
   const [strokes, setStrokes] = useState<number[][]>([]);
   const [signerName, setSignerName] = useState('');
   const [status, setStatus] = useState<'signing' | 'saving' | 'failed' | 'discarding'>('signing');
@@ -73,6 +75,29 @@ function SigningModal({ fieldId, onClose }: SignatureDialogProps): React.JSX.Ele
       setStatus('failed');
     }
   }
+
+  const nameRow = (
+    <View style={[styles.nameRow, isShort && styles.nameRowBelowSummary]}>
+      <View style={styles.name}>
+        <TextField
+          label="Name of signer"
+          value={signerName}
+          onChangeText={setSignerName}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="done"
+          maxLength={MAX_SIGNER_NAME_LENGTH}
+        />
+      </View>
+      <Button
+        label="Start again"
+        variant="secondary"
+        disabled={strokes.length === 0}
+        onPress={() => setStrokes([])}
+      />
+    </View>
+  );
 
   return (
     <FullScreenModal
@@ -98,28 +123,10 @@ function SigningModal({ fieldId, onClose }: SignatureDialogProps): React.JSX.Ele
       <View style={[styles.body, isLandscape && styles.landscapeBody]}>
         <View style={styles.summary}>
           <SignedSummary field={field} />
+          {isShort && nameRow}
         </View>
         <View style={[styles.signing, isLandscape && styles.landscapeSigning]}>
-          <View style={styles.nameRow}>
-            <View style={styles.name}>
-              <TextField
-                label="Name of signer"
-                value={signerName}
-                onChangeText={setSignerName}
-                autoCapitalize="words"
-                autoComplete="off"
-                autoCorrect={false}
-                returnKeyType="done"
-                maxLength={MAX_SIGNER_NAME_LENGTH}
-              />
-            </View>
-            <Button
-              label="Start again"
-              variant="secondary"
-              disabled={strokes.length === 0}
-              onPress={() => setStrokes([])}
-            />
-          </View>
+          {!isShort && nameRow}
           <View style={styles.pad}>
             <SignaturePad
               strokes={strokes}
@@ -149,6 +156,7 @@ const styles = StyleSheet.create({
   signing: { flexShrink: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
   landscapeSigning: { flex: 3 },
   nameRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  nameRowBelowSummary: { paddingLeft: spacing.lg, paddingVertical: spacing.sm },
   name: { flex: 1 },
   pad: { width: '100%', flexShrink: 1, aspectRatio: PAD_SIZE.width / PAD_SIZE.height },
 });
