@@ -76,7 +76,11 @@ export function RouteCard({
               <Icon name="drag-indicator" color={colors.muted} />
             </View>
           </GestureDetector>
-          <Touchable aria-label={`Rename ${name}`} onPress={() => onRename()} style={styles.title}>
+          <Touchable
+            accessibilityHint="Renames the route"
+            onPress={() => onRename()}
+            style={styles.title}
+          >
             <View style={styles.position}>
               <AppText variant="label" color="onPrimary">
                 {position}
