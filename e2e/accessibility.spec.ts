@@ -119,3 +119,18 @@ test('addresses: a screen of another role opens the Inbox', async ({ app, page, 
 
   await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
 });
+
+test('addresses: the menu returns to a screen from below another one', async ({
+  app,
+  page,
+  demo,
+}) => {
+  await app.signIn(demo.users.admin);
+  await app.pressButton('Users');
+  await app.pressButton('Workflows');
+  await app.pressButton(/^Service report/);
+
+  await app.pressButton('Users');
+
+  await expect(page.getByRole('heading', { name: 'Users', exact: true })).toBeVisible();
+});

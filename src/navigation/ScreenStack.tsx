@@ -1,5 +1,5 @@
 import {
-  useNavigationState,
+  type NavigationState,
   usePreventRemoveContext,
   type ParamListBase,
 } from '@react-navigation/native';
@@ -7,11 +7,23 @@ import {
   createNativeStackNavigator,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import { createContext, useContext } from 'react';
 import { RecoveryBoundary } from '../components/status/RecoveryBoundary';
 import { findScreen } from './screenRegistry';
 import type { ScreenDefinition, ScreenName } from './types';
 
 const Stack = createNativeStackNavigator();
+
+/** The key of the last menu screen in the stack. */
+const CurrentMenuRouteContext = createContext<string | undefined>(undefined);
+
+function renderStackLayout({
+  state,
+  children,
+}: React.PropsWithChildren<{ state: NavigationState }>): React.JSX.Element {
+  const menuRoute = state.routes.filter(route => findScreen(route.name)?.menuItem).at(-1);
+  return <CurrentMenuRouteContext value={menuRoute?.key}>{children}</CurrentMenuRouteContext>;
+}
 
 /**
  * Unmounts a menu screen under a later one, so that each visit starts with current data. A screen
@@ -21,11 +33,7 @@ function MenuScreenLayout({
   routeKey,
   children,
 }: React.PropsWithChildren<{ routeKey: string }>): React.ReactNode {
-  const isSuperseded = useNavigationState(({ routes }) =>
-    routes
-      .slice(routes.findIndex(route => route.key === routeKey) + 1)
-      .some(route => route.key !== routeKey && findScreen(route.name)?.menuItem),
-  );
+  const isSuperseded = useContext(CurrentMenuRouteContext) !== routeKey;
   const hasUnsavedChanges = usePreventRemoveContext().preventedRoutes[routeKey]?.preventRemove;
   return isSuperseded && !hasUnsavedChanges ? null : children;
 }
@@ -56,6 +64,7 @@ export function ScreenStack({ screens, initialRouteName }: ScreenStackProps): Re
     <Stack.Navigator
       initialRouteName={initialRouteName}
       screenOptions={{ headerShown: false }}
+      layout={renderStackLayout}
       screenLayout={renderScreenLayout}
     >
       {screens.map(({ name, title, component, menuItem, isFullScreen }) => (

@@ -7,7 +7,7 @@ const dateFormat = new Intl.DateTimeFormat(undefined, {
   year: 'numeric',
   timeZone: 'UTC',
 });
-const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+const timeFormat = new Intl.DateTimeFormat(undefined, { hour: '2-digit', minute: '2-digit' });
 const countFormat = new Intl.NumberFormat();
 
 export const deviceLocale = timeFormat.resolvedOptions().locale;
@@ -22,7 +22,7 @@ export function formatDate(isoText: string): string {
 
 export function formatTime(timestamp: string): string {
   // Hermes fixes a formatter's time zone at construction; a traveller's zone can change.
-  return parseISO(timestamp).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+  return parseISO(timestamp).toLocaleTimeString(undefined, { hour: '2-digit', minute: '2-digit' });
 }
 
 export function formatDateTime(timestamp: string): string {
