@@ -58,6 +58,13 @@ describe('after the process is killed', () => {
     expect(await tablet.readValues(formId)).toEqual({ customer: 'Pump 7' });
   });
 
+  test('a form that was not reopened is not offered at a later start', async () => {
+    const { tablet } = await killWhileTyping();
+    await tablet.workspace.saveNow();
+    await tablet.restart();
+    expect(tablet.workspace.getLastOpenFormId()).toBeNull();
+  });
+
   test('the interrupted edit is audited', async () => {
     const { tablet, formId } = await killWhileTyping();
     expect(await tablet.readAuditEntries(formId)).toMatchObject([{ newValue: 'Pump 7' }]);

@@ -129,6 +129,10 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<Workspac
   const { forms, position, templates } = context;
   const sync = new SyncService(context);
   let lastOpenFormId = interruptedFormId;
+  if (interruptedFormId) {
+    // It applies to this start only; an editor that opens stores it again.
+    documents.writeDocument(partition.openFormKey, null);
+  }
 
   async function syncIfQueued(queuing: Promise<QueueResult>): Promise<QueueResult> {
     const result = await queuing;
