@@ -161,6 +161,7 @@ CREATE TABLE "form_participants" (
 	"user_id" uuid NOT NULL,
 	"has_handled" boolean DEFAULT false NOT NULL,
 	"submitted_at" timestamp (3) with time zone,
+	"template_id" uuid,
 	CONSTRAINT "form_participants_form_id_user_id_pk" PRIMARY KEY("form_id","user_id")
 );
 --> statement-breakpoint
@@ -433,7 +434,7 @@ CREATE INDEX "delivery_jobs_by_time" ON "delivery_jobs" USING btree ("org_id","c
 CREATE INDEX "delivery_jobs_unsent" ON "delivery_jobs" USING btree ("org_id","status","created_at","id") WHERE status <> 'sent';--> statement-breakpoint
 CREATE INDEX "delivery_targets_org_id_index" ON "delivery_targets" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "dispatched_rows_fingerprint_index" ON "dispatched_rows" USING btree ("fingerprint");--> statement-breakpoint
-CREATE INDEX "form_participants_by_submit_time" ON "form_participants" USING btree ("user_id","submitted_at","form_id");--> statement-breakpoint
+CREATE INDEX "form_participants_by_submit_time" ON "form_participants" USING btree ("user_id","submitted_at","form_id","template_id");--> statement-breakpoint
 CREATE INDEX "forms_open_by_assignee" ON "forms" USING btree ("assignee_id") WHERE (forms.status in ('draft', 'assigned') and not forms.deleted);--> statement-breakpoint
 CREATE INDEX "forms_open_by_owner" ON "forms" USING btree ("owner_id") WHERE (forms.status in ('draft', 'assigned') and not forms.deleted);--> statement-breakpoint
 CREATE INDEX "forms_by_submit_time" ON "forms" USING btree ("org_id","submitted_at","id");--> statement-breakpoint

@@ -30,6 +30,9 @@ FOR EACH ROW WHEN (OLD.assignee_id <> NEW.assignee_id) EXECUTE FUNCTION keep_pre
 --> statement-breakpoint
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 --> statement-breakpoint
+-- Not partial: the planner ignores a partial index's statistics, and needs them to tell a rare
+-- search term, which this index finds, from a common one, which the newest forms contain.
 CREATE INDEX forms_by_search_text ON forms
-USING gin ((coalesce(title, '') || ' ' || coalesce(work_order, '')) gin_trgm_ops)
-WHERE submitted_at IS NOT NULL;
+USING gin ((' ' || coalesce(title, '') || ' ' || coalesce(work_order, '')) gin_trgm_ops);
+--> statement-breakpoint
+ALTER INDEX forms_by_search_text ALTER COLUMN 1 SET STATISTICS 400;

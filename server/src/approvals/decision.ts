@@ -6,8 +6,9 @@ import { addFormEvent } from '../forms/events';
 import { formParticipants, forms, type FormRow } from '../forms/tables';
 import { UnprocessableError } from '../http/errors';
 import { users } from '../users/tables';
-import { distributeForm } from '../workflows/distributeForm';
 import { getNextStatus, type FormStatus } from '../workflows/formStateMachine';
+import { planDistribution } from '../workflows/planDistribution';
+import { applyTransition } from '../workflows/transition';
 import { lockPendingApproval } from './queries';
 import type { DecisionRequest } from './schemas';
 import { approvals } from './tables';
@@ -50,7 +51,7 @@ async function returnForm(
     .where(eq(forms.id, form.id));
   await transaction
     .insert(formParticipants)
-    .values({ formId: form.id, userId, submittedAt: form.submittedAt })
+    .values({ formId: form.id, userId, submittedAt: form.submittedAt, templateId: form.templateId })
     .onConflictDoNothing();
   return status;
 }
@@ -85,6 +86,7 @@ export async function decideApproval(
       return returnForm(transaction, form, user.id, comment);
     }
     const approvedForm = { ...form, status: getNextStatus(form.status, 'approve') };
-    return distributeForm(transaction, approvedForm, { ...approval, id: approval.routeId });
+    const route = { ...approval, id: approval.routeId };
+    return applyTransition(transaction, form.id, planDistribution(approvedForm, route));
   });
 }

@@ -15,12 +15,13 @@ const CURSOR_SEPARATOR = '_';
 const cursorSchema = z.tuple([instantSchema, idSchema]);
 
 /** The columns of the index that a page is read from, newest first. */
-interface SortKey {
+interface IndexKey {
   submittedAt: PgColumn;
   formId: PgColumn;
+  templateId: PgColumn;
 }
 
-function isAfterCursor(key: SortKey, cursor: string): SQL {
+function isAfterCursor(key: IndexKey, cursor: string): SQL {
   const result = cursorSchema.safeParse(cursor.split(CURSOR_SEPARATOR));
   if (!result.success) {
     throw new InvalidRequestError(`cursor ${cursor} was not issued by this server`);
@@ -29,15 +30,19 @@ function isAfterCursor(key: SortKey, cursor: string): SQL {
   return sql`(${key.submittedAt}, ${key.formId}) < (${submittedAt}::timestamptz, ${formId}::uuid)`;
 }
 
-/** The expression is that of the trigram index `forms_by_search_text`. */
+/** The expression of the trigram index `forms_by_search_text`. */
+const searchText = sql`(' ' || coalesce(${forms.title}, '') || ' ' || coalesce(${forms.workOrder}, ''))`;
+
+/** The index finds one or two characters only at the start of a word. */
 function containsText(text: string): SQL {
-  const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-  return sql`(coalesce(${forms.title}, '') || ' ' || coalesce(${forms.workOrder}, '')) ilike ${pattern}`;
+  return /^[a-z\d]{1,2}$/i.test(text)
+    ? sql`${searchText} ~* ${`[ (/#.-]${text}`}`
+    : sql`${searchText} ilike ${`%${text.replace(/[\\%_]/g, '\\$&')}%`}`;
 }
 
-function matchesQuery(key: SortKey, query: ArchiveQuery): SQL | undefined {
+function matchesQuery(key: IndexKey, query: ArchiveQuery): SQL | undefined {
   return and(
-    query.templateId ? eq(forms.templateId, query.templateId) : undefined,
+    query.templateId ? eq(key.templateId, query.templateId) : undefined,
     query.search ? containsText(query.search) : undefined,
     query.submittedFrom ? gte(key.submittedAt, new Date(query.submittedFrom)) : undefined,
     query.submittedBefore ? lt(key.submittedAt, new Date(query.submittedBefore)) : undefined,
@@ -51,9 +56,9 @@ export async function searchArchive(
   query: ArchiveQuery,
 ): Promise<ArchivePage> {
   const isOwnArchive = query.scope === 'mine' || !OFFICE_ROLES.includes(user.role);
-  const key: SortKey = isOwnArchive
+  const key: IndexKey = isOwnArchive
     ? formParticipants
-    : { submittedAt: forms.submittedAt, formId: forms.id };
+    : { submittedAt: forms.submittedAt, formId: forms.id, templateId: forms.templateId };
   const owners = alias(users, 'owners');
   const submitters = alias(users, 'submitters');
   const selection = db

@@ -9,7 +9,7 @@ import {
   type FormValues,
   type TableRow,
 } from '@triplicate/form-engine';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { definePreparedQuery, type Database } from '../database/connection';
 import { groupBy } from '../groupBy';
 import type { AuditEntryInput } from './schemas';
@@ -123,23 +123,24 @@ export function orderNewEntries(
     .filter(({ id }) => !seenIds.has(id) && seenIds.add(id));
 }
 
-// One JSON parameter: building a multi-row insert costs Node more than PostgreSQL needs to run it.
-const insertBatches = definePreparedQuery(db =>
-  db
-    .insert(auditEntries)
-    .select(
-      sql`select entry.id, batch."formId", batch."syncRev", entry.ordinality, entry.kind,
-            entry."fieldId", ${sql.placeholder('userId')}::uuid, entry.at, now(),
-            entry.lat, entry.lon, entry."accuracyM", entry."oldValue", entry."newValue"
-          from jsonb_to_recordset(${sql.placeholder('batches')})
-              as batch("formId" uuid, "syncRev" integer, entries jsonb),
-            rows from (jsonb_to_recordset(batch.entries) as (
-              id uuid, kind text, "fieldId" text, at timestamptz,
-              lat float8, lon float8, "accuracyM" float8, "oldValue" jsonb, "newValue" jsonb
-            )) with ordinality as entry`,
-    )
-    .prepare('insert_audit_batches'),
-);
+/**
+ * Inserts `AuditBatch[]` from one JSON parameter: building a multi-row insert costs Node more than
+ * PostgreSQL needs to run it.
+ */
+export function buildAuditInsert(
+  userId: string | Placeholder,
+  batchesJson: string | Placeholder,
+): SQL {
+  return sql`insert into ${auditEntries} (id, form_id, sync_rev, sequence, kind, field_id, user_id, at,
+      lat, lon, accuracy_m, old_value, new_value)
+    select entry.id, batch."formId", batch."syncRev", entry.ordinality, entry.kind, entry."fieldId",
+      ${userId}::uuid, entry.at, entry.lat, entry.lon, entry."accuracyM", entry."oldValue", entry."newValue"
+    from jsonb_to_recordset(${batchesJson}) as batch("formId" uuid, "syncRev" integer, entries jsonb),
+      rows from (jsonb_to_recordset(batch.entries) as (
+        id uuid, kind text, "fieldId" text, at timestamptz,
+        lat float8, lon float8, "accuracyM" float8, "oldValue" jsonb, "newValue" jsonb
+      )) with ordinality as entry`;
+}
 
 export async function insertAuditEntries(
   db: Database,
@@ -147,6 +148,6 @@ export async function insertAuditEntries(
   batches: AuditBatch[],
 ): Promise<void> {
   if (batches.some(batch => batch.entries.length > 0)) {
-    await insertBatches(db).execute({ userId, batches: JSON.stringify(batches) });
+    await db.execute(buildAuditInsert(userId, JSON.stringify(batches)));
   }
 }

@@ -1,40 +1,31 @@
-import { sql } from 'drizzle-orm';
-import { definePreparedQuery, type Transaction } from '../database/connection';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import type { Transaction } from '../database/connection';
 import { formEvents, type NewFormEvent } from './tables';
 
-/** PostgreSQL allows 65,535 parameters in one statement. */
-const EVENTS_PER_STATEMENT = 5000;
+/** jsonb refuses a lone surrogate, which a user's comment can contain. */
+export function serializeEvents(events: NewFormEvent[]): string {
+  return JSON.stringify(
+    events.map(event => ({ ...event, comment: event.comment?.toWellFormed() })),
+  );
+}
 
-const insertFormEvent = definePreparedQuery(db =>
-  db
-    .insert(formEvents)
-    .values({
-      formId: sql.placeholder('formId'),
-      kind: sql.placeholder('kind'),
-      userId: sql.placeholder('userId'),
-      targetUserId: sql.placeholder('targetUserId'),
-      comment: sql.placeholder('comment'),
-      details: sql.placeholder('details'),
-    })
-    .prepare('insert_form_event'),
-);
-
-export async function addFormEvent(transaction: Transaction, event: NewFormEvent): Promise<void> {
-  await insertFormEvent(transaction).execute({
-    formId: event.formId,
-    kind: event.kind,
-    userId: event.userId ?? null,
-    targetUserId: event.targetUserId ?? null,
-    comment: event.comment ?? null,
-    details: event.details ?? {},
-  });
+/** Inserts the result of `serializeEvents`, in order. */
+export function buildEventInsert(eventsJson: string | Placeholder): SQL {
+  return sql`insert into ${formEvents} (form_id, kind, user_id, target_user_id, comment, details)
+    select "formId", kind, "userId", "targetUserId", comment, coalesce(details, '{}')
+    from jsonb_to_recordset(${eventsJson})
+      as event("formId" uuid, kind text, "userId" uuid, "targetUserId" uuid, comment text, details jsonb)`;
 }
 
 export async function addFormEvents(
   transaction: Transaction,
   events: NewFormEvent[],
 ): Promise<void> {
-  for (let start = 0; start < events.length; start += EVENTS_PER_STATEMENT) {
-    await transaction.insert(formEvents).values(events.slice(start, start + EVENTS_PER_STATEMENT));
+  if (events.length > 0) {
+    await transaction.execute(buildEventInsert(serializeEvents(events)));
   }
+}
+
+export function addFormEvent(transaction: Transaction, event: NewFormEvent): Promise<void> {
+  return addFormEvents(transaction, [event]);
 }

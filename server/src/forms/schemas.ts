@@ -125,7 +125,9 @@ export const archiveQuerySchema = z.object({
     .trim()
     .max(200)
     .optional()
-    .describe('Any part of the title or work order, ignoring case'),
+    .describe(
+      'Part of the title or work order, ignoring case; one or two ASCII letters or digits must start a word',
+    ),
   scope: z.enum(['all', 'mine']).default('all').describe('`mine`: forms that the user handled'),
   cursor: z.string().max(200).optional(),
   limit: z.coerce.number().int().min(1).max(200).default(50),

@@ -1,7 +1,9 @@
-import { and, eq, sql } from 'drizzle-orm';
-import { definePreparedQuery, type Transaction } from '../database/connection';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { definePreparedQuery, type Database, type Transaction } from '../database/connection';
 import { createPlaceholders } from '../database/placeholders';
-import { formOperations, formParticipants, forms, type FormRow } from './tables';
+import { buildAuditInsert, type AuditBatch, type NewAuditEntry } from './auditTrail';
+import { buildEventInsert, serializeEvents } from './events';
+import { formOperations, formParticipants, forms, type FormRow, type NewFormEvent } from './tables';
 
 // The prepared statements of a device's write, which is the server's busiest path.
 
@@ -34,6 +36,8 @@ const MUTABLE_COLUMNS = [
   'rejectedAt',
   'submittedById',
   'submittedAt',
+  'routeId',
+  'distributedAt',
   'updatedAt',
 ] as const;
 
@@ -53,29 +57,6 @@ const selectFormForUpdate = definePreparedQuery(db =>
 export async function lockForm(transaction: Transaction, id: string): Promise<FormRow | undefined> {
   const [form] = await selectFormForUpdate(transaction).execute({ id });
   return form;
-}
-
-const insertFormRow = definePreparedQuery(db =>
-  db
-    .insert(forms)
-    .values(createPlaceholders([...CREATION_COLUMNS, ...MUTABLE_COLUMNS]))
-    .prepare('insert_form'),
-);
-
-const updateFormRow = definePreparedQuery(db =>
-  db
-    .update(forms)
-    .set(createPlaceholders(MUTABLE_COLUMNS))
-    .where(isThisForm)
-    .prepare('update_form'),
-);
-
-export async function insertForm(transaction: Transaction, form: WritableForm): Promise<void> {
-  await insertFormRow(transaction).execute(form);
-}
-
-export async function updateForm(transaction: Transaction, form: WritableForm): Promise<void> {
-  await updateFormRow(transaction).execute(form);
 }
 
 export type OperationKey = Pick<typeof formOperations.$inferSelect, 'formId' | 'id' | 'userId'>;
@@ -103,43 +84,82 @@ export async function findOperationRevision(
   return row?.syncRev;
 }
 
-const insertOperation = definePreparedQuery(db => {
-  const { formId, id, userId, syncRev, submittedAt } = createPlaceholders([
-    'formId',
-    'id',
-    'userId',
-    'syncRev',
-    'submittedAt',
-  ]);
-  const operation = db
-    .$with('operation')
-    .as(db.insert(formOperations).values({ formId, id, userId, syncRev }));
+const handlerColumns = { hasHandled: true, ...createPlaceholders(['submittedAt', 'templateId']) };
+
+interface Revision {
+  form: WritableForm;
+  isNew: boolean;
+  operation: OperationKey;
+  entries: NewAuditEntry[];
+  events: NewFormEvent[];
+}
+
+interface PreparedWrite {
+  execute(parameters: Record<string, unknown>): Promise<unknown>;
+}
+
+/** One statement, because each round trip costs Node more than the rows cost PostgreSQL. */
+function prepareFormWrite(db: Database, name: string, formStatement: SQL): PreparedWrite {
+  const {
+    id: formId,
+    operationId,
+    userId,
+    syncRev,
+  } = createPlaceholders(['id', 'operationId', 'userId', 'syncRev']);
+  const statements = {
+    form: formStatement,
+    entries: buildAuditInsert(sql.placeholder('userId'), sql.placeholder('batchesJson')),
+    events: buildEventInsert(sql.placeholder('eventsJson')),
+    operation: db
+      .insert(formOperations)
+      .values({ formId, id: operationId, userId, syncRev })
+      .getSQL(),
+  };
   return db
-    .with(operation)
+    .with(
+      ...Object.entries(statements).map(([alias, statement]) => db.$with(alias, {}).as(statement)),
+    )
     .insert(formParticipants)
-    .values({ formId, userId, hasHandled: true, submittedAt })
+    .values({ formId, userId, ...handlerColumns })
     .onConflictDoUpdate({
       target: [formParticipants.formId, formParticipants.userId],
-      set: { hasHandled: true, submittedAt },
+      set: handlerColumns,
     })
-    .prepare('insert_operation');
+    .prepare(name);
+}
+
+const writeNewForm = definePreparedQuery(db => {
+  const columns = createPlaceholders([...CREATION_COLUMNS, ...MUTABLE_COLUMNS]);
+  return prepareFormWrite(db, 'write_new_form', db.insert(forms).values(columns).getSQL());
 });
 
-/** Records the operation for a repeat, and its user as having handled the form. */
-export async function recordOperation(
+const writeStoredForm = definePreparedQuery(db => {
+  const update = db.update(forms).set(createPlaceholders(MUTABLE_COLUMNS)).where(isThisForm);
+  return prepareFormWrite(db, 'write_stored_form', update.getSQL());
+});
+
+/** Stores a form with its history, the operation for a repeat, and its user as a participant. */
+export async function storeRevision(
   transaction: Transaction,
-  operation: OperationKey,
-  { syncRev, submittedAt }: WritableForm,
+  { form, isNew, operation, entries, events }: Revision,
 ): Promise<void> {
-  await insertOperation(transaction).execute({ ...operation, syncRev, submittedAt });
+  const batch: AuditBatch = { formId: form.id, syncRev: form.syncRev, entries };
+  await (isNew ? writeNewForm : writeStoredForm)(transaction).execute({
+    ...form,
+    operationId: operation.id,
+    userId: operation.userId,
+    batchesJson: JSON.stringify([batch]),
+    eventsJson: serializeEvents(events),
+  });
 }
 
 const upsertArchiveRows = definePreparedQuery(db => {
-  const { id, ownerId, submittedAt } = createPlaceholders(['id', 'ownerId', 'submittedAt']);
+  const { id, ownerId } = createPlaceholders(['id', 'ownerId']);
+  const { submittedAt, templateId } = handlerColumns;
   return db
     .insert(formParticipants)
     .select(
-      sql`select ${id}::uuid, user_id, true, ${submittedAt}::timestamptz
+      sql`select ${id}::uuid, user_id, true, ${submittedAt}::timestamptz, ${templateId}::uuid
           from (
             select user_id from ${formParticipants} where form_id = ${id} and has_handled
             union select ${ownerId}::uuid
@@ -147,7 +167,7 @@ const upsertArchiveRows = definePreparedQuery(db => {
     )
     .onConflictDoUpdate({
       target: [formParticipants.formId, formParticipants.userId],
-      set: { hasHandled: true, submittedAt },
+      set: handlerColumns,
     })
     .prepare('upsert_archive_rows');
 });

@@ -126,12 +126,18 @@ export const formParticipants = pgTable(
       .references(() => users.id),
     /** False for a user from whom the form was taken before they wrote it. */
     hasHandled: boolean().notNull().default(false),
-    /** Copied from the form if `hasHandled`, to index the user's archive. */
+    /** These two are copied from the form if `hasHandled`, to index the user's archive. */
     submittedAt: instant(),
+    templateId: uuid(),
   },
   table => [
     primaryKey({ columns: [table.formId, table.userId] }),
-    index('form_participants_by_submit_time').on(table.userId, table.submittedAt, table.formId),
+    index('form_participants_by_submit_time').on(
+      table.userId,
+      table.submittedAt,
+      table.formId,
+      table.templateId,
+    ),
   ],
 );
 

@@ -13,34 +13,31 @@ import type { Pool } from 'pg';
 import { assertAttachmentsUploaded } from '../attachments/queries';
 import { runInTransaction, type Transaction } from '../database/connection';
 import { isUniqueViolation } from '../database/errors';
-import { UnprocessableError } from '../http/errors';
+import { ApiError, UnprocessableError } from '../http/errors';
 import { getCompiledTemplate } from '../templates/compiledTemplates';
 import { assertActiveRecipients } from '../users/queries';
-import { getNextStatus, type FormStatus } from '../workflows/formStateMachine';
-import { routeSubmittedForm } from '../workflows/routeSubmittedForm';
+import { getNextStatus } from '../workflows/formStateMachine';
+import { planRouting } from '../workflows/planRouting';
+import type { Transition } from '../workflows/transition';
 import type { Actor } from './access';
 import {
   createServerEntries,
   findStoredEntryIds,
   findUnauditedChanges,
-  insertAuditEntries,
   orderNewEntries,
   type NewAuditEntry,
 } from './auditTrail';
 import { isPossibleDuplicate, resolveSource } from './conflictCopies';
-import { addFormEvent } from './events';
 import type { FormWrite, FormWriteResult } from './schemas';
 import {
   addToArchives,
   findOperationRevision,
-  insertForm,
   lockForm,
-  recordOperation,
-  updateForm,
+  storeRevision,
   type WritableForm,
 } from './statements';
 import { assertFormCurrent } from './syncConflicts';
-import type { FormRow } from './tables';
+import type { FormRow, NewFormEvent } from './tables';
 import {
   assertFormComplete,
   assertSignaturesIntact,
@@ -92,6 +89,8 @@ async function createBlankForm({ transaction, user, formId, body }: Write): Prom
     rejectedAt: null,
     submittedById: null,
     submittedAt: null,
+    routeId: null,
+    distributedAt: null,
     createdAt: body.createdAt ? min([body.createdAt, now]) : now,
     updatedAt: now,
   };
@@ -178,43 +177,34 @@ async function applyAction(
   }
 }
 
-/** Records the action as a workflow step and returns the status that it leads to. */
-async function completeAction(
-  write: Write,
+/** The workflow steps that the action records, and the status that they lead to. */
+async function planTransition(
+  { transaction, user, formId, action }: Write,
   form: WritableForm,
   state: FormState,
-): Promise<FormStatus> {
-  const { transaction, user, formId, action } = write;
+): Promise<Transition> {
+  const changes = { status: form.status };
+  if (action.kind === 'save') {
+    return { changes, events: [] };
+  }
   if (action.kind === 'handOver') {
-    await addFormEvent(transaction, {
-      formId,
-      kind: 'handedOver',
-      userId: user.id,
-      targetUserId: action.recipientId,
-      comment: action.note,
-    });
+    const { recipientId: targetUserId, note: comment } = action;
+    return {
+      changes,
+      events: [{ formId, kind: 'handedOver', userId: user.id, targetUserId, comment }],
+    };
   }
-  if (action.kind !== 'submit') {
-    return form.status;
-  }
-  if (write.storedForm) {
-    await addToArchives(transaction, form);
-  }
-  await addFormEvent(transaction, { formId, kind: 'submitted', userId: user.id });
+  const submitEvent: NewFormEvent = { formId, kind: 'submitted', userId: user.id };
   if (form.duplicateStatus === 'held') {
-    await addFormEvent(transaction, { formId, kind: 'duplicateHeld' });
-    return form.status;
+    return { changes, events: [submitEvent, { formId, kind: 'duplicateHeld' }] };
   }
-  return routeSubmittedForm(transaction, { form, state });
+  const routing = await planRouting(transaction, form, state);
+  return { ...routing, events: [submitEvent, ...routing.events] };
 }
 
-async function applyWrite(
-  transaction: Transaction,
-  request: WriteRequest,
-): Promise<FormWriteResult> {
-  const { user, formId, body } = request;
+async function applyWrite(write: Write): Promise<FormWriteResult> {
+  const { transaction, user, formId, body, action, storedForm } = write;
   const operation = { formId, id: body.operationId, userId: user.id };
-  const storedForm = await lockForm(transaction, formId);
   if (storedForm) {
     const syncRev = await findOperationRevision(transaction, operation);
     if (syncRev !== undefined) {
@@ -223,7 +213,6 @@ async function applyWrite(
     await assertFormCurrent(transaction, user, storedForm, body.syncRev);
   }
 
-  const write = { ...request, transaction, storedForm };
   const previousForm = storedForm ?? (await createBlankForm(write));
   const template = await getPinnedTemplate(write, previousForm);
   const state = evaluateClientValues(template, body.values);
@@ -248,22 +237,38 @@ async function applyWrite(
     ...createServerEntries(diffFormValues(values, form.values)),
   ];
 
-  await (storedForm ? updateForm : insertForm)(transaction, form);
-  await insertAuditEntries(transaction, user.id, [{ formId, syncRev: form.syncRev, entries }]);
-  await recordOperation(transaction, operation, form);
-  return { id: formId, syncRev: form.syncRev, status: await completeAction(write, form, state) };
+  const { changes, events, createDependentRows } = await planTransition(write, form, state);
+
+  const isNew = !storedForm;
+  await storeRevision(transaction, {
+    form: { ...form, ...changes },
+    isNew,
+    operation,
+    entries,
+    events,
+  });
+  if (action.kind === 'submit' && !isNew) {
+    await addToArchives(transaction, form);
+  }
+  await createDependentRows?.(transaction);
+  return { id: formId, syncRev: form.syncRev, status: changes.status };
 }
 
 /** Applies a device's save, hand-over or submit exactly once, in one transaction. */
 export async function writeForm(pool: Pool, request: WriteRequest): Promise<FormWriteResult> {
-  const attemptWrite = (): Promise<FormWriteResult> =>
-    runInTransaction(pool, transaction => applyWrite(transaction, request));
+  const attemptWrite = (assumesNewForm: boolean): Promise<FormWriteResult> =>
+    runInTransaction(pool, async transaction => {
+      const storedForm = assumesNewForm ? undefined : await lockForm(transaction, request.formId);
+      return applyWrite({ ...request, transaction, storedForm });
+    });
+  const assumesNewForm = request.body.syncRev === 0;
   try {
-    return await attemptWrite();
+    return await attemptWrite(assumesNewForm);
   } catch (error) {
-    // A new form has no row to lock, so a concurrent request may have inserted it first.
-    if (isUniqueViolation(error)) {
-      return attemptWrite();
+    // The form may exist after all: this request is a repeat, or a concurrent one inserted it.
+    // A repeat or a conflict then takes precedence over a refusal.
+    if (isUniqueViolation(error) || (assumesNewForm && error instanceof ApiError)) {
+      return attemptWrite(false);
     }
     throw error;
   }

@@ -49,12 +49,18 @@ function requireRole(roles: readonly Role[]): MiddlewareHandler<AppEnv> {
 }
 
 function limitBody(maxBytes: number): MiddlewareHandler {
-  return bodyLimit({
-    maxSize: maxBytes,
-    onError: () => {
-      throw new ApiError(413, 'bodyTooLarge', `The body exceeds ${maxBytes} bytes`, { maxBytes });
-    },
-  });
+  function refuseBody(): never {
+    throw new ApiError(413, 'bodyTooLarge', `The body exceeds ${maxBytes} bytes`, { maxBytes });
+  }
+  const limitStream = bodyLimit({ maxSize: maxBytes, onError: refuseBody });
+  // `bodyLimit` converts the body to a web stream even if its length is declared, which is slow.
+  return (context, next) => {
+    const declaredLength = context.req.header('Content-Length');
+    if (declaredLength === undefined || context.req.header('Transfer-Encoding')) {
+      return limitStream(context, next);
+    }
+    return Number(declaredLength) > maxBytes ? refuseBody() : next();
+  };
 }
 
 /** Declares an operation for `app.openapi`, with its access rule, body limit and error shape. */

@@ -22,6 +22,7 @@ export function boundedArray<Item extends z.ZodType>(
   itemSchema: Item,
   maxLength: number,
 ): z.ZodType<z.output<Item>[], z.input<Item>[]> {
+  const compiledSchema = z.compile(itemSchema);
   const schema = z.preprocess((value, context) => {
     if (!Array.isArray(value)) {
       return value;
@@ -30,7 +31,7 @@ export function boundedArray<Item extends z.ZodType>(
       context.addIssue({ code: 'too_big', origin: 'array', maximum: maxLength, inclusive: true });
       return z.NEVER;
     }
-    return truncateAfterInvalid(value, item => z.validate(itemSchema, item)) ?? value;
+    return truncateAfterInvalid(value, item => z.validate(compiledSchema, item)) ?? value;
   }, z.array(itemSchema).max(maxLength));
   // `preprocess` accepts unknown input, which would make the property optional in the OpenAPI file.
   return schema.nonoptional() as z.ZodType<z.output<Item>[], z.input<Item>[]>;
@@ -40,6 +41,7 @@ export function boundedRecord<Value extends z.ZodType>(
   valueSchema: Value,
   maxKeyCount: number,
 ): z.ZodType<Record<string, z.output<Value>>, Record<string, z.input<Value>>> {
+  const compiledSchema = z.compile(valueSchema);
   const schema = z.preprocess(
     (value, context) => {
       if (typeof value !== 'object' || value === null || Array.isArray(value)) {
@@ -52,7 +54,7 @@ export function boundedRecord<Value extends z.ZodType>(
       // zod skips the key `__proto__`, so truncating there would silently drop the remainder.
       const entries = Object.entries(value).filter(([key]) => key !== '__proto__');
       const keptEntries = truncateAfterInvalid(entries, ([, item]) =>
-        z.validate(valueSchema, item),
+        z.validate(compiledSchema, item),
       );
       return keptEntries ? Object.fromEntries(keptEntries) : value;
     },

@@ -8,8 +8,9 @@ import { forms } from '../forms/tables';
 import { ConflictError } from '../http/errors';
 import { evaluateStoredForm } from './evaluateStoredForm';
 import type { FormStatus } from './formStateMachine';
-import { routeSubmittedForm } from './routeSubmittedForm';
+import { planRouting } from './planRouting';
 import type { DuplicateDecision } from './schemas';
+import { applyTransition } from './transition';
 
 const OUTCOMES = {
   release: { duplicateStatus: 'released', eventKind: 'duplicateReleased' },
@@ -38,9 +39,7 @@ export function decideDuplicate(
     if (decision === 'dismiss') {
       return form.status;
     }
-    return routeSubmittedForm(transaction, {
-      form,
-      state: await evaluateStoredForm(transaction, form),
-    });
+    const state = await evaluateStoredForm(transaction, form);
+    return applyTransition(transaction, formId, await planRouting(transaction, form, state));
   });
 }

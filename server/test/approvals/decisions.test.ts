@@ -42,6 +42,12 @@ test('delivers nothing before the decision', async () => {
   expect(await org.getDeliveries(formId)).toEqual([]);
 });
 
+test('stores a comment that ends in half of an emoji', async () => {
+  const { decide } = await createPendingApproval();
+
+  expect((await decide('rejected', 'Missing photo \ud83d')).status).toBe(200);
+});
+
 test('distributes an approved form', async () => {
   const { decide } = await createPendingApproval();
 

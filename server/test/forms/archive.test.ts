@@ -47,6 +47,10 @@ test('filters by template', async () => {
   expect(await listTitles(office, { templateId: otherTemplate.id })).toEqual(['Transit']);
 });
 
+test("filters a field user's own forms by template", async () => {
+  expect(await listTitles(field, { templateId: template.id })).toEqual(['Bo 100%', 'Ada']);
+});
+
 test('filters by submit time', async () => {
   const period = { submittedFrom: '2027-03-02T00:00:00Z', submittedBefore: '2027-03-03T00:00:00Z' };
 
@@ -56,6 +60,9 @@ test('filters by submit time', async () => {
 test.each([
   ['o-1041', ['Ada']],
   ['ADA', ['Ada']],
+  ['tr', ['Transit']],
+  ['10', ['Bo 100%', 'Ada']],
+  ['da', []],
   ['%', ['Bo 100%']],
 ])('searches titles and work orders for %s', async (search, titles) => {
   expect(await listTitles(office, { search })).toEqual(titles);

@@ -47,6 +47,20 @@ describe('a repeated operation', () => {
     expect([response.status, response.body.syncRev]).toEqual([200, 1]);
   });
 
+  test('succeeds for a new form whose recipient has since been deactivated', async () => {
+    const id = randomUUID();
+    const recipient = await organisation.addUser('field');
+    const request = { ...buildRequest(), recipientId: recipient.id };
+    await field.post(`/forms/${id}/handover`, request);
+    await server.dependencies.pool.query('update users set active = false where id = $1', [
+      recipient.id,
+    ]);
+
+    const response = await field.post(`/forms/${id}/handover`, request);
+
+    expect([response.status, response.body.syncRev]).toEqual([200, 1]);
+  });
+
   test('is evaluated again if it was refused', async () => {
     const id = randomUUID();
     const request = buildFormRequest(template, {});

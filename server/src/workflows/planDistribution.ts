@@ -1,29 +1,18 @@
-import { eq, inArray, sql } from 'drizzle-orm';
-import { definePreparedQuery, type Transaction } from '../database/connection';
+import { inArray } from 'drizzle-orm';
+import type { Transaction } from '../database/connection';
 import { createDeliveryJobs } from '../delivery/jobQueue';
 import { getRecipients } from '../delivery/recipients';
 import { deliveryTargets } from '../delivery/tables';
 import { addFormEvent } from '../forms/events';
-import { forms, type FormRow } from '../forms/tables';
+import type { FormRow, NewFormEvent } from '../forms/tables';
 import { createFormOutputs } from '../outputs';
-import { getNextStatus, type FormStatus } from './formStateMachine';
+import { getNextStatus } from './formStateMachine';
 import type { RouteRow } from './tables';
+import type { Transition } from './transition';
 
 export type DistributedForm = Pick<FormRow, 'id' | 'orgId' | 'status' | 'values'>;
 
 type RouteActions = Pick<RouteRow, 'id' | 'outputFormatIds' | 'targetIds'>;
-
-const markDistributed = definePreparedQuery(db =>
-  db
-    .update(forms)
-    .set({
-      status: sql`${sql.placeholder('status')}`,
-      routeId: sql`${sql.placeholder('routeId')}`,
-      distributedAt: sql`now()`,
-    })
-    .where(eq(forms.id, sql.placeholder('formId')))
-    .prepare('mark_form_distributed'),
-);
 
 /** Creates one job per format and recipient, and returns their count. */
 async function queueDeliveries(
@@ -61,23 +50,26 @@ async function queueDeliveries(
 }
 
 /** Without a route, the form goes to the archive only. */
-export async function distributeForm(
-  transaction: Transaction,
-  form: DistributedForm,
-  route: RouteActions | null,
-): Promise<FormStatus> {
-  const status = getNextStatus(form.status, 'distribute');
-  await markDistributed(transaction).execute({
-    formId: form.id,
-    status,
+export function planDistribution(form: DistributedForm, route: RouteActions | null): Transition {
+  const changes = {
+    status: getNextStatus(form.status, 'distribute'),
     routeId: route?.id ?? null,
-  });
-  const hasOutputs = route !== null && route.outputFormatIds.length > 0;
-  const deliveryCount = hasOutputs ? await queueDeliveries(transaction, form, route) : 0;
-  await addFormEvent(transaction, {
+    distributedAt: new Date(),
+  };
+  const createEvent = (deliveryCount: number): NewFormEvent => ({
     formId: form.id,
     kind: 'distributed',
     details: { hasRoute: route !== null, deliveryCount },
   });
-  return status;
+  if (route === null || route.outputFormatIds.length === 0) {
+    return { changes, events: [createEvent(0)] };
+  }
+  return {
+    changes,
+    events: [],
+    async createDependentRows(transaction) {
+      const deliveryCount = await queueDeliveries(transaction, form, route);
+      await addFormEvent(transaction, createEvent(deliveryCount));
+    },
+  };
 }
