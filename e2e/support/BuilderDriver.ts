@@ -30,7 +30,7 @@ export class BuilderDriver {
   }
 
   getField(label: string): Locator {
-    return this.page.getByRole('button', { name: new RegExp(`^${label}, (?!form settings)`) });
+    return this.page.getByRole('button', { name: new RegExp(`^${label}, `) });
   }
 
   getSection(number: number): Locator {

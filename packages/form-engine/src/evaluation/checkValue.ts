@@ -33,7 +33,12 @@ function checkNumber(input: InputDefinition, value: FieldValue): ValueIssue | nu
   if (isInvalidNumberInput(value)) {
     return hasPossibleThousandsGroup(value.invalidText) ? 'ambiguousNumber' : 'invalidNumber';
   }
-  const number = new Decimal(value as string);
+  const text = value as string;
+  const hasConstraints = [input.decimals, input.min, input.max].some(Number.isFinite);
+  if (!hasConstraints && text.length <= LIMITS.inputDigits) {
+    return null;
+  }
+  const number = new Decimal(text);
   if (countDigits(number) > LIMITS.inputDigits) {
     return 'tooManyDigits';
   }

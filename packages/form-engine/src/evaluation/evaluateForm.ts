@@ -48,7 +48,7 @@ function updateFieldState({ state, reader }: EvaluationPass, node: FieldNode): v
 /** Evaluates a whole form. Calculated entries and unknown keys of `values` are ignored. */
 export function evaluateForm(template: CompiledTemplate, values: FormValues): FormState {
   const enteredValues = template.fields.map(field =>
-    normalizeValue(field, getOwnValue(values, field.id)),
+    field.type === 'calculated' ? null : normalizeValue(field, getOwnValue(values, field.id)),
   );
   const pass = createPass(template, null, node => enteredValues[node.fieldIndex] ?? null);
   for (const node of template.evaluationOrder) {

@@ -42,13 +42,14 @@ class Parser {
   private parseLogical(operator: LogicalOperator): Expression {
     const { start } = this.token;
     const first = this.parseLogicalOperand(operator);
+    if (!this.isAtSymbol(operator)) {
+      return first;
+    }
     const operands = [first];
     while (this.acceptSymbol([operator])) {
       operands.push(this.parseLogicalOperand(operator));
     }
-    return operands.length === 1
-      ? first
-      : { kind: 'logical', operator, operands, start, end: this.previousEnd };
+    return { kind: 'logical', operator, operands, start, end: this.previousEnd };
   }
 
   private parseLogicalOperand(operator: LogicalOperator): Expression {

@@ -12,11 +12,11 @@ const WHOLE_NAME = new RegExp(`^${NAME}$`);
 const KEYWORD = /^(and|or)$/i;
 
 // Typographic quotes are accepted because phone keyboards insert them.
-const TOKEN_PATTERNS: [Token['kind'], RegExp][] = [
-  ['name', new RegExp(`${NAME}(?:\\.${NAME})?`, 'y')],
-  ['symbol', /<=|>=|<>|!=|[-+*/=<>(),×÷−≠≤≥]/y],
-  ['number', /\d+(?:\.\d+)?|\.\d+/y],
-  ['text', /"(?:[^"]|"")*"|'(?:[^']|'')*'|[“„”][^“”]*[“”]|[‘’][^‘’]*’/y],
+const TOKEN_PATTERNS: { kind: Token['kind']; pattern: RegExp }[] = [
+  { kind: 'name', pattern: new RegExp(`${NAME}(?:\\.${NAME})?`, 'y') },
+  { kind: 'symbol', pattern: /<=|>=|<>|!=|[-+*/=<>(),×÷−≠≤≥]/y },
+  { kind: 'number', pattern: /\d+(?:\.\d+)?|\.\d+/y },
+  { kind: 'text', pattern: /"(?:[^"]|"")*"|'(?:[^']|'')*'|[“„”][^“”]*[“”]|[‘’][^‘’]*’/y },
 ];
 const WHITESPACE = /\s*/y;
 const OPENING_QUOTE = /["'“„”‘’]/;
@@ -51,10 +51,10 @@ function createToken(kind: Token['kind'], text: string, start: number): Token {
       .join(quote);
     return { kind, value, start, end };
   }
-  if (kind === 'name' && KEYWORD.test(text)) {
+  if (kind === 'name' && text.length <= 3 && KEYWORD.test(text)) {
     return { kind: 'symbol', value: text.toUpperCase(), start, end };
   }
-  return { kind, value: SYMBOL_ALIASES.get(text) ?? text, start, end };
+  return { kind, value: (kind === 'symbol' && SYMBOL_ALIASES.get(text)) || text, start, end };
 }
 
 /** Reads the first token at or after `offset`. */
@@ -65,7 +65,7 @@ export function readToken(source: string, offset: number): Token {
   if (start === source.length) {
     return { kind: 'end', value: '', start, end: start };
   }
-  for (const [kind, pattern] of TOKEN_PATTERNS) {
+  for (const { kind, pattern } of TOKEN_PATTERNS) {
     pattern.lastIndex = start;
     if (pattern.test(source)) {
       return createToken(kind, source.slice(start, pattern.lastIndex), start);

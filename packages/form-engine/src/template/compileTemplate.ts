@@ -37,15 +37,16 @@ function getRowTable(node: GraphNode): FieldNode | undefined {
   return node.kind === 'column' ? node.tableNode : undefined;
 }
 
-/** The distinct fields and columns that an expression reads. */
+/** The fields and columns that an expression reads, once for each mention. */
 export function findDependencies(
   graph: TemplateGraph,
   syntax: Expression | ExpressionError,
   rowTable?: FieldNode,
 ): InputNode[] {
   const names = syntax instanceof ExpressionError ? [] : findNodes(syntax, 'name');
-  const nodes = names.map(name => findNode(graph, name.value, rowTable));
-  return [...new Set(nodes)].filter(node => node !== undefined);
+  return names
+    .map(name => findNode(graph, name.value, rowTable))
+    .filter(node => node !== undefined);
 }
 
 function parseRules(graph: TemplateGraph): Rule[] {

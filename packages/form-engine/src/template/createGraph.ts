@@ -18,9 +18,16 @@ const OPERAND_TYPES: Record<FieldType, OperandType> = {
   calculated: 'unknown',
 };
 
+const NO_COLUMN_NODES: readonly ColumnNode[] = [];
+
 export function addDependency(node: GraphNode, dependency: GraphNode): void {
   node.dependencies.push(dependency);
-  dependency.dependents.push(node);
+  // Most nodes have one dependent, and a first push would reserve room for many.
+  if (dependency.dependents.length === 0) {
+    dependency.dependents = [node];
+  } else {
+    dependency.dependents.push(node);
+  }
 }
 
 export function getNodeLocation(node: GraphNode): IssueLocation {
@@ -49,18 +56,17 @@ function indexNodesByName<T extends GraphNode>(
   const nodesByName = new Map<string, T>();
   for (const node of nodes) {
     const name = getNodeName(node);
-    if (nodesByName.has(name)) {
+    const { size } = nodesByName;
+    if (nodesByName.set(name, node).size === size) {
       const message = `Duplicate ${node.kind} id "${name}"`;
       issues.push({ code: 'duplicateId', message, ...getNodeLocation(node), property: 'id' });
-    } else {
-      nodesByName.set(name, node);
     }
   }
   return nodesByName;
 }
 
-function addColumnNodes(tableNode: FieldNode, nodes: GraphNode[]): void {
-  for (const column of tableNode.input.columns ?? []) {
+function addColumnNodes(tableNode: FieldNode, nodes: GraphNode[]): ColumnNode[] {
+  return (tableNode.input.columns ?? []).map(column => {
     const node: ColumnNode = {
       kind: 'column',
       index: nodes.length,
@@ -75,9 +81,9 @@ function addColumnNodes(tableNode: FieldNode, nodes: GraphNode[]): void {
       tableNode,
     };
     nodes.push(node);
-    tableNode.columnNodes.push(node);
     addDependency(node, tableNode);
-  }
+    return node;
+  });
 }
 
 function createFieldNode(
@@ -91,7 +97,7 @@ function createFieldNode(
     index,
     rank: 0,
     section: sectionNode.section,
-    dependencies: [],
+    dependencies: [sectionNode],
     dependents: [],
     type: field.type === 'option' && field.multiple ? 'list' : OPERAND_TYPES[field.type],
     formula: null,
@@ -99,7 +105,7 @@ function createFieldNode(
     input: field,
     fieldIndex,
     sectionNode,
-    columnNodes: [],
+    columnNodes: NO_COLUMN_NODES,
     requirement: null,
   };
 }
@@ -126,9 +132,9 @@ export function createGraph(
       const node = createFieldNode(field, sectionNode, nodes.length, fieldNodes.length);
       nodes.push(node);
       fieldNodes.push(node);
-      addDependency(node, sectionNode);
+      sectionNode.dependents.push(node);
       if (field.type === 'table') {
-        addColumnNodes(node, nodes);
+        node.columnNodes = addColumnNodes(node, nodes);
         indexNodesByName(node.columnNodes, issues);
       }
     }

@@ -34,6 +34,9 @@ export function findLockedFieldIds(
       reachedNodes.add(node);
     }
   }
+  if (reachedNodes.size === 0) {
+    return new Set();
+  }
   const addNode = (node: GraphNode): unknown => reachedNodes.add(node);
   // `forEach` also visits the nodes that are added during the iteration.
   reachedNodes.forEach(node => {

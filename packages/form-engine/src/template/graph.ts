@@ -29,7 +29,7 @@ export interface FieldNode extends BaseInputNode {
   /** Index into `CompiledTemplate.fields` and `FormState.fieldStates`. */
   fieldIndex: number;
   sectionNode: SectionNode;
-  columnNodes: ColumnNode[];
+  columnNodes: readonly ColumnNode[];
   /** `requiredIf` changes no value, so it is outside the graph and cannot form a cycle. */
   requirement: { evaluate: Evaluator; dependencies: InputNode[] } | null;
 }

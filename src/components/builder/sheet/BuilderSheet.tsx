@@ -26,7 +26,7 @@ function SheetHeading({ subtitle }: { subtitle: string }): React.JSX.Element {
   );
   return (
     <Touchable
-      aria-label={`${name}, form settings`}
+      accessibilityHint="Opens the form settings"
       onPress={() => selectItem({ kind: 'template' })}
     >
       <SheetTitle

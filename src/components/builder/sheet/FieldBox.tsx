@@ -6,6 +6,7 @@ import { spacing } from '../../../config/theme';
 import { useLayout } from '../../../hooks/useLayout';
 import { placeField } from '../../../utils/templateEdits/layoutEdits';
 import { getInputName, type Selection } from '../../../utils/templateEdits/selection';
+import { AppText } from '../../base';
 import { BoxLabel, RuledBox } from '../../sheet/RuledBox';
 import { useBuilder } from '../BuilderContext';
 import { describeInputType } from '../describeField';
@@ -66,6 +67,11 @@ export const FieldBox = memo(function FieldBoxContent({
             />
           )}
           <FieldPreview field={field} />
+          {hasProblem && (
+            <AppText variant="caption" color="danger">
+              Has a problem
+            </AppText>
+          )}
         </RuledBox>
       </Draggable>
       {isSelected && field.type !== 'table' && <ResizeFrame field={field} />}
