@@ -4,8 +4,6 @@ import { AppText, Icon, Touchable, type Option } from '../base';
 
 interface RouteStepProps {
   title: string;
-  /** The step's content as text, for screen readers. */
-  summary: string;
   isInRow: boolean;
   onPress: () => void;
 }
@@ -13,20 +11,15 @@ interface RouteStepProps {
 /** One of a route's four boxes. Pressing it edits that part of the route. */
 export function RouteStep({
   title,
-  summary,
   isInRow,
   onPress,
   children,
 }: React.PropsWithChildren<RouteStepProps>): React.JSX.Element {
   return (
-    <Touchable
-      aria-label={`${title}: ${summary}`}
-      onPress={() => onPress()}
-      style={[styles.step, isInRow && styles.inRow]}
-    >
+    <Touchable onPress={() => onPress()} style={[styles.step, isInRow && styles.inRow]}>
       <View style={styles.header}>
         <AppText variant="overline" color="label">
-          {title}
+          {`${title}:`}
         </AppText>
         <Icon name="edit" size={16} color={colors.muted} />
       </View>
@@ -56,9 +49,9 @@ export function OptionListStep({
   options,
   emptyText,
   ...stepProps
-}: Omit<RouteStepProps, 'summary'> & { options: Option[]; emptyText: string }): React.JSX.Element {
+}: RouteStepProps & { options: Option[]; emptyText: string }): React.JSX.Element {
   return (
-    <RouteStep {...stepProps} summary={options.map(option => option.label).join(', ') || emptyText}>
+    <RouteStep {...stepProps}>
       {options.length === 0 && <AppText color="muted">{emptyText}</AppText>}
       {options.map(({ value, label, icon }) => (
         <StepLine key={value} label={label} leading={icon && <Icon name={icon} />} />

@@ -1,4 +1,4 @@
-import { describeCondition, type CompiledTemplate } from '@triplicate/form-engine';
+import type { CompiledTemplate } from '@triplicate/form-engine';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../config/theme';
 import { useLayout } from '../../hooks/useLayout';
@@ -45,21 +45,11 @@ export function RouteSteps({
   );
   return (
     <View style={isInRow ? styles.row : styles.column}>
-      <RouteStep
-        title="When"
-        summary={describeCondition(template, route.condition)}
-        isInRow={isInRow}
-        onPress={() => onEdit('condition')}
-      >
+      <RouteStep title="When" isInRow={isInRow} onPress={() => onEdit('condition')}>
         <ConditionSummary template={template} condition={route.condition} />
       </RouteStep>
       {arrow}
-      <RouteStep
-        title="Approver"
-        summary={approverName ?? NO_APPROVER_TEXT}
-        isInRow={isInRow}
-        onPress={() => onEdit('approver')}
-      >
+      <RouteStep title="Approver" isInRow={isInRow} onPress={() => onEdit('approver')}>
         {approverName ? (
           <StepLine label={approverName} leading={<Avatar name={approverName} size={32} />} />
         ) : (
