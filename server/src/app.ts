@@ -43,7 +43,7 @@ export function createApp(dependencies: Dependencies): App {
   registerOutputRoutes(app, dependencies);
   registerReportRoutes(app, dependencies);
   registerSpreadsheetRoutes(app, dependencies);
-  registerStarterTemplateRoutes(app, dependencies);
+  registerStarterTemplateRoutes(app);
   registerSyncRoutes(app, dependencies);
   registerTemplateRoutes(app, dependencies);
   registerUserRoutes(app, dependencies);

@@ -1,5 +1,4 @@
 import { z } from '@hono/zod-openapi';
-import type { Dependencies } from '../dependencies';
 import { type App, defineRoute, jsonResponse } from '../http/route';
 import { definitionSchema } from '../templates/definitionSchema';
 import { ADMIN_ROLES } from '../users/roles';
@@ -14,7 +13,7 @@ const starterTemplateSchema = z
   })
   .openapi('StarterTemplate');
 
-export function registerStarterTemplateRoutes(app: App, _dependencies: Dependencies): void {
+export function registerStarterTemplateRoutes(app: App): void {
   app.openapi(
     defineRoute({
       method: 'get',

@@ -19,7 +19,7 @@ interface DataTableProps {
 
 const TEXT_VARIANTS = { header: 'label', body: 'body', totals: 'bodyStrong' } as const;
 const SCROLL_STEP_RATIO = 0.8;
-const CHARACTER_WIDTH = 7.6;
+const CHARACTER_WIDTH = 7.3;
 const MIN_CHARACTER_COUNT = 5;
 const MAX_CHARACTER_COUNT = 32;
 
