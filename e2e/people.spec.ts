@@ -173,3 +173,12 @@ test("the organisation's details and logo survive a restart", async ({
   await expect(page.getByText('Euro (EUR)')).toBeVisible();
   await expect(page.getByRole('img', { name: 'Your logo' }).first()).toBeVisible();
 });
+
+test('the setup checklist leads to the next step', async ({ app, page, organisation }) => {
+  await app.signIn(organisation.users.admin);
+  await expect(page.getByRole('button', { name: 'Invite your team, done' })).toBeVisible();
+
+  await app.pressButton('Publish a template');
+
+  await expect(page.getByRole('heading', { name: 'Templates', exact: true })).toBeVisible();
+});

@@ -45,6 +45,7 @@ scene('users', async ({ app, page, freshDemo, capture }) => {
 
 scene('organisation', async ({ app, page, organisation, capture }) => {
   await app.signIn(organisation.users.admin);
+  await expect(page.getByText('Set up your organisation')).toBeVisible();
   await capture('setup-checklist');
 
   await app.open('organisation');

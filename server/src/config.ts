@@ -27,7 +27,9 @@ export type Config = z.infer<typeof configSchema>;
 /** Validates environment variables. A variable that is set to an empty string counts as unset. */
 export function parseConfig(environment: Record<string, string | undefined>): Config {
   const variables = Object.entries(environment).filter(([, value]) => value !== '');
-  const result = configSchema.safeParse(Object.fromEntries(variables));
+  const result = configSchema.safeParse(Object.fromEntries(variables), {
+    error: issue => (issue.input === undefined ? 'Required' : undefined),
+  });
   if (!result.success) {
     throw new Error(`Invalid configuration; see .env.example\n${z.prettifyError(result.error)}`);
   }

@@ -118,13 +118,12 @@ test('processes that start together all migrate an empty database', async () => 
 });
 
 test('a server without its database is alive and not ready', async () => {
-  const isolatedServer = await createTestServer({ LOG_LEVEL: 'silent' });
-  vi.spyOn(isolatedServer.dependencies.pool, 'query').mockRejectedValue(
-    new Error('Connection refused'),
-  );
+  const query = vi.spyOn(server.dependencies.pool, 'query');
+  query.mockRejectedValue(new Error('Connection refused'));
+  onTestFinished(() => query.mockRestore());
 
-  expect((await isolatedServer.anonymous.get('/health')).status).toBe(200);
-  expect((await isolatedServer.anonymous.get('/ready')).status).toBe(503);
+  expect((await anonymous.get('/health')).status).toBe(200);
+  expect((await anonymous.get('/ready')).status).toBe(503);
 });
 
 test('shutting down completes a running request', async () => {

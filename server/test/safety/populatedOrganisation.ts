@@ -111,7 +111,7 @@ export async function createPopulatedOrganisation(server: TestServer, marker: st
   await server.runJobs();
   const deliveryId = await selectId(
     server,
-    sql`update delivery_jobs set status = 'failed' where form_id = ${formId} returning id`,
+    sql`select id from delivery_jobs where form_id = ${formId}`,
   );
 
   const { user: member, token: memberToken } = await getSuccessBody(
@@ -172,7 +172,7 @@ export async function createPopulatedOrganisation(server: TestServer, marker: st
   async function restoreConsumedState() {
     await replaceLogo(server.db, organisation.id, logo);
     await server.db.execute(
-      sql`update delivery_jobs set status = 'failed' where id = ${deliveryId}`,
+      sql`update delivery_jobs set status = 'failed', attempts = 6, last_error_code = 'addressNotAllowed' where id = ${deliveryId}`,
     );
     await server.db.execute(sql`delete from rate_limits`);
   }
