@@ -100,7 +100,7 @@ export function drawStroke(gestureTestId: string, points: [number, number][]) {
 }
 
 export async function openSignaturePad(label: string) {
-  await pressButton(`${label}: Tap to sign`);
+  await pressButton(new RegExp(`^${label}: Tap to sign`));
   await layOutArea('signature-pad-area', 400, 200);
 }
 

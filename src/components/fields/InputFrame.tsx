@@ -32,6 +32,17 @@ export function getBoxAppearance(input: FormInput): BoxAppearance {
   return input.access === 'locked' || !isEnteredByUser(input.definition) ? 'muted' : 'plain';
 }
 
+function getMessages(
+  { definition, access, warning, issueText, isMarkedMissing }: FormInput,
+  showsMissing = false,
+): Record<'errorText' | 'warningText' | 'helpText', string | null> {
+  return {
+    errorText: issueText ?? (isMarkedMissing && !showsMissing ? 'Required' : null),
+    warningText: warning && WARNING_TEXTS[warning],
+    helpText: ('helpText' in definition && access === 'editable' && definition.helpText) || null,
+  };
+}
+
 /** The ruled box of one input, with its label, help text, error and focus ring. */
 export function InputFrame({
   input,
@@ -62,8 +73,11 @@ export function InputFrame({
 
   let body = <View style={bodyStyle}>{content}</View>;
   if (control) {
+    // A label replaces the text inside the control for screen readers, so it repeats the messages.
+    const messages = Object.values(getMessages(input, showsMissing));
+    const controlLabel = [control['aria-label'], ...messages].filter(Boolean).join(', ');
     body = (
-      <Touchable {...control} style={bodyStyle}>
+      <Touchable {...control} aria-label={controlLabel} style={bodyStyle}>
         {content}
       </Touchable>
     );
@@ -98,9 +112,7 @@ export function InputMessages({
   input,
   showsMissing,
 }: Pick<InputFrameProps, 'input' | 'showsMissing'>): React.JSX.Element {
-  const { definition, warning, issueText, isMarkedMissing } = input;
-  const helpText = 'helpText' in definition && input.access === 'editable' && definition.helpText;
-  const errorText = issueText ?? (isMarkedMissing && !showsMissing ? 'Required' : null);
+  const { errorText, warningText, helpText } = getMessages(input, showsMissing);
   return (
     <>
       {errorText !== null && (
@@ -108,15 +120,15 @@ export function InputMessages({
           {errorText}
         </AppText>
       )}
-      {warning && (
+      {warningText !== null && (
         <View style={[styles.message, styles.warning]}>
           <Icon name="warning-amber" size={16} color={colors.warning} />
           <AppText variant="label" color="warning" style={styles.warningText}>
-            {WARNING_TEXTS[warning]}
+            {warningText}
           </AppText>
         </View>
       )}
-      {Boolean(helpText) && (
+      {helpText !== null && (
         <AppText variant="caption" color="muted" style={styles.message}>
           {helpText}
         </AppText>

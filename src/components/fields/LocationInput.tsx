@@ -53,7 +53,7 @@ export function LocationInput({ input }: { input: FormInput }): React.JSX.Elemen
 
   const { title, detail } = describeLocation(position, status);
   const captureControl = {
-    'aria-label': `${input.label}: ${title}`,
+    'aria-label': `${input.label}: ${title} ${detail}`.trim(),
     'aria-busy': status === 'locating',
     onPress: status === 'locating' ? undefined : captureLocation,
   };

@@ -3,7 +3,7 @@ import { usePlatform } from '../../hooks/usePlatform';
 import { IconButton, type IconName } from '../base';
 import { InputFrame } from './InputFrame';
 import type { FormInput } from './useFormInput';
-import { ValueText } from './ValueText';
+import { getDisplayText, ValueText } from './ValueText';
 
 export function ClearButton({ input }: { input: FormInput }): React.ReactNode {
   return (
@@ -32,7 +32,7 @@ export function TapInput({ input, placeholder, icon, onPress }: TapInputProps): 
   return (
     <InputFrame
       input={input}
-      control={{ 'aria-label': `${input.label}: ${input.text || placeholder}`, onPress }}
+      control={{ 'aria-label': `${input.label}: ${getDisplayText(input, placeholder)}`, onPress }}
       accessory={canClear && <ClearButton input={input} />}
       showsMissing
     >

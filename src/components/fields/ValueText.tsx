@@ -13,6 +13,10 @@ interface ValueTextProps {
   icon?: IconName;
 }
 
+export function getDisplayText(input: FormInput, placeholder: string): string {
+  return input.text || (input.isMarkedMissing ? 'Required' : placeholder);
+}
+
 export function ValueText({ input, placeholder, icon }: ValueTextProps): React.JSX.Element {
   const { session } = useFormViewContext();
   const { fieldId, columnId } = input.address;
@@ -25,7 +29,7 @@ export function ValueText({ input, placeholder, icon }: ValueTextProps): React.J
         color={input.text ? 'text' : placeholderColor}
         style={[styles.text, isRightAligned && styles.rightAligned]}
       >
-        {input.text || (input.isMarkedMissing ? 'Required' : placeholder)}
+        {getDisplayText(input, placeholder)}
       </AppText>
       {icon && <Icon name={icon} size={20} />}
     </View>

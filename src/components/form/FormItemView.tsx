@@ -1,6 +1,6 @@
-import type { Field, Section } from '@triplicate/form-engine';
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type Field, isSectionVisible, type Section } from '@triplicate/form-engine';
+import { memo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { Icon } from '../base';
 import { InputBox } from '../fields/InputBox';
@@ -12,21 +12,15 @@ import { TableFooter } from '../tables/TableFooter';
 import { TableGridRow } from '../tables/TableGridRow';
 import { TableHeader } from '../tables/TableHeader';
 import type { FormItem } from './formItems';
-import { useSessionSelector } from './FormViewContext';
+import { useFormViewContext, useSessionSelector } from './FormViewContext';
 import { getInputAccess } from './inputs';
 
 const SECTION_ENTERING = FadeInDown.duration(200);
 const SECTION_EXITING = FadeOut.duration(120);
+const GRID_UNIT_HEIGHT = 48;
 
-/** The height of a box per unit of its `layout.h`, where its content needs less. */
-const GRID_ROW_HEIGHT = 48;
-
-function renderGridField({ id, layout }: Field): React.JSX.Element {
-  return (
-    <View style={[styles.gridField, { minHeight: layout.h * GRID_ROW_HEIGHT }]}>
-      <InputBox fieldId={id} />
-    </View>
-  );
+function renderGridField({ id }: Field): React.JSX.Element {
+  return <InputBox fieldId={id} />;
 }
 
 function SectionBand({ section, number }: { section: Section; number: number }): React.JSX.Element {
@@ -49,7 +43,7 @@ function renderContent(item: FormItem): React.JSX.Element {
     case 'page':
       return <PageView section={item.section} page={item.page} />;
     case 'gridRow':
-      return <GridRow row={item.row} renderField={renderGridField} />;
+      return <GridRow row={item.row} renderField={renderGridField} unitHeight={GRID_UNIT_HEIGHT} />;
     case 'field':
       return (
         <RuledRow style={styles.stackedField}>
@@ -73,6 +67,26 @@ function renderContent(item: FormItem): React.JSX.Element {
   }
 }
 
+/** Animates when an answer shows or hides the section, but not on opening, scrolling or closing. */
+function SectionTransition({
+  sectionId,
+  children,
+}: React.PropsWithChildren<{ sectionId: string }>): React.JSX.Element {
+  const { viewStore } = useFormViewContext();
+  const [isAppearing] = useState(
+    () => viewStore.getState().listedKeys?.includes(sectionId) === false,
+  );
+  const isVisible = useSessionSelector(state => isSectionVisible(state.formState, sectionId));
+  return (
+    <Animated.View
+      entering={isAppearing ? SECTION_ENTERING : undefined}
+      exiting={isVisible ? undefined : SECTION_EXITING}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
 export const FormItemView = memo(function FormItemViewBase({
   item,
 }: {
@@ -80,15 +94,12 @@ export const FormItemView = memo(function FormItemViewBase({
 }): React.JSX.Element {
   const content = renderContent(item);
   return item.section.showIf ? (
-    <Animated.View entering={SECTION_ENTERING} exiting={SECTION_EXITING}>
-      {content}
-    </Animated.View>
+    <SectionTransition sectionId={item.section.id}>{content}</SectionTransition>
   ) : (
     content
   );
 });
 
 const styles = StyleSheet.create({
-  gridField: { flexGrow: 1 },
   stackedField: { flexDirection: 'column' },
 });

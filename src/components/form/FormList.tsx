@@ -1,5 +1,5 @@
 import { getWorkOrder } from '@triplicate/form-engine';
-import { useCallback, useEffect, useImperativeHandle, useMemo } from 'react';
+import { useCallback, useDeferredValue, useEffect, useImperativeHandle, useMemo } from 'react';
 import { FlatList, Platform, StyleSheet, View, type ViewToken } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { spacing } from '../../config/theme';
@@ -53,7 +53,11 @@ export function FormList({
 }: FormListProps): React.JSX.Element {
   const { session, viewStore } = useFormViewContext();
   const bottomClearance = Math.max(useBottomClearance(), spacing.lg);
-  const structureKeys = useSessionSelector(useShallow(state => getStructureKeys(state.formState)));
+  // One render behind, so that a hidden section is given its exit animation before it is removed.
+  const structureKeys = useDeferredValue(
+    useSessionSelector(useShallow(state => getStructureKeys(state.formState))),
+  );
+  useEffect(() => viewStore.setState({ listedKeys: structureKeys }), [structureKeys, viewStore]);
   const items = useMemo(
     () =>
       structureKeys.length === 0

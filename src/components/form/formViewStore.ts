@@ -29,6 +29,8 @@ export interface FormViewState {
   lastProblemKey: string | null;
   /** The table row whose card is open in the stacked layout. */
   expandedRowId: string | null;
+  /** The `getStructureKeys` that the list last rendered; null before its first render. */
+  listedKeys: string[] | null;
   activeSectionId: string | null;
   dialog: FormDialog | null;
 }
@@ -44,6 +46,7 @@ export function createFormViewStore(): FormViewStore {
     requestedAddress: null,
     lastProblemKey: null,
     expandedRowId: null,
+    listedKeys: null,
     activeSectionId: null,
     dialog: null,
   }));

@@ -12,6 +12,8 @@ interface GridRowProps {
   row: Pick<LayoutRow, 'columns'>;
   /** Returns the field's `RuledBox`. */
   renderField: (field: Field) => React.ReactNode;
+  /** The least height of a box per unit of its `layout.h`. */
+  unitHeight?: number;
 }
 
 function getColumnWidth(columnCount: number): { width: `${number}%` } {
@@ -19,7 +21,7 @@ function getColumnWidth(columnCount: number): { width: `${number}%` } {
 }
 
 /** Lays out one row of `getLayoutRows` on the 12-column grid. */
-export function GridRow({ row, renderField }: GridRowProps): React.JSX.Element {
+export function GridRow({ row, renderField, unitHeight = 0 }: GridRowProps): React.JSX.Element {
   const columnEnds = row.columns.map(({ x, w }) => x + w);
   return (
     <RuledRow>
@@ -30,7 +32,14 @@ export function GridRow({ row, renderField }: GridRowProps): React.JSX.Element {
             {gapWidth > 0 && <View style={[getColumnWidth(gapWidth), ruleStyles.right]} />}
             <View style={[getColumnWidth(w), x + w < GRID_COLUMN_COUNT && ruleStyles.right]}>
               {fields.map((field, fieldIndex) => (
-                <View key={field.id} style={[styles.field, fieldIndex > 0 && ruleStyles.top]}>
+                <View
+                  key={field.id}
+                  style={[
+                    styles.field,
+                    { minHeight: field.layout.h * unitHeight },
+                    fieldIndex > 0 && ruleStyles.top,
+                  ]}
+                >
                   {renderField(field)}
                 </View>
               ))}
