@@ -7,8 +7,9 @@ import {
   createNativeStackNavigator,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import { createContext, useContext } from 'react';
+import { createContext, Suspense, useContext } from 'react';
 import { RecoveryBoundary } from '../components/status/RecoveryBoundary';
+import { LoadingScreen } from '../screens/LoadingScreen';
 import { findScreen } from './screenRegistry';
 import type { ScreenDefinition, ScreenName } from './types';
 
@@ -43,13 +44,16 @@ function renderScreenLayout({
   navigation,
   children,
 }: NativeStackScreenProps<ParamListBase> & { children: React.ReactNode }): React.JSX.Element {
+  const screen = findScreen(route.name);
   return (
     <RecoveryBoundary onRecover={() => navigation.canGoBack() && navigation.goBack()}>
-      {findScreen(route.name)?.menuItem ? (
-        <MenuScreenLayout routeKey={route.key}>{children}</MenuScreenLayout>
-      ) : (
-        children
-      )}
+      <Suspense fallback={<LoadingScreen />}>
+        {screen?.menuItem ? (
+          <MenuScreenLayout routeKey={route.key}>{children}</MenuScreenLayout>
+        ) : (
+          children
+        )}
+      </Suspense>
     </RecoveryBoundary>
   );
 }

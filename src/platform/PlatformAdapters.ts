@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { AxiosAdapter } from 'axios';
 
 export type Unsubscribe = () => void;
@@ -78,7 +79,7 @@ export interface DatePicker {
   /** Dates are `YYYY-MM-DD`. Resolves with null when the user cancels. */
   pickDate(options: { title: string; initialDate: string | null }): Promise<string | null>;
   /** Mounted once at the root, for a picker that is a view. */
-  Host?: () => React.ReactNode;
+  Host?: () => ReactNode;
 }
 
 export interface DocumentFile {

@@ -1,11 +1,4 @@
-import { AssignJobScreen } from '../../screens/office/AssignJobScreen';
-import { BulkDispatchScreen } from '../../screens/office/BulkDispatchScreen';
-import { DispatchScreen } from '../../screens/office/DispatchScreen';
-import { LookupImportScreen } from '../../screens/office/LookupImportScreen';
-import { LookupListScreen } from '../../screens/office/LookupListScreen';
-import { LookupListsScreen } from '../../screens/office/LookupListsScreen';
-import { ReportScreen } from '../../screens/office/ReportScreen';
-import { ReportsScreen } from '../../screens/office/ReportsScreen';
+import { createLazyScreen } from '../createLazyScreen';
 import type { ScreenDefinition } from '../types';
 
 export type OfficeParams = {
@@ -28,7 +21,10 @@ export const officeScreens: ScreenDefinition[] = [
     name: 'Dispatch',
     title: 'Dispatch',
     path: 'dispatch',
-    component: DispatchScreen,
+    component: createLazyScreen(
+      () => import('../../screens/office/DispatchScreen'),
+      'DispatchScreen',
+    ),
     access: DISPATCH_ROLES,
     menuItem: { icon: 'assignment-ind', group: 'work', order: 30 },
   },
@@ -36,21 +32,30 @@ export const officeScreens: ScreenDefinition[] = [
     name: 'AssignJob',
     title: 'New job',
     path: 'dispatch/jobs/:formId',
-    component: AssignJobScreen,
+    component: createLazyScreen(
+      () => import('../../screens/office/AssignJobScreen'),
+      'AssignJobScreen',
+    ),
     access: DISPATCH_ROLES,
   },
   {
     name: 'BulkDispatch',
     title: 'Bulk dispatch',
     path: 'dispatch/bulk',
-    component: BulkDispatchScreen,
+    component: createLazyScreen(
+      () => import('../../screens/office/BulkDispatchScreen'),
+      'BulkDispatchScreen',
+    ),
     access: DISPATCH_ROLES,
   },
   {
     name: 'LookupLists',
     title: 'Lookup lists',
     path: 'lookup-lists',
-    component: LookupListsScreen,
+    component: createLazyScreen(
+      () => import('../../screens/office/LookupListsScreen'),
+      'LookupListsScreen',
+    ),
     access: DATA_ROLES,
     menuItem: { icon: 'list-alt', group: 'work', order: 50 },
   },
@@ -58,21 +63,30 @@ export const officeScreens: ScreenDefinition[] = [
     name: 'LookupImport',
     title: 'Import a list',
     path: 'lookup-lists/import',
-    component: LookupImportScreen,
+    component: createLazyScreen(
+      () => import('../../screens/office/LookupImportScreen'),
+      'LookupImportScreen',
+    ),
     access: DATA_ROLES,
   },
   {
     name: 'LookupList',
     title: 'Lookup list',
     path: 'lookup-lists/:listId',
-    component: LookupListScreen,
+    component: createLazyScreen(
+      () => import('../../screens/office/LookupListScreen'),
+      'LookupListScreen',
+    ),
     access: DATA_ROLES,
   },
   {
     name: 'Reports',
     title: 'Reports',
     path: 'reports',
-    component: ReportsScreen,
+    component: createLazyScreen(
+      () => import('../../screens/office/ReportsScreen'),
+      'ReportsScreen',
+    ),
     access: DATA_ROLES,
     menuItem: { icon: 'bar-chart', group: 'admin', order: 60 },
   },
@@ -80,7 +94,7 @@ export const officeScreens: ScreenDefinition[] = [
     name: 'Report',
     title: 'Report',
     path: 'reports/:templateId',
-    component: ReportScreen,
+    component: createLazyScreen(() => import('../../screens/office/ReportScreen'), 'ReportScreen'),
     access: DATA_ROLES,
   },
 ];

@@ -1,6 +1,4 @@
-import { OutputFormatEditorScreen } from '../../screens/admin/OutputFormatEditorScreen';
-import { OutputFormatsScreen } from '../../screens/admin/OutputFormatsScreen';
-import { StoredOutputScreen } from '../../screens/outputs/StoredOutputScreen';
+import { createLazyScreen } from '../createLazyScreen';
 import type { ScreenDefinition } from '../types';
 
 export type OutputsParams = {
@@ -16,7 +14,10 @@ export const outputsScreens: ScreenDefinition[] = [
     name: 'OutputFormats',
     title: 'Output formats',
     path: 'output-formats',
-    component: OutputFormatsScreen,
+    component: createLazyScreen(
+      () => import('../../screens/admin/OutputFormatsScreen'),
+      'OutputFormatsScreen',
+    ),
     access: ['admin'],
     menuItem: { icon: 'description', group: 'admin', order: 30 },
   },
@@ -24,7 +25,10 @@ export const outputsScreens: ScreenDefinition[] = [
     name: 'OutputFormatEditor',
     title: 'Output format',
     path: 'output-formats/edit',
-    component: OutputFormatEditorScreen,
+    component: createLazyScreen(
+      () => import('../../screens/admin/OutputFormatEditorScreen'),
+      'OutputFormatEditorScreen',
+    ),
     access: ['admin'],
     isFullScreen: true,
   },
@@ -32,7 +36,10 @@ export const outputsScreens: ScreenDefinition[] = [
     name: 'StoredOutput',
     title: 'Document',
     path: 'documents/:outputId',
-    component: StoredOutputScreen,
+    component: createLazyScreen(
+      () => import('../../screens/outputs/StoredOutputScreen'),
+      'StoredOutputScreen',
+    ),
     access: 'everyone',
   },
 ];

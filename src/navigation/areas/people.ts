@@ -1,8 +1,4 @@
-import { AcceptInvitationScreen } from '../../screens/account/AcceptInvitationScreen';
-import { ChangePasswordScreen } from '../../screens/account/ChangePasswordScreen';
-import { ForgotPasswordScreen } from '../../screens/account/ForgotPasswordScreen';
-import { OrganisationScreen } from '../../screens/admin/OrganisationScreen';
-import { UsersScreen } from '../../screens/admin/UsersScreen';
+import { createLazyScreen } from '../createLazyScreen';
 import type { ScreenDefinition } from '../types';
 
 export type PeopleParams = {
@@ -19,28 +15,37 @@ export const peopleScreens: ScreenDefinition[] = [
     name: 'ForgotPassword',
     title: 'Forgot password',
     path: 'forgot-password',
-    component: ForgotPasswordScreen,
+    component: createLazyScreen(
+      () => import('../../screens/account/ForgotPasswordScreen'),
+      'ForgotPasswordScreen',
+    ),
     access: 'signedOut',
   },
   {
     name: 'AcceptInvitation',
     title: 'Choose your password',
     path: 'set-password',
-    component: AcceptInvitationScreen,
+    component: createLazyScreen(
+      () => import('../../screens/account/AcceptInvitationScreen'),
+      'AcceptInvitationScreen',
+    ),
     access: 'signedOut',
   },
   {
     name: 'ChangePassword',
     title: 'Change password',
     path: 'change-password',
-    component: ChangePasswordScreen,
+    component: createLazyScreen(
+      () => import('../../screens/account/ChangePasswordScreen'),
+      'ChangePasswordScreen',
+    ),
     access: 'everyone',
   },
   {
     name: 'Users',
     title: 'Users',
     path: 'users',
-    component: UsersScreen,
+    component: createLazyScreen(() => import('../../screens/admin/UsersScreen'), 'UsersScreen'),
     access: ['admin'],
     menuItem: { icon: 'group', group: 'admin', order: 50 },
   },
@@ -48,7 +53,10 @@ export const peopleScreens: ScreenDefinition[] = [
     name: 'Organisation',
     title: 'Organisation',
     path: 'organisation',
-    component: OrganisationScreen,
+    component: createLazyScreen(
+      () => import('../../screens/admin/OrganisationScreen'),
+      'OrganisationScreen',
+    ),
     access: ['admin'],
     menuItem: { icon: 'business', group: 'admin', order: 70 },
   },

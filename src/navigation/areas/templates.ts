@@ -1,6 +1,4 @@
-import { NewTemplateScreen } from '../../screens/admin/NewTemplateScreen';
-import { TemplateBuilderScreen } from '../../screens/admin/TemplateBuilderScreen';
-import { TemplatesScreen } from '../../screens/admin/TemplatesScreen';
+import { createLazyScreen } from '../createLazyScreen';
 import type { ScreenDefinition } from '../types';
 
 export type TemplatesParams = {
@@ -14,7 +12,10 @@ export const templatesScreens: ScreenDefinition[] = [
     name: 'Templates',
     title: 'Templates',
     path: 'templates',
-    component: TemplatesScreen,
+    component: createLazyScreen(
+      () => import('../../screens/admin/TemplatesScreen'),
+      'TemplatesScreen',
+    ),
     access: ['admin'],
     menuItem: { icon: 'dashboard-customize', group: 'admin', order: 10 },
   },
@@ -22,14 +23,20 @@ export const templatesScreens: ScreenDefinition[] = [
     name: 'NewTemplate',
     title: 'New template',
     path: 'new-template',
-    component: NewTemplateScreen,
+    component: createLazyScreen(
+      () => import('../../screens/admin/NewTemplateScreen'),
+      'NewTemplateScreen',
+    ),
     access: ['admin'],
   },
   {
     name: 'TemplateBuilder',
     title: 'Template builder',
     path: 'templates/:templateId',
-    component: TemplateBuilderScreen,
+    component: createLazyScreen(
+      () => import('../../screens/admin/TemplateBuilderScreen'),
+      'TemplateBuilderScreen',
+    ),
     access: ['admin'],
     isFullScreen: true,
   },

@@ -1,15 +1,11 @@
 import { useApprovalCount } from '../../hooks/workflow/useApprovals';
 import { useNotifiedAlertCount } from '../../hooks/workflow/useDeliveries';
-import { DeliveryScreen } from '../../screens/admin/DeliveryScreen';
 import {
   DeliveryTargetScreen,
   NewDeliveryTargetScreen,
 } from '../../screens/admin/DeliveryTargetScreen';
-import { WorkflowBuilderScreen } from '../../screens/admin/WorkflowBuilderScreen';
-import { WorkflowsScreen } from '../../screens/admin/WorkflowsScreen';
-import { ApprovalScreen } from '../../screens/approvals/ApprovalScreen';
-import { ApprovalsScreen } from '../../screens/approvals/ApprovalsScreen';
 import type { TargetKind } from '../../utils/workflow/targetKinds';
+import { createLazyScreen } from '../createLazyScreen';
 import type { ScreenDefinition } from '../types';
 
 export type WorkflowParams = {
@@ -27,7 +23,10 @@ export const workflowScreens: ScreenDefinition[] = [
     name: 'Approvals',
     title: 'Approvals',
     path: 'approvals',
-    component: ApprovalsScreen,
+    component: createLazyScreen(
+      () => import('../../screens/approvals/ApprovalsScreen'),
+      'ApprovalsScreen',
+    ),
     access: ['manager'],
     menuItem: { icon: 'fact-check', group: 'work', order: 20, useBadgeCount: useApprovalCount },
   },
@@ -35,14 +34,20 @@ export const workflowScreens: ScreenDefinition[] = [
     name: 'Approval',
     title: 'Approval',
     path: 'approvals/:approvalId',
-    component: ApprovalScreen,
+    component: createLazyScreen(
+      () => import('../../screens/approvals/ApprovalScreen'),
+      'ApprovalScreen',
+    ),
     access: ['manager'],
   },
   {
     name: 'Workflows',
     title: 'Workflows',
     path: 'workflows',
-    component: WorkflowsScreen,
+    component: createLazyScreen(
+      () => import('../../screens/admin/WorkflowsScreen'),
+      'WorkflowsScreen',
+    ),
     access: ['admin'],
     menuItem: { icon: 'alt-route', group: 'admin', order: 20 },
   },
@@ -50,14 +55,20 @@ export const workflowScreens: ScreenDefinition[] = [
     name: 'WorkflowBuilder',
     title: 'Workflow',
     path: 'workflows/:templateId',
-    component: WorkflowBuilderScreen,
+    component: createLazyScreen(
+      () => import('../../screens/admin/WorkflowBuilderScreen'),
+      'WorkflowBuilderScreen',
+    ),
     access: ['admin'],
   },
   {
     name: 'Delivery',
     title: 'Delivery',
     path: 'delivery',
-    component: DeliveryScreen,
+    component: createLazyScreen(
+      () => import('../../screens/admin/DeliveryScreen'),
+      'DeliveryScreen',
+    ),
     access: ['admin'],
     menuItem: { icon: 'send', group: 'admin', order: 40, useBadgeCount: useNotifiedAlertCount },
   },
