@@ -1,9 +1,5 @@
 import { useApprovalCount } from '../../hooks/workflow/useApprovals';
 import { useNotifiedAlertCount } from '../../hooks/workflow/useDeliveries';
-import {
-  DeliveryTargetScreen,
-  NewDeliveryTargetScreen,
-} from '../../screens/admin/DeliveryTargetScreen';
 import type { TargetKind } from '../../utils/workflow/targetKinds';
 import { createLazyScreen } from '../createLazyScreen';
 import type { ScreenDefinition } from '../types';
@@ -76,14 +72,20 @@ export const workflowScreens: ScreenDefinition[] = [
     name: 'DeliveryTarget',
     title: 'Delivery target',
     path: 'delivery/targets/:targetId',
-    component: DeliveryTargetScreen,
+    component: createLazyScreen(
+      () => import('../../screens/admin/DeliveryTargetScreen'),
+      'DeliveryTargetScreen',
+    ),
     access: ['admin'],
   },
   {
     name: 'NewDeliveryTarget',
     title: 'New delivery target',
     path: 'delivery/new/:kind',
-    component: NewDeliveryTargetScreen,
+    component: createLazyScreen(
+      () => import('../../screens/admin/DeliveryTargetScreen'),
+      'NewDeliveryTargetScreen',
+    ),
     access: ['admin'],
   },
 ];
