@@ -113,7 +113,7 @@ test('drags a new field from the palette', async ({ page, builder, organisation,
 test('drags a section above another', async ({ builder, templateId: _ }) => {
   await builder.dragTo(builder.getSection(2), builder.getSection(1), [0.5, 0.2]);
 
-  await expect(builder.getSection(1)).toHaveAccessibleName('Section 1, Travel');
+  await expect(builder.getSection(1)).toHaveAccessibleName('1 Travel');
 });
 
 test('resizes a field by its edge', async ({ page, builder, organisation, templateId }) => {
@@ -169,12 +169,12 @@ test('names what uses a field before deleting it, and undoes the deletion', asyn
   await app.pressButton('Delete Rate');
   await expect(page.getByText('The formula of “Total”')).toBeVisible();
   await app.pressButton('Delete');
-  await expect(builder.getField('Total')).toHaveAccessibleName(/has a problem/);
+  await expect(builder.getField('Total')).toHaveAccessibleName(/Has a problem/);
 
   await app.pressButton('Undo');
 
   await expect(builder.getField('Rate')).toBeVisible();
-  await expect(builder.getField('Total')).toHaveAccessibleName('Total, Calculated');
+  await expect(builder.getField('Total')).toHaveAccessibleName('Total Calculated');
 });
 
 test('lists a circular reference on publishing and jumps to it', async ({

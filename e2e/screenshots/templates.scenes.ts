@@ -49,7 +49,7 @@ scene('blank template', async ({ app, page, organisation, capture }) => {
 scene('template builder', async ({ app, page, demo, capture }) => {
   const builder = new BuilderDriver(app);
   await app.signIn(demo.users.admin, `templates/${demo.templates.serviceReport.id}`);
-  await expect(builder.getField('Customer')).toBeVisible();
+  await expect(builder.getField('Customer').first()).toBeVisible();
   await capture('builder');
   await app.pressButton('Try it');
   await capture('builder-trial');
@@ -67,18 +67,22 @@ scene('template builder', async ({ app, page, demo, capture }) => {
   await builder.getField('Phone').click();
   await app.pressButton('Position and size');
   await capture('builder-position');
-  await builder.startDrag(builder.getField('Phone'), builder.getField('Customer'), [0.8, 0.5]);
+  await builder.startDrag(
+    builder.getField('Phone'),
+    builder.getField('Customer').first(),
+    [0.8, 0.5],
+  );
   await capture('builder-drag');
 });
 
 scene('lookup and follow-up settings', async ({ app, page, demo, capture }) => {
   const builder = new BuilderDriver(app);
   await app.signIn(demo.users.admin, `templates/${demo.templates.contractVisit.id}`);
-  await builder.getField('Customer').click();
+  await builder.getField('Customer').first().click();
   await expect(page.getByRole('button', { name: /^Column to show/ })).toBeVisible();
   await capture('builder-lookup');
   await app.pressButton('Form settings');
-  await app.pressButton('Follow-up form');
+  await app.pressButton(/^Follow-up form/);
   await page.getByRole('button', { name: 'Copy a field' }).scrollIntoViewIfNeeded();
   await capture('builder-follow-up');
 });

@@ -13,10 +13,12 @@ export async function getBox(locator: Locator): Promise<DOMRect> {
 /** Uses the Templates list and the template builder at tablet or desktop size. */
 export class BuilderDriver {
   readonly page: Page;
+  readonly sheet: Locator;
   readonly inspector: Locator;
 
   constructor(readonly app: AppDriver) {
     this.page = app.page;
+    this.sheet = app.page.getByRole('region', { name: 'Sheet' });
     this.inspector = app.page.getByRole('region', { name: 'Settings' });
   }
 
@@ -30,11 +32,11 @@ export class BuilderDriver {
   }
 
   getField(label: string): Locator {
-    return this.page.getByRole('button', { name: new RegExp(`^${label}, `) });
+    return this.sheet.getByRole('button', { name: new RegExp(`^${label}[ ,]`) });
   }
 
   getSection(number: number): Locator {
-    return this.page.getByRole('button', { name: new RegExp(`^Section ${number}, `) });
+    return this.sheet.getByRole('button', { name: new RegExp(`^${number} `) });
   }
 
   async enterSetting(label: string, text: string): Promise<void> {

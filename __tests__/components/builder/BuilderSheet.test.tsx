@@ -48,7 +48,7 @@ test.each(FIELD_TYPES)('labels a new %s field through its settings', type => {
 
 test('moves a field with the buttons', () => {
   const store = renderBuilder();
-  pressButton(/^hours, /);
+  pressButton('hours');
   pressButton('Position and size');
 
   pressButton('Move right');
@@ -58,10 +58,10 @@ test('moves a field with the buttons', () => {
 
 test('shows the lock that a locked formula implies', () => {
   renderBuilder();
-  pressButton(/^total, /);
+  pressButton('total');
   fireEvent.press(screen.getByRole('switch', { name: 'Lock after the customer signs' }));
 
-  pressButton(/^hours, /);
+  pressButton('hours');
 
   expect(screen.getByRole('switch', { name: 'Lock after the customer signs' })).toBeChecked();
 });

@@ -20,12 +20,7 @@ export function Disclosure({
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   return (
     <View style={styles.group}>
-      <Touchable
-        aria-label={title}
-        aria-expanded={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
-        style={styles.header}
-      >
+      <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.header}>
         <View style={styles.titles}>
           <AppText variant="bodyStrong">{title}</AppText>
           {!isOpen && Boolean(summary) && (

@@ -70,7 +70,13 @@ export function BuilderSheet({ subtitle }: { subtitle: string }): React.JSX.Elem
   useEffect(mountSelectedSection, [mountSelectedSection, selectionKey]);
 
   return (
-    <View ref={setViewport} collapsable={false} style={styles.viewport}>
+    <View
+      role="region"
+      aria-label="Sheet"
+      ref={setViewport}
+      collapsable={false}
+      style={styles.viewport}
+    >
       <FlatList
         ref={listRef}
         data={sections}

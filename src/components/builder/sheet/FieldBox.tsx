@@ -9,7 +9,7 @@ import { getInputName, type Selection } from '../../../utils/templateEdits/selec
 import { AppText } from '../../base';
 import { BoxLabel, RuledBox } from '../../sheet/RuledBox';
 import { useBuilder } from '../BuilderContext';
-import { describeInputType } from '../describeField';
+
 import { Draggable } from '../drag/Draggable';
 import { FieldPreview } from './FieldPreview';
 import { ResizeFrame } from './ResizeFrame';
@@ -40,7 +40,7 @@ export const FieldBox = memo(function FieldBoxContent({
   return (
     <View ref={viewRef} collapsable={false} style={styles.fill}>
       <Draggable
-        aria-label={`${label}, ${describeInputType(field)}${hasProblem ? ', has a problem' : ''}`}
+        accessibilityHint="Opens the settings of this field"
         isGrabbed={isSelected}
         item={{
           kind: 'field',

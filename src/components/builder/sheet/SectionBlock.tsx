@@ -37,7 +37,7 @@ function SectionBand({ section, index }: SectionBlockProps): React.JSX.Element {
   return (
     <Draggable
       ref={viewRef}
-      aria-label={`Section ${index + 1}, ${title}`}
+      accessibilityHint="Opens the settings of this section"
       isGrabbed={isSelected}
       item={{
         kind: 'section',
