@@ -1,11 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { startSmtpSink } from '../../dev/smtpSink/startSmtpSink';
 import { describeBackend } from '../../dev/stack/backend';
 import { createCleanupStack, type CleanupStack } from '../../dev/stack/cleanupStack';
-import { createDatabase, dropDatabase, findPostgres } from '../../dev/stack/database';
 import { startBundledPreview } from '../../dev/stack/previewServer';
 import {
   assertServerPackagesInstalled,
@@ -14,26 +9,13 @@ import {
   stopProcess,
   waitForServer,
 } from '../../dev/stack/serverProcess';
+import { createTemporaryResources, findFreePort } from '../../dev/stack/temporaryResources';
 
 async function startStack({ addCleanup }: CleanupStack): Promise<void> {
   assertServerPackagesInstalled();
-  const postgresUrl = await findPostgres();
-  const databaseName = `triplicate_e2e_${randomUUID().slice(0, 8)}`;
-  const databaseUrl = await createDatabase(postgresUrl, databaseName);
-  addCleanup(() => dropDatabase(postgresUrl, databaseName));
+  const { databaseUrl, directory, sink } = await createTemporaryResources({ addCleanup }, 'e2e');
 
-  const directory = await mkdtemp(path.join(tmpdir(), 'triplicate-e2e-'));
-  addCleanup(() => rm(directory, { recursive: true, force: true }));
-
-  const { default: getPort } = await import('get-port');
-  const sink = await startSmtpSink({
-    smtpPort: await getPort(),
-    mailboxPort: await getPort(),
-    dataDirectory: path.join(directory, 'mail'),
-  });
-  addCleanup(sink.close);
-
-  const ports = { apiPort: await getPort(), previewPort: await getPort() };
+  const ports = { apiPort: await findFreePort(), previewPort: await findFreePort() };
   const backend = describeBackend({ ...sink, ...ports, databaseUrl, host: '127.0.0.1' });
   await buildServer();
   const server = spawnServer(backend.environment);
