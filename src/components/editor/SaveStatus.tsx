@@ -19,8 +19,8 @@ export function SaveStatus({ summary }: { summary: FormSummary }): React.JSX.Ele
   const hasSaveFailed = useSyncStatus(status => status.hasSaveFailed);
   const isOffline = useSyncStatus(status => status.isOffline);
   const location = summary.isUnsynced ? 'on this device' : 'to your account';
-  const phoneText = isOffline ? 'Saved offline' : 'Saved';
-  const savedText = isPhone ? phoneText : `Saved ${location}`;
+  const onlineText = isPhone ? 'Saved' : `Saved ${location}`;
+  const savedText = isOffline ? 'Saved offline' : onlineText;
   const savedIcon = isOffline ? 'cloud-off' : 'check-circle';
   const savedColor = isOffline ? colors.warning : colors.success;
   return (
@@ -33,7 +33,6 @@ export function SaveStatus({ summary }: { summary: FormSummary }): React.JSX.Ele
       <AppText variant="caption" color="muted" numberOfLines={2} style={styles.text}>
         {joinDetails(
           hasSaveFailed ? 'Not saved' : savedText,
-          !isPhone && isOffline && 'Offline',
           isPhone ? describeProgress(summary.progress) : summary.title && summary.templateName,
         )}
       </AppText>
