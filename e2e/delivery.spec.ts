@@ -65,3 +65,23 @@ test('names the route that keeps a target from being deleted', async ({
 
   await expect(page.getByRole('dialog')).toContainText('Site visit · All forms');
 });
+
+test('removes a stored Authorization header', async ({ app, page, organisation }) => {
+  const { api } = organisation.users.admin;
+  await api.post('/delivery-targets', {
+    body: {
+      name: 'Job system',
+      config: { kind: 'webhook', url: 'https://jobs.example.test/forms' },
+      secrets: { signingSecret: 'a-signing-secret-for-tests', authorization: 'Bearer key' },
+    },
+  });
+  await app.signIn(organisation.users.admin, 'delivery');
+
+  await app.pressButton(/^Job system/);
+  await page.getByRole('checkbox', { name: 'Remove the saved Authorization header' }).click();
+  await app.pressButton('Save');
+
+  await expect(page.getByText('Target saved')).toBeVisible();
+  const { items } = await api.get('/delivery-targets');
+  expect(items[0].storedSecretNames).toEqual(['signingSecret']);
+});

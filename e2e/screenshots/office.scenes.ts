@@ -127,7 +127,7 @@ scene('lookup lists', async ({ app, page, demo, capture }) => {
   await app.pressButton('Delete');
   await expect(page.getByText('It is used by')).toBeVisible();
   await capture('lookup-list-in-use');
-  await app.pressButton('Cancel');
+  await app.pressButton('OK');
 
   await app.pressButton(/^Parts/);
   await expect(page.getByRole('table')).toBeVisible();

@@ -46,7 +46,7 @@ scene('blank template', async ({ app, page, organisation, capture }) => {
   await capture('builder-offline');
 });
 
-scene('template builder', async ({ app, page, demo, capture }) => {
+scene('template builder', async ({ app, demo, capture }) => {
   const builder = new BuilderDriver(app);
   await app.signIn(demo.users.admin, `templates/${demo.templates.serviceReport.id}`);
   await expect(builder.getField('Customer').first()).toBeVisible();

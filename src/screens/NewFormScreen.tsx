@@ -4,6 +4,7 @@ import {
   EmptyState,
   IconTile,
   ListCard,
+  NoMatches,
   Screen,
   ScreenList,
   SearchField,
@@ -31,7 +32,7 @@ export function NewFormScreen({ navigation }: ScreenProps<'NewForm'>): React.JSX
 
   function renderEmptyList(): React.JSX.Element {
     if (templates.length > 0) {
-      return <EmptyState icon="search-off" title="No templates match" message="Try other words." />;
+      return <NoMatches subject="templates" onClear={() => setQuery('')} />;
     }
     return (
       <EmptyState

@@ -9,4 +9,5 @@ export const styles = StyleSheet.create({
     marginHorizontal: -spacing.xs,
     marginTop: -spacing.xs,
   },
+  serverLink: { alignSelf: 'center', marginTop: -spacing.lg },
 });

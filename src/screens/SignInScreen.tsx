@@ -94,15 +94,20 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): React.JSX.E
           variant="link"
           onPress={() => navigation.navigate('ForgotPassword')}
         />
-        {serverAddress.isEditable && !isServerShown && (
-          <Button label="Change server" variant="link" onPress={() => setIsServerShown(true)} />
-        )}
         <Button
           label="I have an invitation"
           variant="link"
           onPress={() => navigation.navigate('AcceptInvitation')}
         />
       </View>
+      {serverAddress.isEditable && !isServerShown && (
+        <Button
+          label="Change server"
+          variant="link"
+          onPress={() => setIsServerShown(true)}
+          style={styles.serverLink}
+        />
+      )}
     </WelcomeLayout>
   );
 }

@@ -6,5 +6,4 @@ export const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
-  footerButton: { flex: 1 },
 });

@@ -57,7 +57,6 @@ export function SubmittedFormScreen({
       icon="post-add"
       isLoading={createFollowUp.isPending}
       onPress={createFollowUp.mutate}
-      style={isPhone && styles.footerButton}
     />
   );
 
@@ -75,6 +74,7 @@ export function SubmittedFormScreen({
       onBack={navigation.goBack}
       actions={!isPhone && followUpButton}
       footer={isPhone && followUpButton}
+      isFooterStretched
       banner={<OfflineBanner message="Documents need a connection." />}
     >
       <QueryView query={formView} errorTexts={ERROR_TEXTS}>

@@ -16,7 +16,7 @@ export function describeLastSync({ status, lastSyncAt }: Schemas['ManagedUser'])
   if (lastSyncAt) {
     return `Last synced ${formatRelativeDateTime(lastSyncAt)}`;
   }
-  return status === 'invited' ? 'Has not joined yet' : 'Has never synced';
+  return status === 'invited' ? 'Has not joined yet' : 'Never synced';
 }
 
 /** Returns, for example, "2 routes and 1 waiting approval"; empty without approval duties. */

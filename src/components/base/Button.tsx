@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, sizes, spacing, type ColorName } from '../../config/theme';
 import { AppText } from './AppText';
@@ -13,6 +14,9 @@ const VARIANTS = {
   dangerOutline: { text: 'danger', background: 'surface', border: 'dangerBorder' },
   link: { text: 'primary', background: 'transparent', border: 'transparent' },
 } as const satisfies Record<string, Record<'text' | 'background' | 'border', ColorName>>;
+
+/** True inside a row whose buttons share its width. */
+export const ButtonStretchContext = createContext(false);
 
 export type ButtonVariant = keyof typeof VARIANTS;
 
@@ -44,6 +48,7 @@ export function Button({
   style,
 }: ButtonProps): React.JSX.Element {
   const { text, background, border } = VARIANTS[variant];
+  const isStretched = useContext(ButtonStretchContext);
   return (
     <Touchable
       aria-label={ariaLabel}
@@ -53,6 +58,7 @@ export function Button({
       style={[
         styles.button,
         variant === 'link' && styles.link,
+        isStretched && styles.stretched,
         { backgroundColor: colors[background], borderColor: colors[border] },
         style,
       ]}
@@ -69,6 +75,8 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: 72,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
@@ -79,6 +87,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     borderWidth: 1,
   },
-  link: { paddingHorizontal: spacing.xs },
+  link: { minWidth: sizes.minTouchTarget, paddingHorizontal: spacing.xs },
+  stretched: { flexGrow: 1 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

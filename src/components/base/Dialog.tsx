@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../config/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { AppText } from './AppText';
+import { ButtonStretchContext } from './Button';
 import { IconButton } from './IconButton';
 
 export interface DialogProps {
@@ -88,7 +89,11 @@ export function Dialog({
             ) : (
               <View style={[styles.body, styles.fixedBody]}>{content}</View>
             )}
-            {Boolean(actions) && <View style={styles.actions}>{actions}</View>}
+            {Boolean(actions) && (
+              <View style={styles.actions}>
+                <ButtonStretchContext value={isPhone}>{actions}</ButtonStretchContext>
+              </View>
+            )}
           </View>
         </View>
       </KeyboardAvoidingView>

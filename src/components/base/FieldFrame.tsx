@@ -60,5 +60,6 @@ export const inputBoxStyles = StyleSheet.create({
   },
   focused: { borderColor: colors.focus, boxShadow: `0px 0px 0px 1px ${colors.focus}` },
   invalid: { borderColor: colors.danger },
+  focusedInvalid: { boxShadow: `0px 0px 0px 1px ${colors.danger}` },
   readOnly: { backgroundColor: colors.surfaceMuted },
 });

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../config/theme';
 import { useLayout } from '../../hooks/useLayout';
-import { Button, type ButtonProps } from './Button';
+import { Button, ButtonStretchContext, type ButtonProps } from './Button';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from './FloatingButton';
 import { IconButton } from './IconButton';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -25,6 +25,8 @@ interface ScreenProps extends Omit<ScreenHeaderProps, 'leading'> {
   banner?: React.ReactNode;
   /** Buttons in a bar that stays at the bottom, above the keyboard. */
   footer?: React.ReactNode;
+  /** On a phone, the footer's buttons share its width. */
+  isFooterStretched?: boolean;
 }
 
 /** The frame of every screen: header, safe areas and keyboard avoidance. It does not scroll. */
@@ -33,6 +35,7 @@ export function Screen({
   primaryAction,
   banner,
   footer,
+  isFooterStretched = false,
   actions,
   children,
   ...headerProps
@@ -87,7 +90,7 @@ export function Screen({
             { paddingHorizontal: gutter, paddingBottom: insets.bottom + spacing.md },
           ]}
         >
-          {footer}
+          <ButtonStretchContext value={isPhone && isFooterStretched}>{footer}</ButtonStretchContext>
         </View>
       )}
     </KeyboardAvoidingView>

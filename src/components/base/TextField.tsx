@@ -33,6 +33,7 @@ export function TextField({
           inputBoxStyles.box,
           isFocused && inputBoxStyles.focused,
           Boolean(error) && inputBoxStyles.invalid,
+          isFocused && Boolean(error) && inputBoxStyles.focusedInvalid,
           inputProps.readOnly && inputBoxStyles.readOnly,
           Boolean(accessory) && styles.boxWithAccessory,
         ]}

@@ -5,7 +5,15 @@ import {
   type TargetFormValues,
 } from '../../utils/workflow/targetForm';
 import type { Target } from '../../utils/workflow/targetKinds';
-import { Banner, Card, ControlledTextField, IconButton, SelectField, type Option } from '../base';
+import {
+  Banner,
+  Card,
+  Checkbox,
+  ControlledTextField,
+  IconButton,
+  SelectField,
+  type Option,
+} from '../base';
 
 interface ServerTargetFieldsProps {
   control: Control<TargetFormValues>;
@@ -111,6 +119,8 @@ export function WebhookTargetFields({
   storedSecretNames,
 }: ServerTargetFieldsProps): React.JSX.Element {
   const { field: signingSecret } = useController({ control, name: 'signingSecret' });
+  const { field: removal } = useController({ control, name: 'isAuthorizationRemoved' });
+  const hasAuthorization = storedSecretNames.includes('authorization');
   const getPlaceholder = (name: Target['storedSecretNames'][number]): string | undefined =>
     storedSecretNames.includes(name) ? STORED_SECRET_PLACEHOLDER : undefined;
   return (
@@ -139,15 +149,28 @@ export function WebhookTargetFields({
         }
         {...VERBATIM_INPUT}
       />
-      <ControlledTextField
-        control={control}
-        name="authorization"
-        label="Authorization header (optional)"
-        hint="Only if the service asks for one, such as “Bearer” followed by its key."
-        placeholder={getPlaceholder('authorization')}
-        isPassword
-        autoComplete="new-password"
-      />
+      {!removal.value && (
+        <ControlledTextField
+          control={control}
+          name="authorization"
+          label="Authorization header (optional)"
+          hint={
+            hasAuthorization
+              ? 'Enter it again if you change the server in the web address.'
+              : 'Only if the service asks for one, such as “Bearer” followed by its key.'
+          }
+          placeholder={getPlaceholder('authorization')}
+          isPassword
+          autoComplete="new-password"
+        />
+      )}
+      {(hasAuthorization || removal.value) && (
+        <Checkbox
+          label="Remove the saved Authorization header"
+          value={removal.value}
+          onChange={removal.onChange}
+        />
+      )}
     </Card>
   );
 }

@@ -44,7 +44,7 @@ export function FilterBar({
             onPress={() => setIsExpanded(!isExpanded)}
           />
         ) : (
-          pickers
+          <View style={[styles.row, styles.tabletPickers]}>{pickers}</View>
         )}
       </View>
       {isPhone && isExpanded && <View style={styles.row}>{pickers}</View>}
@@ -58,7 +58,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   search: { flexGrow: 6, flexBasis: 160 },
   tabletSearch: { flexBasis: 300 },
+  // As a group, the pickers move under the search together when they do not fit beside it.
+  tabletPickers: { flexGrow: 1, flexShrink: 1 },
 });
 
 /** The style of each picker in a FilterBar. */
-export const filterPickerStyle = { flexGrow: 1, flexBasis: 156 };
+export const filterPickerStyle = { flexGrow: 1, flexBasis: 156, minWidth: 156 };

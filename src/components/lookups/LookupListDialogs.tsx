@@ -5,7 +5,7 @@ import {
 } from '../../hooks/office/useLookupListActions';
 import type { Schemas } from '../../services/api/apiTypes';
 import { describeError } from '../../utils/describeError';
-import { AppText, Banner, ConfirmDialog, QueryView, showToast } from '../base';
+import { AppText, Button, ConfirmDialog, Dialog, QueryView, showToast } from '../base';
 import { NameDialog } from '../spreadsheets/NameDialog';
 
 interface LookupListDialogProps {
@@ -47,33 +47,35 @@ export function DeleteLookupListDialog({
     onClose();
   }
 
+  if (usages.data && usages.data.length > 0) {
+    const templateNames = usages.data.map(usage => usage.templateName).join(', ');
+    return (
+      <Dialog
+        title={`${list.name} is in use`}
+        message={`It is used by ${templateNames}. It can be deleted once no template or open form searches it.`}
+        onClose={onClose}
+        actions={<Button label="OK" onPress={onClose} />}
+      />
+    );
+  }
+
   return (
     <ConfirmDialog
       title={`Delete “${list.name}”?`}
       confirmLabel="Delete"
       isDestructive
-      isConfirmDisabled={usages.data?.length !== 0}
+      isConfirmDisabled={!usages.data}
       isLoading={deletion.isPending}
       error={deletion.error && describeError(deletion.error, ERROR_TEXTS)}
       onConfirm={() => deletion.mutate(undefined, { onSuccess: finishDeletion })}
       onClose={onClose}
     >
       <QueryView query={usages} isInline>
-        {templates =>
-          templates.length === 0 ? (
-            <AppText color="label">
-              No template uses it. Forms keep the values that were copied from it.
-            </AppText>
-          ) : (
-            <Banner
-              isInline
-              tone="warning"
-              icon="link"
-              title={`It is used by ${templates.map(usage => usage.templateName).join(', ')}.`}
-              message="It can be deleted once no template or open form searches it."
-            />
-          )
-        }
+        {() => (
+          <AppText color="label">
+            No template uses it. Forms keep the values that were copied from it.
+          </AppText>
+        )}
       </QueryView>
     </ConfirmDialog>
   );

@@ -37,9 +37,12 @@ export function ReportResults({
       />
     );
   }
-  const currencyTotals = columns.flatMap(({ key, label, isCurrency }, index) => {
+  // Of a table's money columns only the last is a headline: a sum of unit prices means nothing.
+  const amountColumn = columns.filter(column => column.isCurrency && column.tableFieldId).at(-1);
+  const currencyTotals = columns.flatMap(({ key, label, isCurrency, tableFieldId }, index) => {
     const value = totals[index];
-    return isCurrency && value !== null ? [{ key, label, value }] : [];
+    const isHeadline = tableFieldId ? key === amountColumn?.key : isCurrency;
+    return isHeadline && value !== null ? [{ key, label, value }] : [];
   });
   return (
     <>

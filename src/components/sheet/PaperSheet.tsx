@@ -1,17 +1,9 @@
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, spacing } from '../../config/theme';
 import { AppText } from '../base';
 
 export const SHEET_PADDING = 28;
 export const SECTION_GAP = 14;
-
-/** The white page that holds a form's sections. */
-export function PaperSheet({
-  style,
-  children,
-}: React.PropsWithChildren<{ style?: StyleProp<ViewStyle> }>): React.JSX.Element {
-  return <View style={[sheetStyles.sheet, style]}>{children}</View>;
-}
 
 interface SheetTitleProps {
   title: string;
@@ -46,7 +38,7 @@ export function SheetTitle({ title, subtitle, workOrder }: SheetTitleProps): Rea
   );
 }
 
-/** For a virtualised list, whose content container is the sheet. */
+/** The white page that holds a form's sections. */
 export const sheetStyles = StyleSheet.create({
   sheet: {
     paddingHorizontal: SHEET_PADDING,

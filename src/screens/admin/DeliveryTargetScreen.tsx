@@ -81,6 +81,7 @@ function TargetForm({ kind, initialTarget, templateId }: TargetFormProps): React
           )}
         </>
       }
+      isFooterStretched
       footer={
         <>
           <Button

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import {
   EmptyState,
+  NoMatches,
   PillGroup,
   QueryView,
   Screen,
@@ -34,6 +35,11 @@ export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>): React
     icon: 'add',
     onPress: () => navigation.navigate('NewTemplate'),
   };
+
+  function clearFilters(): void {
+    setQuery('');
+    setStatus('all');
+  }
 
   function renderList(templates: TemplateListItem[]): React.JSX.Element {
     if (templates.length === 0) {
@@ -80,13 +86,7 @@ export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>): React
             />
           </View>
         }
-        ListEmptyComponent={
-          <EmptyState
-            icon="search-off"
-            title="No templates match"
-            message="Try other words or another status."
-          />
-        }
+        ListEmptyComponent={<NoMatches subject="templates" onClear={clearFilters} />}
       />
     );
   }

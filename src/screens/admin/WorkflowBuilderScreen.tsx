@@ -81,6 +81,7 @@ function WorkflowBuilder({ workflow, reloadWorkflow }: WorkflowBuilderProps): Re
       onBack={navigation.goBack}
       actions={!isPhone && buttons}
       footer={isPhone && buttons}
+      isFooterStretched
       banner={
         <>
           <OfflineBanner message="Saving needs a connection." />

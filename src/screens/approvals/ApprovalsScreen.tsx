@@ -33,7 +33,7 @@ export function ApprovalsScreen({ navigation }: ScreenProps<'Approvals'>): React
   function renderList(approvals: ApprovalSummary[]): React.JSX.Element {
     return (
       <ScreenList
-        {...(!isPhone && { contentContainerStyle: styles.sideListContent })}
+        {...(!isPhone && selectedId !== null && { contentContainerStyle: styles.sideListContent })}
         data={approvals}
         keyExtractor={approval => approval.id}
         renderItem={({ item }) => (

@@ -6,4 +6,5 @@ export const styles = StyleSheet.create({
   selectAll: { alignSelf: 'flex-start', marginLeft: 17, marginBottom: -spacing.sm },
   selection: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   selectionActions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: spacing.sm },
+  phoneSelectionActions: { width: '100%' },
 });

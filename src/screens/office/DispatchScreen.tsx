@@ -154,7 +154,7 @@ export function DispatchScreen({ navigation }: ScreenProps<'Dispatch'>): React.J
           <IconButton icon="close" label="Clear selection" onPress={() => setSelectedIds([])} />
           <AppText variant="cardTitle" role="status">{`${selectedForms.length} selected`}</AppText>
         </View>
-        <View style={styles.selectionActions}>
+        <View style={[styles.selectionActions, isPhone && styles.phoneSelectionActions]}>
           <Button
             label="Recall"
             variant="secondary"
@@ -205,6 +205,7 @@ export function DispatchScreen({ navigation }: ScreenProps<'Dispatch'>): React.J
         </>
       }
       footer={selectedForms.length > 0 && renderSelectionBar()}
+      isFooterStretched
     >
       <ScreenList
         data={forms}

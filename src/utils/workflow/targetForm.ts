@@ -21,6 +21,7 @@ export interface TargetFormValues {
   url: string;
   signingSecret: string;
   authorization: string;
+  isAuthorizationRemoved: boolean;
 }
 
 /** What to say when the server refuses an input. The rules themselves are the server's. */
@@ -65,6 +66,7 @@ export function getTargetFormValues(kind: TargetKind, target?: Target): TargetFo
     url: config?.kind === 'webhook' ? config.url : '',
     signingSecret: kind === 'webhook' && !target ? createSigningSecret() : '',
     authorization: '',
+    isAuthorizationRemoved: false,
   };
 }
 
@@ -92,7 +94,7 @@ function buildConfig(kind: TargetKind, values: TargetFormValues): Target['config
   }
 }
 
-/** A blank secret is left out, which keeps the stored one. */
+/** A blank secret is left out, which keeps the stored one. An empty string removes it. */
 export function buildTargetInput(
   kind: TargetKind,
   values: TargetFormValues,
@@ -103,7 +105,7 @@ export function buildTargetInput(
     secrets: {
       password: values.password || undefined,
       signingSecret: values.signingSecret || undefined,
-      authorization: values.authorization || undefined,
+      authorization: values.isAuthorizationRemoved ? '' : values.authorization || undefined,
     },
   };
 }
