@@ -54,7 +54,7 @@ CREATE TABLE "delivery_jobs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
 	"form_id" uuid NOT NULL,
-	"target_id" uuid NOT NULL,
+	"target_id" uuid,
 	"format_id" uuid NOT NULL,
 	"output_id" uuid NOT NULL,
 	"recipient_address" text,

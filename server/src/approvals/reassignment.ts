@@ -1,30 +1,53 @@
-import { and, eq, ne, type SQL } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import type { SessionUser } from '../auth/sessions';
 import { runInTransaction, type Transaction } from '../database/connection';
 import type { Dependencies } from '../dependencies';
 import { addFormEvent } from '../forms/events';
-import { assertCanApprove } from './approvers';
+import { forms } from '../forms/tables';
+import { assertCanApprove, chooseApprover } from './approvers';
 import { lockPendingApproval } from './queries';
 import { approvals, isPendingApproval } from './tables';
 
-export async function moveApprovals(
+export interface ApproverTransfer {
+  fromUserId: string;
+  toUserId: string;
+  actorId: string;
+}
+
+async function moveApproval(
   transaction: Transaction,
-  condition: SQL,
-  approverId: string,
-  actorId: string,
+  { approvalId, approverId, actorId }: { approvalId: string; approverId: string; actorId: string },
 ): Promise<void> {
-  const movedApprovals = await transaction
+  const [approval] = await transaction
     .update(approvals)
     .set({ approverId })
-    .where(and(condition, isPendingApproval, ne(approvals.approverId, approverId)))
+    .where(
+      and(eq(approvals.id, approvalId), isPendingApproval, ne(approvals.approverId, approverId)),
+    )
     .returning({ formId: approvals.formId });
-  for (const { formId } of movedApprovals) {
+  if (approval) {
     await addFormEvent(transaction, {
-      formId,
+      formId: approval.formId,
       kind: 'approvalReassigned',
       userId: actorId,
       targetUserId: approverId,
     });
+  }
+}
+
+/** As in routing, a form that `toUserId` submitted goes to another manager if there is one. */
+export async function transferApprovals(
+  transaction: Transaction,
+  { fromUserId, toUserId, actorId }: ApproverTransfer,
+): Promise<void> {
+  const pendingApprovals = await transaction
+    .select({ approvalId: approvals.id, orgId: approvals.orgId, submitterId: forms.submittedById })
+    .from(approvals)
+    .innerJoin(forms, eq(forms.id, approvals.formId))
+    .where(and(eq(approvals.approverId, fromUserId), isPendingApproval));
+  for (const { approvalId, ...form } of pendingApprovals) {
+    const approverId = await chooseApprover(transaction, { ...form, approverId: toUserId });
+    await moveApproval(transaction, { approvalId, approverId, actorId });
   }
 }
 
@@ -37,6 +60,6 @@ export function reassignApproval(
   return runInTransaction(pool, async transaction => {
     await assertCanApprove(transaction, user.orgId, approverId);
     await lockPendingApproval(transaction, user, approvalId);
-    await moveApprovals(transaction, eq(approvals.id, approvalId), approverId, user.id);
+    await moveApproval(transaction, { approvalId, approverId, actorId: user.id });
   });
 }

@@ -27,6 +27,7 @@ const PERMANENT_ERROR_CODES: DeliveryErrorCode[] = [
   'addressNotAllowed',
   'invalidRecipient',
   'reconnectRequired',
+  'renderingFailed',
   'storageFull',
   'targetDeleted',
 ];

@@ -1,17 +1,12 @@
-import { and, DrizzleQueryError, eq, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
 import { runInTransaction, type Database } from '../database/connection';
 import type { Dependencies } from '../dependencies';
-import { forms } from '../forms/tables';
-import { organisations } from '../organisations/tables';
-import { getOutputFiles } from '../outputs';
-import { invoices, outputFormats } from '../outputs/tables';
-import { templates } from '../templates/tables';
-import { DeliveryError } from './DeliveryError';
+import type { DeliveryError } from './DeliveryError';
 import { enqueueAttempt } from './jobQueue';
-import { getRetryDelaySeconds, MAX_ATTEMPT_COUNT } from './retrySchedule';
-import type { DeliveryFile } from './senders/types';
-import { runAttempt, sendToTarget } from './sendToTarget';
-import { deliveryJobs, deliveryTargets, type DeliveryJobRow } from './tables';
+import { getRetryDelaySeconds } from './retrySchedule';
+import { runAttempt } from './runAttempt';
+import { sendJob } from './sendJob';
+import { deliveryJobs, type DeliveryJobRow } from './tables';
 
 const LEASE_MARGIN_SECONDS = 5;
 
@@ -21,6 +16,11 @@ function getTimeAfter(seconds: number): SQL {
 
 function isQueuedJob(jobId: string): SQL | undefined {
   return and(eq(deliveryJobs.id, jobId), eq(deliveryJobs.status, 'queued'));
+}
+
+/** False once the job has been resent, or its lease has expired and another attempt has begun. */
+function isCurrentAttempt({ id, attempts }: DeliveryJobRow): SQL | undefined {
+  return and(isQueuedJob(id), eq(deliveryJobs.attempts, attempts));
 }
 
 /** Counts the attempt and leases the job, so that no other worker sends it at the same time. */
@@ -47,56 +47,6 @@ export async function requeueDelivery(db: Database, jobId: string): Promise<void
   }
 }
 
-async function loadFiles(dependencies: Dependencies, outputId: string): Promise<DeliveryFile[]> {
-  try {
-    return await getOutputFiles(dependencies, outputId);
-  } catch (error) {
-    if (error instanceof DrizzleQueryError) {
-      throw error;
-    }
-    dependencies.logger.error({ err: error, outputId }, 'Rendering failed');
-    throw new DeliveryError('renderingFailed', `output ${outputId} failed; see the server log`);
-  }
-}
-
-async function sendJob(
-  dependencies: Dependencies,
-  job: DeliveryJobRow,
-  signal: AbortSignal,
-): Promise<void> {
-  if (job.attempts > MAX_ATTEMPT_COUNT) {
-    throw new DeliveryError('timeout', 'the last attempt was interrupted before it finished');
-  }
-  const [{ target, organisation, form, ...names }] = await dependencies.db
-    .select({
-      target: deliveryTargets,
-      organisation: { name: organisations.name, email: organisations.email },
-      form: { title: forms.title, workOrder: forms.workOrder },
-      templateName: templates.name,
-      formatName: outputFormats.name,
-      invoiceNumber: invoices.number,
-    })
-    .from(forms)
-    .innerJoin(templates, eq(templates.id, forms.templateId))
-    .innerJoin(organisations, eq(organisations.id, forms.orgId))
-    .innerJoin(deliveryTargets, eq(deliveryTargets.id, job.targetId))
-    .innerJoin(outputFormats, eq(outputFormats.id, job.formatId))
-    .leftJoin(invoices, and(eq(invoices.formId, forms.id), eq(outputFormats.kind, 'invoice')))
-    .where(eq(forms.id, job.formId));
-  const delivery = {
-    id: job.id,
-    formId: job.formId,
-    recipientAddress: job.recipientAddress,
-    files: await loadFiles(dependencies, job.outputId),
-    organisationName: organisation.name,
-    replyAddress: organisation.email || null,
-    ...names,
-    formTitle: form.title ?? '',
-    workOrder: form.workOrder ?? '',
-  };
-  await sendToTarget(dependencies, target, delivery, signal);
-}
-
 async function recordFailure(
   { pool }: Dependencies,
   job: DeliveryJobRow,
@@ -115,8 +65,7 @@ async function recordFailure(
           ? { status: 'failed', finishedAt: sql`now()` }
           : { nextAttemptAt: getTimeAfter(delaySeconds) }),
       })
-      // A higher count means that the lease expired and another attempt has taken over.
-      .where(and(isQueuedJob(job.id), eq(deliveryJobs.attempts, job.attempts)))
+      .where(isCurrentAttempt(job))
       .returning();
     if (updatedJob?.status === 'queued') {
       await enqueueAttempt(transaction, updatedJob);
@@ -141,5 +90,5 @@ export async function attemptDelivery(dependencies: Dependencies, jobId: string)
   await db
     .update(deliveryJobs)
     .set({ status: 'sent', finishedAt: sql`now()`, lastError: null, lastErrorCode: null })
-    .where(eq(deliveryJobs.id, jobId));
+    .where(isCurrentAttempt(job));
 }

@@ -26,13 +26,13 @@ async function selectJobs(
       workOrder: forms.workOrder,
       templateName: templates.name,
       targetName: deliveryTargets.name,
-      targetKind: sql<TargetKind>`${deliveryTargets.config} ->> 'kind'`,
+      targetKind: sql<TargetKind | null>`${deliveryTargets.config} ->> 'kind'`,
       formatName: outputFormats.name,
     })
     .from(deliveryJobs)
     .innerJoin(forms, eq(forms.id, deliveryJobs.formId))
     .innerJoin(templates, eq(templates.id, forms.templateId))
-    .innerJoin(deliveryTargets, eq(deliveryTargets.id, deliveryJobs.targetId))
+    .leftJoin(deliveryTargets, eq(deliveryTargets.id, deliveryJobs.targetId))
     .innerJoin(outputFormats, eq(outputFormats.id, deliveryJobs.formatId))
     .where(condition)
     .orderBy(...order)

@@ -2,6 +2,7 @@ import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { runInTransaction, type Database, type Transaction } from '../database/connection';
 import type { Dependencies } from '../dependencies';
 import { ConflictError, NotFoundError } from '../http/errors';
+import { readdressOutput } from '../outputs';
 import { isAlertOf } from './deliveryLog';
 import { enqueueAttempt } from './jobQueue';
 import { deliveryJobs, type DeliveryJobRow } from './tables';
@@ -21,7 +22,7 @@ async function getJob(db: Database, orgId: string, jobId: string): Promise<Deliv
 async function restartJobs(
   transaction: Transaction,
   condition: SQL | undefined,
-  recipientAddress?: string,
+  correction?: Pick<DeliveryJobRow, 'recipientAddress' | 'outputId'>,
 ): Promise<number> {
   const jobs = await transaction
     .update(deliveryJobs)
@@ -33,7 +34,7 @@ async function restartJobs(
       nextAttemptAt: sql`now()`,
       finishedAt: null,
       alertDismissedAt: null,
-      recipientAddress,
+      ...correction,
     })
     .where(and(condition, isNotNull(deliveryJobs.lastErrorCode)))
     .returning();
@@ -52,8 +53,15 @@ export function resendJob(
 ): Promise<void> {
   return runInTransaction(pool, async transaction => {
     const job = await getJob(transaction, orgId, jobId);
-    const address = job.recipientAddress === null ? undefined : recipientAddress;
-    if ((await restartJobs(transaction, eq(deliveryJobs.id, jobId), address)) === 0) {
+    const address = job.recipientAddress === null ? undefined : recipientAddress?.toLowerCase();
+    const correction =
+      address === undefined
+        ? undefined
+        : {
+            recipientAddress: address,
+            outputId: await readdressOutput(transaction, job.outputId, address),
+          };
+    if ((await restartJobs(transaction, eq(deliveryJobs.id, jobId), correction)) === 0) {
       throw new ConflictError('deliveryNotFailed', `Delivery job ${jobId} has no failed attempt`);
     }
   });

@@ -1,19 +1,24 @@
+import { and, eq } from 'drizzle-orm';
 import type { Database, Transaction } from '../database/connection';
 import { enqueueJob } from '../jobs/enqueueJob';
+import { outputFormats, outputs } from '../outputs/tables';
 import { deliveryJobs, type DeliveryJobRow, type NewDeliveryJob } from './tables';
 
 export const DELIVERY_TASK = 'deliverOutput';
 
-/** The job's flag is its target's id, so that a worker can skip the jobs of a busy target. */
+const ARCHIVE_TARGET_KEY = 'archive';
+
+/** The job's flag names its target, so that a worker can skip the jobs of a busy target. */
 export function enqueueAttempt(
   db: Database,
   { id, targetId, nextAttemptAt }: Pick<DeliveryJobRow, 'id' | 'targetId' | 'nextAttemptAt'>,
 ): Promise<void> {
+  const targetKey = targetId ?? ARCHIVE_TARGET_KEY;
   return enqueueJob(
     db,
     DELIVERY_TASK,
-    { jobId: id, targetId },
-    { jobKey: `delivery:${id}`, runAt: nextAttemptAt, flags: [targetId] },
+    { jobId: id, targetKey },
+    { jobKey: `delivery:${id}`, runAt: nextAttemptAt, flags: [targetKey] },
   );
 }
 
@@ -26,5 +31,21 @@ export async function createDeliveryJobs(
   }
   for (const job of await transaction.insert(deliveryJobs).values(newJobs).returning()) {
     await enqueueAttempt(transaction, job);
+  }
+}
+
+/** Gives an output that failed to render a job, with its retries and alert, unless it has one. */
+export async function ensureDeliveryJob(transaction: Transaction, outputId: string): Promise<void> {
+  const [output] = await transaction
+    .select({ orgId: outputFormats.orgId, formId: outputs.formId, formatId: outputs.formatId })
+    .from(outputs)
+    .innerJoin(outputFormats, eq(outputFormats.id, outputs.formatId))
+    .where(eq(outputs.id, outputId));
+  const isJobOfOutput = and(
+    eq(deliveryJobs.formId, output.formId),
+    eq(deliveryJobs.outputId, outputId),
+  );
+  if ((await transaction.$count(deliveryJobs, isJobOfOutput)) === 0) {
+    await createDeliveryJobs(transaction, [{ ...output, outputId, targetId: null }]);
   }
 }

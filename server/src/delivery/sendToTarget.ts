@@ -1,7 +1,6 @@
-import { once } from 'node:events';
 import addressparser from 'nodemailer/lib/addressparser';
 import type { Dependencies } from '../dependencies';
-import { DeliveryError, toDeliveryError } from './DeliveryError';
+import { DeliveryError } from './DeliveryError';
 import { createDriveConnection } from './oauth/driveConnection';
 import { decryptSecrets } from './secretEncryption';
 import { sendToDropbox } from './senders/dropbox';
@@ -49,25 +48,5 @@ export async function sendToTarget(
       const connection = createDriveConnection(dependencies, target.id, config.kind);
       return DRIVE_SENDERS[config.kind](config, delivery, { connection, signal });
     }
-  }
-}
-
-/** Returns the failure of `send`, or null. The timeout holds even if `send` ignores its signal. */
-export async function runAttempt(
-  timeoutSeconds: number,
-  send: (signal: AbortSignal) => Promise<void>,
-): Promise<DeliveryError | null> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), timeoutSeconds * 1000);
-  const timeoutError = once(controller.signal, 'abort').then(
-    () => new DeliveryError('timeout', `no result within ${timeoutSeconds} seconds`),
-  );
-  try {
-    return await Promise.race([
-      timeoutError,
-      send(controller.signal).then(() => null, toDeliveryError),
-    ]);
-  } finally {
-    clearTimeout(timer);
   }
 }

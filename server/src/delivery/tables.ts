@@ -33,7 +33,7 @@ export const oauthStates = pgTable('oauth_states', {
   expiresAt: instant().notNull(),
 });
 
-/** Ids of files and folders on a drive, stored before they are created there. */
+/** Ids of files and directories on a drive, stored before they are created there. */
 export const remoteIds = pgTable(
   'remote_ids',
   {
@@ -56,9 +56,8 @@ export const deliveryJobs = pgTable(
     formId: uuid()
       .notNull()
       .references(() => forms.id),
-    targetId: uuid()
-      .notNull()
-      .references(() => deliveryTargets.id),
+    /** Null for a job that only renders the output for the archive. */
+    targetId: uuid().references(() => deliveryTargets.id),
     formatId: uuid()
       .notNull()
       .references(() => outputFormats.id),

@@ -6,7 +6,7 @@ import { DELIVERY_TASK } from './jobQueue';
 
 const MAX_WORKER_SHARE_PER_TARGET = 0.25;
 
-const payloadSchema = z.object({ jobId: z.uuid(), targetId: z.uuid() });
+const payloadSchema = z.object({ jobId: z.uuid(), targetKey: z.string() });
 
 interface DeliveryWorker {
   taskList: TaskList;
@@ -19,20 +19,20 @@ export function createDeliveryWorker(dependencies: Dependencies): DeliveryWorker
   const maxRunningCount = Math.ceil(
     dependencies.config.WORKER_CONCURRENCY * MAX_WORKER_SHARE_PER_TARGET,
   );
-  const runningAttempts = new Set<{ targetId: string }>();
+  const runningAttempts = new Set<{ targetKey: string }>();
 
-  function getRunningTargetIds(): string[] {
-    return [...runningAttempts].map(attempt => attempt.targetId);
+  function getRunningTargetKeys(): string[] {
+    return [...runningAttempts].map(attempt => attempt.targetKey);
   }
 
-  function isTargetBusy(targetId: string): boolean {
-    return getRunningTargetIds().filter(id => id === targetId).length >= maxRunningCount;
+  function isTargetBusy(targetKey: string): boolean {
+    return getRunningTargetKeys().filter(key => key === targetKey).length >= maxRunningCount;
   }
 
   async function runDeliveryTask(payload: unknown): Promise<void> {
     const attempt = payloadSchema.parse(payload);
     // Idle slots fetch concurrently, so several can take one target's jobs before it is flagged.
-    if (isTargetBusy(attempt.targetId)) {
+    if (isTargetBusy(attempt.targetKey)) {
       return requeueDelivery(dependencies.db, attempt.jobId);
     }
     runningAttempts.add(attempt);
@@ -45,6 +45,6 @@ export function createDeliveryWorker(dependencies: Dependencies): DeliveryWorker
 
   return {
     taskList: { [DELIVERY_TASK]: runDeliveryTask },
-    getForbiddenFlags: () => getRunningTargetIds().filter(isTargetBusy),
+    getForbiddenFlags: () => getRunningTargetKeys().filter(isTargetBusy),
   };
 }

@@ -3,7 +3,8 @@ import type { SessionUser } from '../auth/sessions';
 import type { Dependencies } from '../dependencies';
 import { getOrganisation } from '../organisations/queries';
 import type { DeliveryFailure } from './jobSchemas';
-import { runAttempt, sendToTarget } from './sendToTarget';
+import { runAttempt } from './runAttempt';
+import { sendToTarget } from './sendToTarget';
 import { getTarget } from './targets';
 
 /** Below the app's request timeout, so that the administrator sees the result. */
@@ -34,6 +35,7 @@ export async function sendTestDelivery(
     replyAddress: organisation.email || null,
     templateName: 'Delivery test',
     formatName: 'Test file',
+    invoiceNumber: null,
     formTitle: target.name,
     workOrder: '',
   };

@@ -1,92 +1,37 @@
-import { randomUUID } from 'node:crypto';
-
-import { and, eq, inArray, isNull, max, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 
 import type { Transaction } from '../database/connection';
 import { forms, type FormRow } from '../forms/tables';
-import { enqueueJob } from '../jobs/enqueueJob';
-import { templateVersions, type TemplateVersionRow } from '../templates/tables';
-import { buildBaseName, getOutputReference } from './fileNames';
+import { templateVersions } from '../templates/tables';
+import { insertOutput, type OutputSource } from './insertOutput';
 import { allocateInvoice } from './invoices/allocateInvoice';
-import { outputFormats, outputs, type OutputFormatRow } from './tables';
+import { outputFormats } from './tables';
 import {
   findWorkOrderForms,
   getMergedForms,
-  isAddressNamedIn,
+  isRecipientNamedIn,
   isVersionOfForm,
   type FieldRecipient,
   type WorkOrderForm,
 } from './workOrderForms';
 
-export const RENDER_OUTPUT_TASK = 'render_output';
-const MAX_RENDER_ATTEMPT_COUNT = 10;
-
-export interface FormOutputsRequest {
+interface FormOutputsRequest {
   formId: string;
   formatIds: string[];
   fieldRecipients: FieldRecipient[];
 }
 
-export interface CreatedOutput {
+interface CreatedOutput {
   id: string;
   formatId: string;
   /** Null for the output that the archive and fixed targets receive. */
   recipientAddress: string | null;
 }
 
-interface OutputSource {
-  form: FormRow;
-  version: TemplateVersionRow;
-  format: OutputFormatRow;
-  invoiceNumber: string | null;
-  /** The other forms to include; null if the output is not merged. */
-  earlierForms: WorkOrderForm[] | null;
-  recipientAddress: string | null;
-}
-
-async function getNextRevision(transaction: Transaction, source: OutputSource): Promise<number> {
-  const [{ revision }] = await transaction
-    .select({ revision: max(outputs.revision) })
-    .from(outputs)
-    .where(
-      and(
-        eq(outputs.formatId, source.format.id),
-        sql`${outputs.workOrderKey} = ${source.form.workOrderKey}`,
-        sql`${outputs.recipientAddress} is not distinct from ${source.recipientAddress}`,
-      ),
-    );
-  return (revision ?? 0) + 1;
-}
-
-function getBaseName(source: OutputSource, outputId: string, revision: number | null): string {
-  const { form, version, format, invoiceNumber } = source;
-  const reference = getOutputReference(outputId);
-  if (revision !== null) {
-    return buildBaseName([form.workOrder, format.name, `Revision ${revision}`, reference]);
-  }
-  return invoiceNumber === null
-    ? buildBaseName([version.name, form.title, form.workOrder, reference])
-    : buildBaseName([`Invoice ${invoiceNumber}`, form.title, reference]);
-}
-
-async function insertOutput(transaction: Transaction, source: OutputSource): Promise<string> {
-  const { form, format, earlierForms, recipientAddress } = source;
-  const id = randomUUID();
-  const revision = earlierForms && (await getNextRevision(transaction, source));
-  await transaction.insert(outputs).values({
-    id,
-    formId: form.id,
-    formatId: format.id,
-    recipientAddress,
-    formIds: [...(earlierForms ?? []).map(earlierForm => earlierForm.id), form.id],
-    workOrderKey: earlierForms && form.workOrderKey,
-    revision,
-    includesAuditTrail: format.settings.includeAuditTrail && recipientAddress === null,
-    baseName: getBaseName(source, id, revision),
-  });
-  const options = { maxAttempts: MAX_RENDER_ATTEMPT_COUNT };
-  await enqueueJob(transaction, RENDER_OUTPUT_TASK, { outputId: id }, options);
-  return id;
+interface FormOutputs {
+  outputs: CreatedOutput[];
+  /** Whether an invoice format found no charges, so that the form has no invoice. */
+  isInvoiceSkipped: boolean;
 }
 
 async function insertFormatOutputs(
@@ -101,11 +46,9 @@ async function insertFormatOutputs(
   ];
   const needsRestrictedCopy = earlierForms !== null || format.settings.includeAuditTrail;
 
-  for (const address of new Set(fieldRecipients.map(({ address }) => address.toLowerCase()))) {
-    const fieldIds = fieldRecipients
-      .filter(recipient => recipient.address.toLowerCase() === address)
-      .flatMap(recipient => recipient.fieldIds);
-    const ownForms = earlierForms?.filter(form => isAddressNamedIn(form, address, fieldIds));
+  for (const recipient of fieldRecipients) {
+    const { address } = recipient;
+    const ownForms = earlierForms?.filter(form => isRecipientNamedIn(form, recipient));
     const copySource = { ...source, earlierForms: ownForms ?? null, recipientAddress: address };
     const id = needsRestrictedCopy ? await insertOutput(transaction, copySource) : sharedId;
     createdOutputs.push({ id, formatId: format.id, recipientAddress: address });
@@ -113,7 +56,7 @@ async function insertFormatOutputs(
   return createdOutputs;
 }
 
-/** Makes concurrent distributions of one work order take turns, so that each sees those before. */
+/** Serialises the distributions of one work order, so that each sees the earlier ones. */
 async function lockWorkOrder(transaction: Transaction, form: FormRow): Promise<void> {
   const key = `work order ${form.orgId} ${form.workOrderKey}`;
   await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
@@ -126,10 +69,7 @@ async function lockWorkOrder(transaction: Transaction, form: FormRow): Promise<v
 export async function createFormOutputs(
   transaction: Transaction,
   { formId, formatIds, fieldRecipients }: FormOutputsRequest,
-): Promise<CreatedOutput[]> {
-  if (formatIds.length === 0) {
-    return [];
-  }
+): Promise<FormOutputs> {
   const [{ form, version }] = await transaction
     .select({ form: forms, version: templateVersions })
     .from(forms)
@@ -155,19 +95,21 @@ export async function createFormOutputs(
     workOrderForms = await findWorkOrderForms(transaction, form);
   }
 
-  const createdOutputs: CreatedOutput[] = [];
+  const invoicedForm = { ...form, definition: version.definition };
+  const outputs: CreatedOutput[] = [];
+  let isInvoiced = false;
   for (const format of formats) {
-    const invoiceNumber =
-      format.invoiceMapping &&
-      (await allocateInvoice(
-        transaction,
-        { ...form, definition: version.definition },
-        format.invoiceMapping,
-      ));
+    const { invoiceMapping: mapping } = format;
+    const invoiceNumber = mapping && (await allocateInvoice(transaction, invoicedForm, mapping));
+    if (mapping && invoiceNumber === null) {
+      continue;
+    }
+    isInvoiced ||= invoiceNumber !== null;
     const earlierForms =
       format.mergeByWorkOrder && workOrderForms ? getMergedForms(workOrderForms, format) : null;
     const source = { form, version, format, invoiceNumber, earlierForms, recipientAddress: null };
-    createdOutputs.push(...(await insertFormatOutputs(transaction, source, fieldRecipients)));
+    outputs.push(...(await insertFormatOutputs(transaction, source, fieldRecipients)));
   }
-  return createdOutputs;
+  const hasInvoiceFormat = formats.some(format => format.kind === 'invoice');
+  return { outputs, isInvoiceSkipped: hasInvoiceFormat && !isInvoiced };
 }

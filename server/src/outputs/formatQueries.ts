@@ -1,17 +1,16 @@
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 
 import { approvals, isPendingApproval } from '../approvals/tables';
-import type { Database } from '../database/connection';
+import { runInTransaction, type Database, type Transaction } from '../database/connection';
+import type { Dependencies } from '../dependencies';
 import { ConflictError, NotFoundError, UnprocessableError } from '../http/errors';
-import { findTemplateVersion } from '../templates/queries';
 import { templates } from '../templates/tables';
 import { listRouteUsages } from '../workflows/routeQueries';
 import type { FormatDefinition, OutputFormat } from './formatSchemas';
-import { findBrokenReferences } from './invoices/mappingReferences';
-import { checkLiquidSyntax } from './rendering/text/renderLiquid';
+import { checkFormat } from './formatValidation';
 import { outputFormats } from './tables';
 
-function isLiveFormatOf(orgId: string, formatId?: string): SQL | undefined {
+function isActiveFormatOf(orgId: string, formatId?: string): SQL | undefined {
   return and(
     eq(outputFormats.orgId, orgId),
     isNull(outputFormats.deletedAt),
@@ -39,7 +38,7 @@ export async function listFormats(
     })
     .from(outputFormats)
     .leftJoin(templates, eq(templates.id, outputFormats.templateId))
-    .where(isLiveFormatOf(orgId, formatId))
+    .where(isActiveFormatOf(orgId, formatId))
     .orderBy(sql`lower(${outputFormats.name})`, outputFormats.createdAt);
   const routes = await listRouteUsages(db, orgId);
   return rows.map(({ format, templateName, pendingApprovalCount }) => ({
@@ -70,32 +69,6 @@ export async function getFormat(db: Database, orgId: string, id: string): Promis
   return format;
 }
 
-/** Checks what the schema cannot: Liquid syntax, and that a mapping fits its template. */
-export async function checkFormat(
-  db: Database,
-  orgId: string,
-  { templateText, templateId, invoiceMapping }: FormatDefinition,
-): Promise<void> {
-  if (templateText !== null) {
-    checkLiquidSyntax(templateText);
-  }
-  if (templateId === null || invoiceMapping === null) {
-    return;
-  }
-  const version = await findTemplateVersion(db, orgId, templateId, 'latest');
-  if (!version) {
-    throw new NotFoundError(`Template ${templateId} does not exist or was never published`);
-  }
-  const references = findBrokenReferences(invoiceMapping, version.definition);
-  if (references.length > 0) {
-    const names = references.map(({ fieldId, columnId }) =>
-      [fieldId, columnId ?? []].flat().join('.'),
-    );
-    const message = `invoiceMapping reads missing or wrongly typed fields: ${names.join(', ')}`;
-    throw new UnprocessableError('invalidInvoiceMapping', message, { references });
-  }
-}
-
 export async function createFormat(
   db: Database,
   orgId: string,
@@ -109,7 +82,7 @@ export async function createFormat(
   return getFormat(db, orgId, id);
 }
 
-/** A pending approval keeps the formats that its route had when the form was submitted. */
+/** A pending approval keeps its formats if its route is deleted. */
 function assertFormatUnused({ id, usages, pendingApprovalCount }: OutputFormat): void {
   if (usages.length > 0 || pendingApprovalCount > 0) {
     const message = `Output format ${id} is used by ${usages.length} routes and ${pendingApprovalCount} pending approvals`;
@@ -117,30 +90,51 @@ function assertFormatUnused({ id, usages, pendingApprovalCount }: OutputFormat):
   }
 }
 
-export async function updateFormat(
-  db: Database,
+/** Waits for a workflow that is being saved with the format, so that `usages` includes it. */
+async function lockFormat(
+  transaction: Transaction,
+  orgId: string,
+  id: string,
+): Promise<OutputFormat> {
+  await transaction
+    .select({ id: outputFormats.id })
+    .from(outputFormats)
+    .where(isActiveFormatOf(orgId, id))
+    .for('no key update');
+  return getFormat(transaction, orgId, id);
+}
+
+export function updateFormat(
+  { pool }: Dependencies,
   orgId: string,
   id: string,
   definition: FormatDefinition,
 ): Promise<OutputFormat> {
-  const format = await getFormat(db, orgId, id);
-  if (definition.kind !== format.kind) {
-    const message = `kind ${format.kind} of output format ${id} cannot become ${definition.kind}`;
-    throw new UnprocessableError('outputKindChanged', message);
-  }
-  await checkFormat(db, orgId, definition);
-  if (definition.templateId !== format.templateId) {
-    // The routes of the former template would silently stop invoicing.
-    assertFormatUnused(format);
-  }
-  await db
-    .update(outputFormats)
-    .set({ ...definition, updatedAt: new Date() })
-    .where(isLiveFormatOf(orgId, id));
-  return getFormat(db, orgId, id);
+  return runInTransaction(pool, async transaction => {
+    const format = await lockFormat(transaction, orgId, id);
+    if (definition.kind !== format.kind) {
+      const message = `kind ${format.kind} of output format ${id} cannot become ${definition.kind}`;
+      throw new UnprocessableError('outputKindChanged', message);
+    }
+    await checkFormat(transaction, orgId, definition);
+    if (definition.templateId !== format.templateId) {
+      // The routes of the former template would silently stop invoicing.
+      assertFormatUnused(format);
+    }
+    await transaction
+      .update(outputFormats)
+      .set({ ...definition, updatedAt: new Date() })
+      .where(eq(outputFormats.id, id));
+    return getFormat(transaction, orgId, id);
+  });
 }
 
-export async function deleteFormat(db: Database, orgId: string, id: string): Promise<void> {
-  assertFormatUnused(await getFormat(db, orgId, id));
-  await db.update(outputFormats).set({ deletedAt: new Date() }).where(isLiveFormatOf(orgId, id));
+export function deleteFormat({ pool }: Dependencies, orgId: string, id: string): Promise<void> {
+  return runInTransaction(pool, async transaction => {
+    assertFormatUnused(await lockFormat(transaction, orgId, id));
+    await transaction
+      .update(outputFormats)
+      .set({ deletedAt: new Date() })
+      .where(eq(outputFormats.id, id));
+  });
 }

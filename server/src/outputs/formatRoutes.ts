@@ -94,7 +94,10 @@ export function registerFormatRoutes(app: App, dependencies: Dependencies): void
     async context => {
       const { id } = context.req.valid('param');
       const definition = context.req.valid('json');
-      return context.json(await updateFormat(db, context.var.user.orgId, id, definition), 200);
+      return context.json(
+        await updateFormat(dependencies, context.var.user.orgId, id, definition),
+        200,
+      );
     },
   );
 
@@ -109,7 +112,7 @@ export function registerFormatRoutes(app: App, dependencies: Dependencies): void
       responses: { 204: noContentResponse },
     }),
     async context => {
-      await deleteFormat(db, context.var.user.orgId, context.req.valid('param').id);
+      await deleteFormat(dependencies, context.var.user.orgId, context.req.valid('param').id);
       return context.body(null, 204);
     },
   );

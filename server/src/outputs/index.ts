@@ -1,4 +1,4 @@
-export { getOutputFiles, type OutputFile } from './outputFiles';
-export { createFormOutputs, type CreatedOutput } from './createFormOutputs';
-export type { FieldRecipient } from './workOrderForms';
-export { getFormatFieldUsages, type FormatFieldUsage } from './formatFieldUsages';
+export { createFormOutputs } from './createFormOutputs';
+export { getFormatFieldUsages } from './formatFieldUsages';
+export { getOutputFiles } from './outputFiles';
+export { readdressOutput } from './readdressOutput';

@@ -49,10 +49,11 @@ async function renderAndStore({ db, workerPool }: RenderDependencies, id: string
     return;
   }
   const { formIds, includesAuditTrail, revision, baseName } = output;
-  const forms = await loadOutputForms(db, formIds, includesAuditTrail);
-  const merge = revision === null ? null : { workOrder: forms.at(-1)?.workOrder ?? '', revision };
-  const request = await loadRenderRequest(db, format.orgId, { format, forms, merge, baseName });
   try {
+    const forms = await loadOutputForms(db, formIds, includesAuditTrail);
+    const workOrder = forms.at(-1)?.workOrder ?? '';
+    const merge = revision === null ? null : { workOrder, revision };
+    const request = await loadRenderRequest(db, format.orgId, { format, forms, merge, baseName });
     await storeFiles(db, id, await workerPool.run('renderOutput', request));
   } catch (error) {
     const errorCode = error instanceof ApiError ? error.code : 'internalError';

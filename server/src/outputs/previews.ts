@@ -2,12 +2,12 @@ import type { Database } from '../database/connection';
 import type { Dependencies } from '../dependencies';
 import { getVisibleForm, type Actor } from '../forms/access';
 import type { FormRow } from '../forms/tables';
-import { NotFoundError, UnprocessableError } from '../http/errors';
+import { UnprocessableError } from '../http/errors';
 import { serviceReport } from '../starterTemplates/serviceReport';
-import { findTemplateVersion } from '../templates/queries';
 import { buildBaseName } from './fileNames';
-import { checkFormat, getFormat } from './formatQueries';
+import { getFormat } from './formatQueries';
 import { formatDefinitionSchema, type FormatDefinition } from './formatSchemas';
+import { checkFormat, getLatestVersion } from './formatValidation';
 import { buildInvoiceContent } from './invoices/buildInvoice';
 import { loadOutputForms, loadRenderRequest } from './loadRenderData';
 import type { RenderedFile, RenderRequest } from './rendering/types';
@@ -22,7 +22,7 @@ const STANDARD_PDF_FORMAT = formatDefinitionSchema.parse({ name: 'PDF', kind: 'p
 const DEFAULT_SAMPLE_TEMPLATE = { name: 'Service report', version: 1, definition: serviceReport };
 
 /** Gives the previewed form the invoice that `format` would make, without a number. */
-function addDraftInvoices(request: RenderRequest): RenderRequest {
+function addDraftInvoice(request: RenderRequest): RenderRequest {
   const { format, organisation } = request;
   const forms = request.forms.map(form => {
     if (form !== request.forms.at(-1) || !format.invoiceMapping) {
@@ -44,9 +44,7 @@ async function loadFormRequest(
     throw new UnprocessableError('formatTemplateMismatch', message);
   }
   const isMerged = format.mergeByWorkOrder && form.workOrderKey !== null;
-  const earlierForms = isMerged
-    ? await getMergedForms(await findWorkOrderForms(db, form), format)
-    : [];
+  const earlierForms = isMerged ? getMergedForms(await findWorkOrderForms(db, form), format) : [];
   const formIds = [...earlierForms, form].map(({ id }) => id);
   const forms = await loadOutputForms(db, formIds, format.settings.includeAuditTrail);
   const merge = isMerged ? { workOrder: form.workOrder ?? '', revision: forms.length } : null;
@@ -65,12 +63,7 @@ async function loadSampleRequest(
   templateId: string | null,
 ): Promise<RenderRequest> {
   const template =
-    templateId === null
-      ? DEFAULT_SAMPLE_TEMPLATE
-      : await findTemplateVersion(db, orgId, templateId, 'latest');
-  if (!template) {
-    throw new NotFoundError(`Template ${templateId} does not exist or was never published`);
-  }
+    templateId === null ? DEFAULT_SAMPLE_TEMPLATE : await getLatestVersion(db, orgId, templateId);
   const form = createSampleForm(template, format.settings.includeAuditTrail);
   const forms = format.mergeByWorkOrder ? [form, form] : [form];
   const merge = format.mergeByWorkOrder ? { workOrder: SAMPLE_WORK_ORDER, revision: 2 } : null;
@@ -83,7 +76,7 @@ function runPreview(
   request: RenderRequest,
   firstPageIndex: number,
 ): Promise<OutputPreview> {
-  const input = { request: addDraftInvoices(request), firstPageIndex };
+  const input = { request: addDraftInvoice(request), firstPageIndex };
   return workerPool.run('renderPreview', input, PREVIEW_TASK_OPTIONS);
 }
 

@@ -9,9 +9,10 @@ import type { OutputForm } from './rendering/types';
 import { invoices } from './tables';
 
 export interface FieldRecipient {
+  /** In lower case. */
   address: string;
-  /** The fields from which the address was taken. */
-  fieldIds: string[];
+  /** The field from which the address was taken. */
+  fieldId: string;
 }
 
 export type WorkOrderForm = Pick<OutputForm, 'id' | 'definition' | 'values'> & {
@@ -53,16 +54,15 @@ export async function findWorkOrderForms(
 }
 
 /**
- * Whether `form` names `address` (in lower case) in an email field or in one of
- * `recipientFieldIds`. A mention in other text does not entitle the address to the form.
+ * Whether `form` names the recipient's address in the same field or in an email field. A mention in
+ * other text does not entitle the address to the form.
  */
-export function isAddressNamedIn(
+export function isRecipientNamedIn(
   form: WorkOrderForm,
-  address: string,
-  recipientFieldIds: string[],
+  { address, fieldId }: FieldRecipient,
 ): boolean {
   return getFields(form.definition)
-    .filter(field => field.textFormat === 'email' || recipientFieldIds.includes(field.id))
+    .filter(field => field.textFormat === 'email' || field.id === fieldId)
     .some(field => {
       const value = getOwnValue(form.values, field.id);
       return (

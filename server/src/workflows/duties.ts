@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import { moveApprovals } from '../approvals/reassignment';
+import { transferApprovals, type ApproverTransfer } from '../approvals/reassignment';
 import { approvals, isPendingApproval } from '../approvals/tables';
 import type { Database, Transaction } from '../database/connection';
 import { workflowRoutes } from './tables';
@@ -20,11 +20,11 @@ export async function countWorkflowDuties(
 /** Moves a manager's routes and pending approvals. The caller has checked `toUserId`. */
 export async function transferWorkflowDuties(
   transaction: Transaction,
-  { fromUserId, toUserId, actorId }: { fromUserId: string; toUserId: string; actorId: string },
+  transfer: ApproverTransfer,
 ): Promise<void> {
   await transaction
     .update(workflowRoutes)
-    .set({ approverId: toUserId })
-    .where(eq(workflowRoutes.approverId, fromUserId));
-  await moveApprovals(transaction, eq(approvals.approverId, fromUserId), toUserId, actorId);
+    .set({ approverId: transfer.toUserId })
+    .where(eq(workflowRoutes.approverId, transfer.fromUserId));
+  await transferApprovals(transaction, transfer);
 }

@@ -14,23 +14,28 @@ export type DistributedForm = Pick<FormRow, 'id' | 'orgId' | 'status' | 'values'
 
 type RouteActions = Pick<RouteRow, 'id' | 'outputFormatIds' | 'targetIds'>;
 
-/** Creates one job per format and recipient, and returns their count. */
+interface DistributionResult {
+  deliveryCount: number;
+  isInvoiceSkipped?: boolean;
+}
+
+/** Creates the route's outputs, and one job per output and recipient. */
 async function queueDeliveries(
   transaction: Transaction,
   form: DistributedForm,
   route: RouteActions,
-): Promise<number> {
+): Promise<DistributionResult> {
   const targets = await transaction
     .select({ id: deliveryTargets.id, config: deliveryTargets.config })
     .from(deliveryTargets)
     .where(inArray(deliveryTargets.id, route.targetIds))
     .orderBy(deliveryTargets.createdAt);
   const recipients = getRecipients(targets, form.values);
-  const outputs = await createFormOutputs(transaction, {
+  const { outputs, isInvoiceSkipped } = await createFormOutputs(transaction, {
     formId: form.id,
     formatIds: route.outputFormatIds,
     fieldRecipients: recipients.flatMap(({ address, fieldId }) =>
-      address && fieldId ? [{ address, fieldIds: [fieldId] }] : [],
+      address && fieldId ? [{ address, fieldId }] : [],
     ),
   });
   const jobs = recipients.flatMap(({ targetId, address, fieldId }) =>
@@ -46,7 +51,7 @@ async function queueDeliveries(
       })),
   );
   await createDeliveryJobs(transaction, jobs);
-  return jobs.length;
+  return { deliveryCount: jobs.length, isInvoiceSkipped };
 }
 
 /** Without a route, the form goes to the archive only. */
@@ -56,20 +61,20 @@ export function planDistribution(form: DistributedForm, route: RouteActions | nu
     routeId: route?.id ?? null,
     distributedAt: new Date(),
   };
-  const createEvent = (deliveryCount: number): NewFormEvent => ({
+  const createEvent = (result: DistributionResult): NewFormEvent => ({
     formId: form.id,
     kind: 'distributed',
-    details: { hasRoute: route !== null, deliveryCount },
+    details: { hasRoute: route !== null, ...result },
   });
   if (route === null || route.outputFormatIds.length === 0) {
-    return { changes, events: [createEvent(0)] };
+    return { changes, events: [createEvent({ deliveryCount: 0 })] };
   }
   return {
     changes,
     events: [],
     async createDependentRows(transaction) {
-      const deliveryCount = await queueDeliveries(transaction, form, route);
-      await addFormEvent(transaction, createEvent(deliveryCount));
+      const result = await queueDeliveries(transaction, form, route);
+      await addFormEvent(transaction, createEvent(result));
     },
   };
 }

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { forms } from '../../src/forms/tables';
 import { users } from '../../src/users/tables';
+import { getSuccessBody } from '../support/testClient';
 import { createTestServer } from '../support/testServer';
 import { createWorkflowFixture } from '../workflows/workflowFixtures';
 
@@ -137,4 +138,17 @@ test('delivers as planned when the route was deleted while the form waited', asy
   await decide('approved');
 
   expect(await org.getDeliveries(formId)).toHaveLength(1);
+});
+
+test("does not transfer a leaving manager's approval to the manager who submitted it", async () => {
+  const org = await createWorkflowFixture(server);
+  const [submitter, otherManager] = [await org.addUser('manager'), await org.addUser('manager')];
+  await org.saveRoutes({ approverId: org.manager.id });
+  await org.submit({}, submitter);
+
+  await getSuccessBody(
+    org.admin.post(`/users/${org.manager.id}/deactivate`, { approverId: submitter.id }),
+  );
+
+  expect(await org.getApprovals(org.admin)).toMatchObject([{ approverId: otherManager.id }]);
 });

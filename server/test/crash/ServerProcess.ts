@@ -1,13 +1,6 @@
-import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
-
-const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
-
-export function buildServer() {
-  execFileSync(process.execPath, ['build.js'], { cwd: SERVER_DIRECTORY });
-}
 
 /** A process of the production build that starts again whenever it ends, as under a process supervisor. */
 export class ServerProcess {
@@ -19,7 +12,10 @@ export class ServerProcess {
   private child!: ChildProcess;
   private isStopped = false;
 
-  constructor(private readonly environment: Record<string, string>) {
+  constructor(
+    private readonly mainPath: string,
+    private readonly environment: Record<string, string>,
+  ) {
     this.startProcess();
   }
 
@@ -39,8 +35,7 @@ export class ServerProcess {
   }
 
   private startProcess() {
-    const child = spawn(process.execPath, ['dist/main.js'], {
-      cwd: SERVER_DIRECTORY,
+    const child = spawn(process.execPath, [this.mainPath], {
       env: { ...process.env, ...this.environment, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info' },
       stdio: ['ignore', 'pipe', 'inherit'],
     });

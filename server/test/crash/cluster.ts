@@ -2,7 +2,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { onTestFinished, vi } from 'vitest';
 import { TEST_ENVIRONMENT, type TestServer, type TestUser } from '../support/testServer';
-import { buildServer, ServerProcess } from './ServerProcess';
+import { buildServer } from './buildServer';
+import { ServerProcess } from './ServerProcess';
 
 const APPLICATION_NAME = 'triplicate_crash_test';
 const RETRY_DELAY_MS = 50;
@@ -10,11 +11,11 @@ const START_TIMEOUT_MS = 120_000;
 
 /** Starts two API processes and two workers on the database of `server`, for the current test. */
 export async function startCluster(server: TestServer, environment: Record<string, string>) {
-  buildServer();
+  const mainPath = buildServer();
   const databaseUrl = new URL(server.dependencies.config.DATABASE_URL);
   databaseUrl.searchParams.set('application_name', APPLICATION_NAME);
   const startProcess = (role: string) =>
-    new ServerProcess({
+    new ServerProcess(mainPath, {
       ...TEST_ENVIRONMENT,
       ...environment,
       DATABASE_URL: databaseUrl.href,
@@ -23,8 +24,13 @@ export async function startCluster(server: TestServer, environment: Record<strin
   const apis = [startProcess('api'), startProcess('api')];
   const workers = [startProcess('worker'), startProcess('worker')];
   const processes = [...apis, ...workers];
-  onTestFinished(async () => void (await Promise.all(processes.map(each => each.stopProcess()))));
-  await vi.waitUntil(() => processes.every(each => each.url), { timeout: START_TIMEOUT_MS });
+  onTestFinished(
+    async () =>
+      void (await Promise.all(processes.map(serverProcess => serverProcess.stopProcess()))),
+  );
+  await vi.waitUntil(() => processes.every(serverProcess => serverProcess.url), {
+    timeout: START_TIMEOUT_MS,
+  });
 
   const counts = { requests: 0, retriedRequests: 0, droppedConnections: 0 };
 

@@ -34,7 +34,10 @@ function createFaultInjector(getFaults: () => (() => unknown)[]) {
 }
 
 function listFaults(cluster: Cluster, role: 'apis' | 'workers') {
-  return [...cluster[role].map(each => () => each.killProcess()), cluster.dropConnections];
+  return [
+    ...cluster[role].map(serverProcess => () => serverProcess.killProcess()),
+    cluster.dropConnections,
+  ];
 }
 
 /** Retry delays span a day, so they are skipped. The small run also skips a lost attempt's lease. */
@@ -135,7 +138,7 @@ test(
         'API kills': apis[0].killCount + apis[1].killCount,
         'worker kills': workers[0].killCount + workers[1].killCount,
         'other exits': [...apis, ...workers].reduce(
-          (sum, each) => sum + each.unexpectedExitCount,
+          (sum, serverProcess) => sum + serverProcess.unexpectedExitCount,
           0,
         ),
         'dropped connections': counts.droppedConnections,

@@ -90,11 +90,11 @@ test('resends to a corrected address', async () => {
   expect(smtp.getMessagesTo(recipientAddress)).toHaveLength(1);
 });
 
-test('names the invoice in the subject', async () => {
+test.each([undefined, '{title}'])('names the invoice in the subject %s', async subject => {
   const address = createAddress();
   const org = await createWorkflowFixture(server);
   const format = buildInvoiceFormat(org.template.id, 'a');
-  await org.routeToTarget({ kind: 'email', addresses: [address] }, { format });
+  await org.routeToTarget({ kind: 'email', addresses: [address], subject }, { format });
 
   await org.submit({ customer: 'Canal Mills', a: '50' });
   await server.runJobs();

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { attemptDelivery } from '../../src/delivery/attemptDelivery';
 import { getRetryDelaySeconds } from '../../src/delivery/retrySchedule';
-import { runAttempt } from '../../src/delivery/sendToTarget';
+import { runAttempt } from '../../src/delivery/runAttempt';
 import { createTestServer } from '../support/testServer';
 import { createWorkflowFixture } from '../workflows/workflowFixtures';
 import { runNextAttempt, WEBHOOK_SECRETS } from './deliveryFixtures';

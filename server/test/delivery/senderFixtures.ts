@@ -16,6 +16,7 @@ export function createDelivery(overrides: Partial<Delivery> = {}): Delivery {
     replyAddress: null,
     templateName: 'Service report',
     formatName: 'Report PDF',
+    invoiceNumber: null,
     formTitle: 'Harbour View Hotel',
     workOrder: 'WO-2041',
     ...overrides,

@@ -1,5 +1,8 @@
-import { expect, test } from 'vitest';
+import { eq, sql } from 'drizzle-orm';
+import { expect, test, vi } from 'vitest';
+import { outputFormats } from '../../src/outputs/tables';
 import { STARTER_TEMPLATES } from '../../src/starterTemplates/starterTemplates';
+import { workflowRoutes } from '../../src/workflows/tables';
 import { publishNextVersion, publishTemplate } from '../support/fixtures';
 import { createTestServer } from '../support/testServer';
 import {
@@ -19,6 +22,26 @@ test('creates a PDF format from a name and a kind', async () => {
   expect((await admin.get('/output-formats')).body).toMatchObject([
     { name: 'Report', mergeByWorkOrder: false, settings: { includeAuditTrail: false }, usages: [] },
   ]);
+});
+
+test('refuses to delete a format that a route is being saved with', async () => {
+  const { admin, template, createFormat, saveRoutes } = await createOutputFixture(server);
+  const { id } = await createFormat();
+  await saveRoutes({});
+  const isWaitingForLock = sql`datname = current_database() and wait_event_type = 'Lock'`;
+
+  const { deletion } = await server.db.transaction(async transaction => {
+    await transaction.select().from(outputFormats).where(eq(outputFormats.id, id)).for('share');
+    await transaction
+      .update(workflowRoutes)
+      .set({ outputFormatIds: [id] })
+      .where(eq(workflowRoutes.templateId, template.id));
+    const pendingDeletion = admin.delete(`/output-formats/${id}`);
+    await vi.waitUntil(() => server.db.$count(sql`pg_stat_activity`, isWaitingForLock), 60_000);
+    return { deletion: pendingDeletion };
+  });
+
+  expect((await deletion).body).toMatchObject({ code: 'outputFormatInUse' });
 });
 
 test('refuses to delete a format in use, and names its routes', async () => {

@@ -1,5 +1,6 @@
-import { asc, eq } from 'drizzle-orm';
+import { and, asc, eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { formEvents } from '../../src/forms/tables';
 import { createFormOutputs } from '../../src/outputs';
 import { invoices } from '../../src/outputs/tables';
 import { getSuccessBody } from '../support/testClient';
@@ -111,9 +112,60 @@ test('prints the adjustment to the total that the customer signed', async () => 
 test('bills no line whose quantity is empty', async () => {
   const fixture = await createInvoicingFixture();
 
-  await fixture.submit({ parts: [{ id: 'a', cells: { name: 'Seal', price: '5' } }] });
+  await fixture.submit({ hours: '1', parts: [{ id: 'a', cells: { name: 'Seal', price: '5' } }] });
 
-  expect((await listInvoices(fixture.id))[0].content).toMatchObject({ lines: [], total: '0.00' });
+  expect((await listInvoices(fixture.id))[0].content.lines).toMatchObject([
+    { description: 'Labour' },
+  ]);
+});
+
+test.each([{}, { hours: '0', agreed: '0' }])('takes no number for the answers %j', async values => {
+  const fixture = await createInvoicingFixture();
+
+  await fixture.submit(values);
+
+  expect(await listNumbers(fixture.id)).toEqual([]);
+});
+
+test('sends only the other formats of a form without charges', async () => {
+  const fixture = await createOutputFixture(server);
+  const target = await fixture.createTarget({ kind: 'email', addresses: ['ann@example.test'] });
+  await fixture.routeToFormats([fixture.invoiceFormat, { name: 'Report' }], {
+    targetIds: [target.id],
+  });
+
+  const { id } = await fixture.submit({});
+
+  expect(await fixture.getDeliveries(id)).toMatchObject([{ formatName: 'Report' }]);
+});
+
+test('records in the history that a form had nothing to invoice', async () => {
+  const fixture = await createInvoicingFixture();
+
+  const { id } = await fixture.submit({});
+
+  const [event] = await server.db
+    .select()
+    .from(formEvents)
+    .where(and(eq(formEvents.formId, id), eq(formEvents.kind, 'distributed')));
+  expect(event.details).toMatchObject({ isInvoiceSkipped: true });
+});
+
+test('invoices charges that are discounted to zero', async () => {
+  const fixture = await createInvoicingFixture();
+
+  await fixture.submit({ hours: '1', agreed: '0' });
+
+  expect(await listNumbers(fixture.id)).toEqual(['INV-0001']);
+});
+
+test('prints no adjustment when the printed lines add up to the signed total', async () => {
+  const fixture = await createInvoicingFixture();
+  const parts = ['a', 'b'].map(id => ({ id, cells: { name: 'Seal', qty: '0.5', price: '2.01' } }));
+
+  const text = await readPdfText(await fixture.submitAndDownload({ parts, agreed: '2.02' }));
+
+  expect(text).toContain('Seal 0.5 $2.01 $1.01 Amount due $2.02');
 });
 
 test('merges the existing invoices of a work order without billing again', async () => {

@@ -88,6 +88,13 @@ describe('custom formats', () => {
     expect(await renderCsvRow({ note: '=1+1', amount: '-5.25' })).toEqual(['\t=1+1', '-5.25']);
   });
 
+  test.each(['447911123456', '1234567890.1234567'])(
+    'protects %s in CSV, whose digits a spreadsheet would not all show',
+    async note => {
+      expect(await renderCsvRow({ note })).toEqual([`\t${note}`, '']);
+    },
+  );
+
   test('starts CSV with a byte order mark', async () => {
     expect(await renderLayout('csv', 'a')).toBe('\ufeffa');
   });
@@ -99,6 +106,26 @@ describe('custom formats', () => {
 
     expect(text).toBe('<p>&#60;b a=&#34;&#38;&#34;&#62;</p>');
   });
+
+  test.each(['escape', 'escape_once', 'xml_escape', 'escape | raw'])(
+    'escapes markup once after the filter %s',
+    async filter => {
+      const text = await renderLayout('html', `{{ form.values.note | ${filter} }}`, { note: '<&' });
+
+      expect(text).toBe('&#60;&#38;');
+    },
+  );
+
+  test.each(['newline_to_br', 'escape | newline_to_br', 'newline_to_br | raw'])(
+    'writes line breaks as markup and the rest as text after the filter %s',
+    async filter => {
+      const text = await renderLayout('html', `{{ form.values.note | ${filter} }}`, {
+        note: '<b>\nx',
+      });
+
+      expect(text).toBe('&#60;b&#62;<br />\nx');
+    },
+  );
 
   test('escapes a value inside a JSON string', async () => {
     const note = 'a "b"\n\\';

@@ -22,7 +22,8 @@ export function DeliveryJobCard({
   onOpenTarget,
 }: DeliveryJobCardProps): React.JSX.Element {
   const dismissal = useDismissAlert(job.id);
-  const hasTarget = job.lastErrorCode !== 'targetDeleted';
+  const { targetId } = job;
+  const isTargetDeleted = job.lastErrorCode === 'targetDeleted';
 
   function dismissAlert(): void {
     dismissal.mutate(undefined, {
@@ -49,14 +50,10 @@ export function DeliveryJobCard({
                   onPress={dismissAlert}
                 />
               )}
-              {hasTarget && (
-                <Button
-                  label="Edit target"
-                  variant="link"
-                  onPress={() => onOpenTarget(job.targetId)}
-                />
+              {targetId !== null && !isTargetDeleted && (
+                <Button label="Edit target" variant="link" onPress={() => onOpenTarget(targetId)} />
               )}
-              {hasTarget && <ResendButton job={job} />}
+              {!isTargetDeleted && <ResendButton job={job} />}
             </>
           )
         }

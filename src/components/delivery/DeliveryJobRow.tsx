@@ -30,7 +30,10 @@ export function DeliveryJobRow({
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        <IconTile icon={TARGET_KINDS[job.targetKind].icon} tone={appearance.tone} />
+        <IconTile
+          icon={job.targetKind ? TARGET_KINDS[job.targetKind].icon : 'archive'}
+          tone={appearance.tone}
+        />
         <View style={styles.text}>
           <View style={styles.titleRow}>
             <AppText variant="cardTitle" numberOfLines={2} style={styles.title}>

@@ -20,7 +20,7 @@ export function FormDeliveries({ formId }: { formId: string }): React.JSX.Elemen
               <DeliveryJobRow
                 key={job.id}
                 job={job}
-                title={job.targetName}
+                title={job.targetName ?? 'Archive'}
                 subtitle={joinDetails(job.formatName, job.recipientAddress)}
                 actions={isAdmin && job.lastErrorCode !== null && <ResendButton job={job} />}
               />

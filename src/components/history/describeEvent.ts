@@ -21,13 +21,18 @@ function describeRouteReason({ reason, condition }: FormEvent['details']): strin
   }
 }
 
-function describeDistribution({ hasRoute, deliveryCount }: FormEvent['details']): string {
+function describeDistribution({
+  hasRoute,
+  deliveryCount,
+  isInvoiceSkipped,
+}: FormEvent['details']): string {
   if (!hasRoute) {
     return 'No route matched, so it went to the archive only';
   }
-  return deliveryCount
+  const outcome = deliveryCount
     ? `${formatCount(Number(deliveryCount), 'delivery', 'deliveries')} queued`
     : 'Filed in the archive';
+  return isInvoiceSkipped ? `${outcome}. No invoice, because the form has no charges` : outcome;
 }
 
 function describeDueDate({ dueDate }: FormEvent['details']): string | undefined {

@@ -47,7 +47,7 @@ export function getDeliveryFormHeading({
 }
 
 export function describeDestination(job: DeliveryJob): string {
-  return `${job.formatName} to ${job.recipientAddress ?? job.targetName}`;
+  return `${job.formatName} to ${job.recipientAddress ?? job.targetName ?? 'the archive'}`;
 }
 
 /** Says when the job finished or runs next, and how many attempts it has taken. */

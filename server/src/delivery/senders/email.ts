@@ -26,6 +26,15 @@ function getDefaultSubject({
   return [...new Set([documentName, formTitle, workOrder])].filter(Boolean).join(' · ');
 }
 
+/** An invoice is always named, since its target's other documents share a custom subject. */
+function getSubject({ subject }: EmailConfig, delivery: Delivery): string {
+  if (!subject) {
+    return getDefaultSubject(delivery);
+  }
+  const prefix = delivery.invoiceNumber ? `Invoice ${delivery.invoiceNumber} · ` : '';
+  return prefix + fillPlaceholders(subject, delivery);
+}
+
 function getDefaultMessage(delivery: Delivery): string {
   return [
     'Hello,',
@@ -59,9 +68,7 @@ export const sendEmail: Sender<EmailConfig> = async (config, delivery, { mailer,
       from: { name: delivery.organisationName, address: fromAddress },
       replyTo: delivery.replyAddress ?? undefined,
       to: { name: '', address: recipient.data },
-      subject: config.subject
-        ? fillPlaceholders(config.subject, delivery)
-        : getDefaultSubject(delivery),
+      subject: getSubject(config, delivery),
       text: config.message
         ? fillPlaceholders(config.message, delivery)
         : getDefaultMessage(delivery),

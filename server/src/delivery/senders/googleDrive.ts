@@ -6,7 +6,7 @@ import { createResponseError, isSuccess, type HttpResponse } from './http';
 import { splitDirectory } from './remotePath';
 import type { DeliveryFile, DriveContext, Sender } from './types';
 
-const FOLDER_MIME_TYPE = 'application/vnd.google-apps.folder';
+const DIRECTORY_MIME_TYPE = 'application/vnd.google-apps.folder';
 const STATUS_ID_EXISTS = 409;
 
 const ERROR_CODES_BY_REASON = new Map<string | undefined, DeliveryErrorCode>([
@@ -20,7 +20,7 @@ const errorBodySchema = z.object({
   error: z.object({ errors: z.array(z.object({ reason: z.string() })) }),
 });
 const generatedIdsSchema = z.object({ ids: z.tuple([z.string()]) });
-const folderSchema = z.object({ trashed: z.boolean() });
+const directorySchema = z.object({ trashed: z.boolean() });
 
 function assertSuccess(response: HttpResponse): void {
   if (!isSuccess(response)) {
@@ -38,51 +38,51 @@ function reserveId(context: DriveContext, key: string): Promise<string> {
   });
 }
 
-async function isFolderUsable(context: DriveContext, folderId: string): Promise<boolean> {
+async function isDirectoryUsable(context: DriveContext, directoryId: string): Promise<boolean> {
   const response = await requestDrive(context, {
-    url: `/drive/v3/files/${folderId}?fields=trashed`,
+    url: `/drive/v3/files/${directoryId}?fields=trashed`,
   });
   if (response.status === 404) {
     return false;
   }
   assertSuccess(response);
-  return !folderSchema.parse(response.data).trashed;
+  return !directorySchema.parse(response.data).trashed;
 }
 
-/** Returns null, and releases the reserved id, if the folder has since been deleted. */
-async function createFolder(
+/** Returns null, and releases the reserved id, if the directory has since been deleted. */
+async function createDirectory(
   context: DriveContext,
   parentId: string,
   name: string,
 ): Promise<string | null> {
-  const key = `folder/${parentId}/${name}`;
+  const key = `directory/${parentId}/${name}`;
   const id = await reserveId(context, key);
   const response = await requestDrive(context, {
     method: 'POST',
     url: '/drive/v3/files',
-    data: { id, name, mimeType: FOLDER_MIME_TYPE, parents: [parentId] },
+    data: { id, name, mimeType: DIRECTORY_MIME_TYPE, parents: [parentId] },
   });
   if (response.status !== STATUS_ID_EXISTS) {
     assertSuccess(response);
     return id;
   }
-  if (await isFolderUsable(context, id)) {
+  if (await isDirectoryUsable(context, id)) {
     return id;
   }
   await context.connection.releaseRemoteId(key, id);
   return null;
 }
 
-async function ensureDirectory(context: DriveContext, directory: string): Promise<string> {
+async function ensureDirectoryPath(context: DriveContext, directory: string): Promise<string> {
   let parentId = 'root';
   for (const name of splitDirectory(directory)) {
-    const folderId: string | null =
-      (await createFolder(context, parentId, name)) ??
-      (await createFolder(context, parentId, name));
-    if (!folderId) {
-      throw new Error(`folder "${name}" was deleted while it was being created`);
+    const directoryId: string | null =
+      (await createDirectory(context, parentId, name)) ??
+      (await createDirectory(context, parentId, name));
+    if (!directoryId) {
+      throw new Error(`directory "${name}" was deleted while it was being created`);
     }
-    parentId = folderId;
+    parentId = directoryId;
   }
   return parentId;
 }
@@ -118,7 +118,7 @@ export const sendToGoogleDrive: Sender<CloudDriveConfig, DriveContext> = async (
   delivery,
   context,
 ) => {
-  const parentId = await ensureDirectory(context, directory);
+  const parentId = await ensureDirectoryPath(context, directory);
   for (const [fileIndex, file] of delivery.files.entries()) {
     const id = await reserveId(context, `file/${delivery.id}/${fileIndex}`);
     await uploadFile(context, file, { id, parentId });

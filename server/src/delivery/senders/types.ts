@@ -19,7 +19,7 @@ export interface Delivery {
   templateName: string;
   formatName: string;
   /** Set if the files are the form's invoice. */
-  invoiceNumber?: string | null;
+  invoiceNumber: string | null;
   formTitle: string;
   workOrder: string;
 }

@@ -6,18 +6,20 @@ import type { InvoiceMapping } from '../formatSchemas';
 import type { OutputForm } from '../rendering/types';
 import { invoiceCounters, invoices } from '../tables';
 import { buildInvoiceContent } from './buildInvoice';
+import { hasCharges } from './calculateAmounts';
 
 const MIN_SEQUENCE_DIGIT_COUNT = 4;
 
 /**
  * Returns the form's invoice number, and allocates the organisation's next one if it has none.
+ * Returns null, and allocates nothing, if `mapping` finds no charges in the form.
  * The caller must hold the form's row lock. The counter stays locked until the transaction ends.
  */
 export async function allocateInvoice(
   transaction: Transaction,
   form: Pick<OutputForm, 'id' | 'definition' | 'values'> & { orgId: string },
   mapping: InvoiceMapping,
-): Promise<string> {
+): Promise<string | null> {
   const { id: formId, orgId } = form;
   const [existingInvoice] = await transaction
     .select({ number: invoices.number })
@@ -29,6 +31,9 @@ export async function allocateInvoice(
 
   const organisation = await getOrganisation(transaction, orgId);
   const content = buildInvoiceContent(form, mapping, organisation, new Date());
+  if (!hasCharges(content)) {
+    return null;
+  }
   const [{ sequence }] = await transaction
     .insert(invoiceCounters)
     .values({ orgId, lastSequence: 1 })

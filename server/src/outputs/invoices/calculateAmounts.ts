@@ -16,6 +16,11 @@ export function sumAmounts(amounts: (Big | string)[]): Big {
   return amounts.reduce<Big>((total, amount) => total.plus(amount), new Big(0));
 }
 
+/** Charges that a discount reduces to a total of zero still count. */
+export function hasCharges({ lines, total }: InvoiceAmounts): boolean {
+  return [total, ...lines.map(line => line.amount)].some(amount => !new Big(amount).eq(0));
+}
+
 /**
  * Calculates an invoice's amounts. If `formTotal` differs from the total of `items`, an adjustment
  * line makes up the difference, so that the customer is billed what the form showed.

@@ -11,6 +11,7 @@ import {
   type TextStyle,
 } from '../../../pdf/text';
 import { PDF_COLORS, TEXT_STYLES } from '../../../pdf/theme';
+import { hasCharges } from '../../invoices/calculateAmounts';
 import type { Invoice } from '../../invoices/types';
 import { formatDate, formatMoney, formatQuantity, type Regional } from '../formatting';
 import type { OutputForm } from '../types';
@@ -20,7 +21,9 @@ import { drawDetailBoxes } from './detailBoxes';
 const TOTALS_WIDTH = 240;
 const TOTALS_PADDING = 7;
 
-export const getInvoiceNumberText = (invoice: Invoice): string => invoice.number ?? 'Preview';
+export function getInvoiceNumberText(invoice: Invoice): string {
+  return invoice.number ?? (hasCharges(invoice) ? 'Preview' : 'Nothing to invoice');
+}
 
 function drawCustomer({ flow }: PdfContext, invoice: Invoice): void {
   const width = flow.width * 0.6;
@@ -35,7 +38,8 @@ function drawCustomer({ flow }: PdfContext, invoice: Invoice): void {
 }
 
 function getLineRows(invoice: Invoice, regional: Regional): string[][] {
-  const rows = invoice.lines.map(({ description, quantity, unitPrice, amount, isAdjustment }) => [
+  const lines = invoice.lines.filter(line => !(line.isAdjustment && new Big(line.amount).eq(0)));
+  const rows = lines.map(({ description, quantity, unitPrice, amount, isAdjustment }) => [
     description,
     isAdjustment ? '' : formatQuantity(quantity, regional),
     isAdjustment ? '' : formatMoney(unitPrice, regional),

@@ -1,11 +1,13 @@
 import { isDateString, isTimestampString } from '@triplicate/form-engine';
 import { stringify } from 'csv-stringify/sync';
+import { Drop, toValue, type Liquid } from 'liquidjs';
 
 import { protectText } from '../../../spreadsheets/protectText';
 import type { CustomFileType } from '../../formatSchemas';
+import { isCanonicalDecimal } from './exportValue';
 
-/** A number as the engine stores it. `007` is not one, so it stays text in a spreadsheet. */
-const CANONICAL_DECIMAL = /^-?(0|[1-9]\d*)(\.\d+)?$/;
+/** Excel keeps 15 digits, and shows an integer of 12 or more in exponent notation. */
+const OVERLONG_NUMBER = /^-?(\d{12,}|[\d.]{17,})$/;
 const INVALID_XML_CHARACTERS = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 
 function escapeMarkup(text: string): string {
@@ -16,7 +18,8 @@ function escapeMarkup(text: string): string {
 
 /** Returns a whole cell, with quotes where it needs them. */
 function escapeCsvCell(text: string): string {
-  if (CANONICAL_DECIMAL.test(text) || isDateString(text) || isTimestampString(text)) {
+  const isNumber = isCanonicalDecimal(text) && !OVERLONG_NUMBER.test(text);
+  if (isNumber || isDateString(text) || isTimestampString(text)) {
     return text;
   }
   return stringify([[protectText(text)]], { eof: false, quoted_match: /[\t\n\r,;]/ });
@@ -45,6 +48,36 @@ function toText(value: unknown): string {
   return value === undefined ? '' : String(value as string | number | boolean);
 }
 
+/** Markup that a filter has escaped, which must not be escaped again. */
+class EscapedMarkup extends Drop {
+  constructor(private readonly markup: string) {
+    super();
+  }
+
+  override valueOf(): string {
+    return this.markup;
+  }
+}
+
 export function escapeOutput(fileType: CustomFileType, value: unknown): string {
-  return ESCAPES_BY_FILE_TYPE[fileType](toText(value));
+  return value instanceof EscapedMarkup
+    ? value.valueOf()
+    : ESCAPES_BY_FILE_TYPE[fileType](toText(toValue(value)));
+}
+
+/** Replaces the filters that write the syntax of `fileType`, so that text is escaped once. */
+export function registerEscapingFilters(liquid: Liquid, fileType: CustomFileType): void {
+  if (fileType === 'json') {
+    const handler = (value: unknown): string => JSON.stringify(toValue(value) ?? null);
+    liquid.registerFilter('json', { raw: true, handler });
+  }
+  if (fileType === 'html' || fileType === 'xml') {
+    for (const name of ['escape', 'escape_once', 'xml_escape']) {
+      liquid.registerFilter(name, value => new EscapedMarkup(escapeOutput(fileType, value)));
+    }
+    liquid.registerFilter(
+      'newline_to_br',
+      value => new EscapedMarkup(escapeOutput(fileType, value).replace(/\r?\n/g, '<br />\n')),
+    );
+  }
 }

@@ -1,10 +1,9 @@
 import { hasValue } from '@triplicate/form-engine';
 
 import { describeAuditEntries } from '../auditTrail';
-import { toZonedTimestamp } from '../formatting';
 import { resolveSections, type Answer, type CellAnswer } from '../resolveForm';
 import type { OutputForm, OutputOrganisation, RenderRequest } from '../types';
-import { exportValue } from './exportValue';
+import { exportFormDetails, exportOrganisation, exportValue } from './exportValue';
 
 function mapRows(answer: Answer, getCellData: (cell: CellAnswer) => unknown): object[] | undefined {
   return answer.table?.rows.map(({ cells }) =>
@@ -36,12 +35,7 @@ function createFormScope(form: OutputForm, organisation: OutputOrganisation): ob
     id: form.id,
     template: form.templateName,
     templateVersion: form.templateVersion,
-    title: form.title,
-    workOrder: form.workOrder,
-    submittedBy: form.submittedBy,
-    submittedAt: form.submittedAt && toZonedTimestamp(form.submittedAt, timeZone),
-    approvedBy: form.approvedBy,
-    approvedAt: form.approvedAt && toZonedTimestamp(form.approvedAt, timeZone),
+    ...exportFormDetails(form, timeZone),
     values: Object.fromEntries(fields.map(field => [field.id, field.value])),
     text: Object.fromEntries(fields.map(field => [field.id, field.rows ?? field.text])),
     sections,
@@ -52,10 +46,9 @@ function createFormScope(form: OutputForm, organisation: OutputOrganisation): ob
 
 /** Returns the plain data that a custom template reads; docs/outputs.md describes it. */
 export function createLiquidScope({ format, organisation, forms, merge }: RenderRequest): object {
-  const { name, address, phone, email, taxNumber, timeZone, currency } = organisation;
   const formScopes = forms.map(form => createFormScope(form, organisation));
   return {
-    organisation: { name, address, phone, email, taxNumber, timeZone, currency },
+    organisation: exportOrganisation(organisation),
     extra: Object.fromEntries(format.extraData.map(item => [item.name, item.value])),
     form: formScopes.at(-1),
     forms: formScopes,

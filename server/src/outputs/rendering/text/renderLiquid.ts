@@ -1,11 +1,11 @@
-import { TZDate } from '@date-fns/tz';
-import { isDateString } from '@triplicate/form-engine';
-import { filters, Liquid, LiquidError, toValue, type FilterImplOptions } from 'liquidjs';
+import { Liquid, LiquidError } from 'liquidjs';
 
 import { UnprocessableError } from '../../../http/errors';
 import type { CustomFileType } from '../../formatSchemas';
 import type { OutputOrganisation, RenderRequest } from '../types';
-import { escapeOutput } from './liquidEscapes';
+import { registerDateFilters } from './liquidDates';
+import { escapeOutput, registerEscapingFilters } from './liquidEscapes';
+import { DECIMAL_OPERATORS, registerNumberFilters } from './liquidNumbers';
 import { createLiquidScope } from './liquidScope';
 
 const RENDER_LIMIT_MS = 10_000;
@@ -14,23 +14,6 @@ const MAX_OUTPUT_LENGTH = 20_000_000;
 
 /** The first three read other templates; the last two print without escaping. */
 const DISABLED_TAGS = ['include', 'render', 'layout', 'echo', 'cycle'];
-
-type FilterHandler = Extract<FilterImplOptions, (...parameters: never[]) => unknown>;
-
-/** Liquid reads `2027-03-01` as midnight UTC, which is the day before in the Americas. */
-function registerDateFilters(liquid: Liquid, timeZone: string): void {
-  for (const name of Object.keys(filters).filter(filterName => filterName.startsWith('date'))) {
-    const formatDate = filters[name] as FilterHandler;
-    liquid.registerFilter(name, function formatZonedDate(value: unknown, ...options: unknown[]) {
-      if (!isDateString(value)) {
-        return formatDate.call(this, value, ...options);
-      }
-      const [year, month, day] = value.split('-').map(Number);
-      const startOfDay = new Date(new TZDate(year, month - 1, day, timeZone).getTime());
-      return formatDate.call(this, startOfDay, ...options);
-    });
-  }
-}
 
 function createLiquid(
   fileType: CustomFileType,
@@ -43,14 +26,13 @@ function createLiquid(
     memoryLimit: MEMORY_LIMIT,
     timezoneOffset: timeZone,
     locale,
-    outputEscape: value => escapeOutput(fileType, toValue(value)),
+    outputEscape: value => escapeOutput(fileType, value),
+    operators: DECIMAL_OPERATORS,
   });
   DISABLED_TAGS.forEach(name => delete liquid.tags[name]);
   registerDateFilters(liquid, timeZone);
-  if (fileType === 'json') {
-    const handler = (value: unknown): string => JSON.stringify(toValue(value) ?? null);
-    liquid.registerFilter('json', { raw: true, handler });
-  }
+  registerNumberFilters(liquid);
+  registerEscapingFilters(liquid, fileType);
   return liquid;
 }
 

@@ -3,10 +3,9 @@ import xmlbuilder, { type XMLElement } from 'xmlbuilder';
 
 import type { Invoice } from '../../invoices/types';
 import { describeAuditEntries } from '../auditTrail';
-import { toZonedTimestamp } from '../formatting';
 import { resolveSections, type Answer } from '../resolveForm';
 import type { OutputForm, OutputOrganisation, RenderRequest } from '../types';
-import { exportValue } from './exportValue';
+import { exportFormDetails, exportOrganisation, exportValue } from './exportValue';
 
 const XML_STRUCTURE_VERSION = 1;
 
@@ -66,14 +65,7 @@ function addForm(parent: XMLElement, form: OutputForm, organisation: OutputOrgan
   const { timeZone } = organisation;
   const element = parent.element('form', { id: form.id });
   element.element('template', { version: form.templateVersion }).text(form.templateName);
-  addProperties(element, {
-    title: form.title,
-    workOrder: form.workOrder,
-    submittedBy: form.submittedBy,
-    submittedAt: form.submittedAt && toZonedTimestamp(form.submittedAt, timeZone),
-    approvedBy: form.approvedBy,
-    approvedAt: form.approvedAt && toZonedTimestamp(form.approvedAt, timeZone),
-  });
+  addProperties(element, exportFormDetails(form, timeZone));
   for (const { section, answers } of resolveSections(form, organisation)) {
     const sectionElement = element.element('section', { id: section.id, title: section.title });
     answers
@@ -94,16 +86,7 @@ function addForm(parent: XMLElement, form: OutputForm, organisation: OutputOrgan
 export function renderXml({ format, organisation, forms, merge }: RenderRequest): string {
   const options = { encoding: 'UTF-8', invalidCharReplacement: '' };
   const root = xmlbuilder.create('output', options).attribute('version', XML_STRUCTURE_VERSION);
-  const { name, address, phone, email, taxNumber, timeZone, currency } = organisation;
-  addProperties(root.element('organisation'), {
-    name,
-    address,
-    phone,
-    email,
-    taxNumber,
-    timeZone,
-    currency,
-  });
+  addProperties(root.element('organisation'), exportOrganisation(organisation));
   if (merge) {
     addProperties(root.element('merge'), merge);
   }
