@@ -1,6 +1,6 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { addHours } from 'date-fns';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Config } from '../config';
 import type { Database, Transaction } from '../database/connection';
 import { UnprocessableError } from '../http/errors';
@@ -58,6 +58,10 @@ export function enqueueAccountEmail(db: Database, email: string): Promise<void> 
 
 export async function revokeAccountCodes(db: Database, userId: string): Promise<void> {
   await db.delete(accountCodes).where(eq(accountCodes.userId, userId));
+}
+
+export async function deleteExpiredAccountCodes(db: Database): Promise<void> {
+  await db.delete(accountCodes).where(lte(accountCodes.expiresAt, sql`now()`));
 }
 
 /** Replaces the user's codes with one that an administrator can pass on and one that is emailed. */

@@ -10,6 +10,7 @@ import type { Transaction } from '../database/connection';
 import { UnprocessableError } from '../http/errors';
 import { getCompiledTemplate } from '../templates/compiledTemplates';
 import { assertActiveRecipients } from '../users/queries';
+import { users } from '../users/tables';
 import { canApplyAction, isFormOpen } from '../workflows/formStateMachine';
 import { isFormVisibleTo, type Actor } from './access';
 import { createServerEntries, insertAuditEntries } from './auditTrail';
@@ -34,7 +35,9 @@ export interface AssignmentResult {
   refusal: AssignmentRefusal | null;
 }
 
-type AssignedForm = Pick<FormRow, 'id' | 'status' | 'assignedById' | 'startedAt'>;
+type AssignedForm = Pick<FormRow, 'id' | 'status' | 'assignedById' | 'startedAt'> & {
+  assigneeName: string;
+};
 
 interface AssignmentChange {
   findRefusal?(form: AssignedForm): AssignmentRefusal | null;
@@ -134,6 +137,7 @@ async function changeOpenForms(
       status: forms.status,
       assignedById: forms.assignedById,
       startedAt: forms.startedAt,
+      assigneeName: sql<string>`(select ${users.displayName} from ${users} where ${users}.id = ${forms.assigneeId})`,
     })
     .from(forms)
     .where(and(inArray(forms.id, formIds), isFormVisibleTo(actor)))
@@ -198,6 +202,7 @@ export async function reassignForms(
       kind: form.status === 'draft' ? 'assigned' : 'reassigned',
       targetUserId: assigneeId,
       comment: note,
+      details: { previousAssigneeName: form.assigneeName, ...(dueDate && { dueDate }) },
     }),
   });
 }
@@ -225,7 +230,10 @@ export function recallForms(
       assignedById: null,
       assignedAt: null,
     },
-    describeEvent: () => ({ kind: 'recalled' }),
+    describeEvent: form => ({
+      kind: 'recalled',
+      details: { previousAssigneeName: form.assigneeName },
+    }),
   });
 }
 

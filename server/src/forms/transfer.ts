@@ -1,5 +1,6 @@
 import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../database/connection';
+import type { UserRow } from '../users/tables';
 import { addFormEvents } from './events';
 import { forms, isOpenForm } from './tables';
 
@@ -14,18 +15,18 @@ export function countOpenForms(db: Database, userId: string): Promise<number> {
 /** Moves a user's part in each open form, as its owner, its assignee or both, to another user. */
 export async function transferOpenForms(
   transaction: Transaction,
-  { fromUserId, toUserId, actorId }: { fromUserId: string; toUserId: string; actorId: string },
+  { fromUser, toUserId, actorId }: { fromUser: UserRow; toUserId: string; actorId: string },
 ): Promise<void> {
   const change = { syncRev: sql`${forms.syncRev} + 1`, updatedAt: new Date() };
   const reassignedForms = await transaction
     .update(forms)
     .set({ ...change, status: 'assigned', assigneeId: toUserId, sentById: actorId, note: null })
-    .where(and(isOpenForm, eq(forms.assigneeId, fromUserId)))
+    .where(and(isOpenForm, eq(forms.assigneeId, fromUser.id)))
     .returning({ formId: forms.id });
   await transaction
     .update(forms)
     .set({ ...change, ownerId: toUserId })
-    .where(and(isOpenForm, eq(forms.ownerId, fromUserId)));
+    .where(and(isOpenForm, eq(forms.ownerId, fromUser.id)));
   await addFormEvents(
     transaction,
     reassignedForms.map(({ formId }) => ({
@@ -33,6 +34,7 @@ export async function transferOpenForms(
       kind: 'reassigned',
       userId: actorId,
       targetUserId: toUserId,
+      details: { previousAssigneeName: fromUser.displayName },
     })),
   );
 }

@@ -4,6 +4,7 @@ import { createAuthTasks } from '../auth/tasks';
 import { createDeliveryWorker } from '../delivery/tasks';
 import type { Dependencies } from '../dependencies';
 import { createOutputTasks } from '../outputs/tasks';
+import { CLEANUP_CRON_ITEMS, createCleanupTasks } from './cleanup';
 import { createJobLogger } from './jobLogger';
 import { startJobRecovery } from './recovery';
 
@@ -24,6 +25,7 @@ export function getRunnerOptions(dependencies: Dependencies): RunnerOptions {
     forbiddenFlags: delivery.getForbiddenFlags,
     taskList: {
       ...createAuthTasks(dependencies),
+      ...createCleanupTasks(dependencies),
       ...createOutputTasks(dependencies),
       ...delivery.taskList,
     },
@@ -38,6 +40,6 @@ export function startWorker(dependencies: Dependencies): Promise<Runner> {
     events,
     preset: { plugins: [replaceFailedWorkers] },
     concurrency: dependencies.config.WORKER_CONCURRENCY,
-    parsedCronItems: [],
+    parsedCronItems: CLEANUP_CRON_ITEMS,
   });
 }

@@ -5,6 +5,12 @@ import { UnprocessableError } from '../http/errors';
 import { type Cell, getColumnLetter, type Sheet } from './cells';
 import { extractXlsxParts } from './extractXlsxParts';
 import {
+  getAttribute,
+  getNumberFormatters,
+  normalizeDateFormats,
+  type NumberFormatter,
+} from './numberFormats';
+import {
   createColumnLimitError,
   createDamagedWorkbookError,
   createRowLimitError,
@@ -14,6 +20,10 @@ import { SPREADSHEET_LIMITS } from './spreadsheetLimits';
 const LAST_COLUMN_LETTER = getColumnLetter(SPREADSHEET_LIMITS.maxColumnCount - 1);
 /** Formatting alone can extend a sheet to Excel's last row. */
 const LAST_EXCEL_ROW_NUMBER = 1_048_576;
+const STYLES_PATH = 'xl/styles.xml';
+/** Groups: the start tag without its `>`, an optional formula and the `<v>` tag, the number. */
+const NUMERIC_CELL =
+  /(<(?:\w+:)?c\s[^<>]*)>((?:<(?:\w+:)?f\b[^<>]*>(?:[^<]*<\/(?:\w+:)?f>)?)?<(?:\w+:)?v>)([-+.\deE]+)(?=<)/g;
 
 /** read-excel-file allocates the full rectangle up to the last value, so its size is checked first. */
 function checkSheetSize(sheetXml: string): void {
@@ -35,45 +45,23 @@ function checkSheetSize(sheetXml: string): void {
   }
 }
 
-/** Maps the index of each cell style with a number format such as `00000` to its digit count. */
-function getZeroPaddedStyles(stylesXml: string): Map<string, number> {
-  const digitCountsByFormatId = new Map<string, number>();
-  for (const [element] of stylesXml.matchAll(/<numFmt\s[^<>]*>/g)) {
-    const zeros = /formatCode="(0{2,30})"/.exec(element)?.[1];
-    const formatId = /numFmtId="(\d+)"/.exec(element)?.[1];
-    if (zeros && formatId) {
-      digitCountsByFormatId.set(formatId, zeros.length);
-    }
-  }
-  const cellStylesXml = stylesXml.slice(
-    stylesXml.indexOf('<cellXfs'),
-    stylesXml.indexOf('</cellXfs>'),
-  );
-  const digitCounts = new Map<string, number>();
-  [...cellStylesXml.matchAll(/<xf\b[^<>]*>/g)].forEach(([element], styleIndex) => {
-    const digitCount = digitCountsByFormatId.get(/numFmtId="(\d+)"/.exec(element)?.[1] ?? '');
-    if (digitCount) {
-      digitCounts.set(String(styleIndex), digitCount);
-    }
-  });
-  return digitCounts;
-}
-
 /**
  * Retypes as text the cells whose displayed content read-excel-file discards: it reads `#N/A` as an
- * empty cell, and `00123` (123 formatted as `00000`) as 123.
+ * empty cell, `00123` (123 formatted as `00000`) as 123, and `20%` as 0.2.
  */
-function preserveDisplayedText(sheetXml: string, zeroPaddedStyles: Map<string, number>): string {
-  const xml = sheetXml.replace(/(<c\s[^<>]*?)\bt="e"/g, '$1t="str"');
-  if (zeroPaddedStyles.size === 0) {
+function preserveDisplayedText(sheetXml: string, formatters: Map<string, NumberFormatter>): string {
+  const xml = sheetXml.replace(/(<(?:\w+:)?c\s[^<>]*?)\bt="e"/g, '$1t="str"');
+  if (formatters.size === 0) {
     return xml;
   }
   return xml.replace(
-    /<c r="(\w+)" s="(\d+)"(?: t="n")?><v>(\d+)<\/v>/g,
-    (element: string, address: string, styleIndex: string, digits: string) => {
-      const digitCount = zeroPaddedStyles.get(styleIndex);
-      return digitCount
-        ? `<c r="${address}" t="str"><v>${digits.padStart(digitCount, '0')}</v>`
+    NUMERIC_CELL,
+    (element: string, startTag: string, innerTags: string, storedNumber: string) => {
+      const formatNumber = formatters.get(getAttribute(startTag, 's') ?? '');
+      const isNumber =
+        (getAttribute(startTag, 't') ?? 'n') === 'n' && Number.isFinite(Number(storedNumber));
+      return formatNumber && isNumber
+        ? `${startTag.replace(' t="n"', '')} t="str">${innerTags}${formatNumber(storedNumber)}`
         : element;
     },
   );
@@ -109,11 +97,13 @@ export async function readXlsx(bytes: Uint8Array): Promise<Sheet[]> {
       'The ZIP archive has no xl/workbook.xml',
     );
   }
-  const zeroPaddedStyles = getZeroPaddedStyles(parts.get('xl/styles.xml') ?? '');
+  const formatters = getNumberFormatters(parts.get(STYLES_PATH) ?? '');
   const checkedParts: Record<string, Uint8Array> = {};
   for (const [path, xml] of parts) {
     checkSheetSize(xml);
-    checkedParts[path] = strToU8(preserveDisplayedText(xml, zeroPaddedStyles));
+    checkedParts[path] = strToU8(
+      path === STYLES_PATH ? normalizeDateFormats(xml) : preserveDisplayedText(xml, formatters),
+    );
   }
 
   try {

@@ -1,4 +1,4 @@
-import { and, desc, eq, lt, notInArray, or, sql } from 'drizzle-orm';
+import { and, desc, eq, lt, notInArray, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection';
 import { NotFoundError } from '../http/errors';
 import type { SpreadsheetSource } from './readSpreadsheet';
@@ -7,7 +7,7 @@ import { spreadsheetUploads } from './tables';
 
 const RETAINED_UPLOADS_PER_USER = 5;
 
-/** Also deletes uploads that are over a day old, and all but the user's most recent ones. */
+/** Also deletes all but the user's most recent uploads. */
 export async function storeUpload(
   db: Database,
   upload: typeof spreadsheetUploads.$inferInsert,
@@ -25,13 +25,14 @@ export async function storeUpload(
     .limit(RETAINED_UPLOADS_PER_USER);
   await db
     .delete(spreadsheetUploads)
-    .where(
-      or(
-        lt(spreadsheetUploads.createdAt, sql`now() - interval '1 day'`),
-        and(isOwnUpload, notInArray(spreadsheetUploads.id, recentUploadIds)),
-      ),
-    );
+    .where(and(isOwnUpload, notInArray(spreadsheetUploads.id, recentUploadIds)));
   return id;
+}
+
+export async function deleteExpiredUploads(db: Database): Promise<void> {
+  await db
+    .delete(spreadsheetUploads)
+    .where(lt(spreadsheetUploads.createdAt, sql`now() - interval '1 day'`));
 }
 
 export async function getSpreadsheetSource(

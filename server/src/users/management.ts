@@ -75,14 +75,18 @@ async function transferWork(
       workload,
     );
   }
-  const transfer = { fromUserId: user.id, actorId: actor.id };
+  const actorId = actor.id;
   if (formRecipientId) {
     await assertActiveRecipients(transaction, actor.orgId, [formRecipientId]);
-    await transferOpenForms(transaction, { ...transfer, toUserId: formRecipientId });
+    await transferOpenForms(transaction, { fromUser: user, toUserId: formRecipientId, actorId });
   }
   if (approverId) {
     await assertCanApprove(transaction, actor.orgId, approverId);
-    await transferWorkflowDuties(transaction, { ...transfer, toUserId: approverId });
+    await transferWorkflowDuties(transaction, {
+      fromUserId: user.id,
+      toUserId: approverId,
+      actorId,
+    });
   }
 }
 

@@ -86,6 +86,19 @@ test("gives a deactivated user's draft to the recipient", async () => {
   });
 });
 
+test('records the deactivated user as the previous assignee', async () => {
+  const { organisation, coworker, getForm, sendForm } = await createJobFixture(server);
+  const { admin, field } = organisation;
+  const id = randomUUID();
+  await sendForm(field, 'save', id, {});
+
+  await admin.post(`/users/${field.id}/deactivate`, { formRecipientId: coworker.id });
+
+  expect((await getForm(coworker, id)).events).toMatchObject([
+    { kind: 'reassigned', details: { previousAssigneeName: field.displayName } },
+  ]);
+});
+
 test('keeps the assignee of a form whose owner is deactivated', async () => {
   const { organisation, coworker, getForm, sendForm } = await createJobFixture(server);
   const { admin, field, office } = organisation;

@@ -48,6 +48,19 @@ test('answers the former assignee of a reassigned form with a conflict', async (
   expect(response.body.details.form.assigneeId).toBe(coworker.id);
 });
 
+test('records the previous and the new assignee of a reassignment', async () => {
+  const id = await createAssignment();
+
+  await reassignForms(db, office, [id], { assigneeId: coworker.id });
+
+  expect((await getForm(office, id)).events.at(-1)).toMatchObject({
+    kind: 'reassigned',
+    userName: office.displayName,
+    targetUserName: coworker.displayName,
+    details: { previousAssigneeName: field.displayName },
+  });
+});
+
 test('hides a reassigned form from a former assignee who never worked on it', async () => {
   const id = await createAssignment();
   await reassignForms(db, office, [id], { assigneeId: coworker.id });

@@ -111,7 +111,9 @@ test.each([
   "update audit_entries set field_id = 'x'",
   'delete from audit_entries',
   'truncate audit_entries',
+  'update form_events set user_id = null',
   'delete from form_events',
+  'truncate form_events',
   "update template_versions set name = 'x'",
 ])('the database refuses: %s', async statement => {
   await expect(server.db.execute(sql.raw(statement))).rejects.toMatchObject({

@@ -86,6 +86,35 @@ describe('import', () => {
     expect(list.columns.map(column => column.type)).toEqual(['text', 'number', 'date', 'text']);
   });
 
+  test('stores the date cells of a workbook as dates', async () => {
+    const rows = [
+      ['Part', 'Since'],
+      ['Valve', new Date(Date.UTC(2027, 2, 1))],
+      ['Pump', { value: 46448, format: 'yyyymmdd' }],
+    ];
+
+    const list = await createLookupList(org.office, 'Parts', await createXlsx({ Parts: rows }));
+
+    expect(await getRows(list)).toEqual([
+      ['Valve', '2027-03-01'],
+      ['Pump', '2027-03-02'],
+    ]);
+  });
+
+  test('refuses a percentage as a number, since 20% could be 20 or 0.2', async () => {
+    const rows = [
+      ['Part', 'Discount'],
+      ['Valve', { value: 0.2, format: '0%' }],
+    ];
+
+    const response = await postImport('/lookup-lists', await createXlsx({ Parts: rows }), {
+      name: 'Parts',
+      columns: [{ columnIndex: 1, type: 'number' }],
+    });
+
+    expect(response.body.details.problems).toMatchObject([{ text: '20%', code: 'notNumber' }]);
+  });
+
   test('a preview creates no list', async () => {
     await postImport('/lookup-lists/preview', PARTS_CSV);
 

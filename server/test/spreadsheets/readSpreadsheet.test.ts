@@ -105,11 +105,40 @@ describe('XLSX', () => {
     ['a small number', 0.0000001, '0.0000001'],
     ['a number formatted with leading zeros', { value: 123, format: '00000' }, '00123'],
     ['a boolean', true, 'TRUE'],
+    ['a percentage', { value: 0.07, format: '0%' }, '7%'],
+    ['a negative percentage', { value: -0.175, format: '0.0%;[Red]-0.0%' }, '-17.5%'],
+    ['a number with a literal percent sign', { value: 20, format: '0\\%' }, '20'],
+    ['a number with a unit', { value: 3, format: '0 "odd days"' }, '3'],
   ])('reads %s as it is displayed', async (_name, cell, expectedText) => {
     expect(await readTexts(await createXlsx({ Sheet: [['Value'], [cell]] }))).toEqual([
       ['Value'],
       [expectedText],
     ]);
+  });
+
+  test.each([
+    'dd/mm/yyyy',
+    'yyyymmdd',
+    'ddmmmyy',
+    'dd.mm.yyy',
+    'yyyy-mm-ddThh:mm',
+    '[$-F800]dddd\\, mmmm dd\\, yyyy',
+  ])('reads a date in the format %s as a date, not as its serial number', async format => {
+    const bytes = await createXlsx({ Sheet: [['Value'], [{ value: 46447, format }]] });
+
+    expect(await readTexts(bytes)).toEqual([['Value'], ['2027-03-01']]);
+  });
+
+  test('reads the result of a formula in a built-in percentage format', async () => {
+    const parts = unzipSync(
+      await createXlsxWithSheetData('<row r="2"><c r="A2" s="1"><f>1/5</f><v>0.2</v></c></row>'),
+    );
+    const styles =
+      '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="9"/></cellXfs></styleSheet>';
+
+    const bytes = zipSync({ ...parts, 'xl/styles.xml': strToU8(styles) });
+
+    expect(await readTexts(bytes)).toEqual([['Code'], ['20%']]);
   });
 
   test('reads a formula error as its text, not as an empty cell', async () => {

@@ -23,7 +23,7 @@ export interface FormatOptions {
 /** The digits that survive conversion to a double, which `Intl.NumberFormat` needs on Hermes. */
 const EXACT_DOUBLE_DIGITS = 15;
 const DATE_STYLE = { day: 'numeric', month: 'short', year: 'numeric' } as const;
-const TIME_STYLE = { hour: 'numeric', minute: '2-digit' } as const;
+const TIME_STYLE = { hour: '2-digit', minute: '2-digit' } as const;
 
 const numberFormats = new Map<string, Intl.NumberFormat>();
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
