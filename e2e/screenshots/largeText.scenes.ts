@@ -55,7 +55,7 @@ scene('field worker', async ({ app, page, demo, capture }) => {
   await app.open();
   await editor.openForm('Alder Court Flats');
   await capture('editor');
-  await page.getByRole('button', { name: 'Add row to Parts and labour' }).scrollIntoViewIfNeeded();
+  await page.getByText('Work carried out').scrollIntoViewIfNeeded();
   await capture('editor-table');
   await app.pressButton('Form history');
   await expect(page.getByText('Rejected', { exact: true })).toBeVisible();

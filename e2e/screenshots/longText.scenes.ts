@@ -65,11 +65,7 @@ scene('long text', async ({ app, page, freshDemo, openDevice, capture }) => {
   await capture('inbox');
   await editor.openForm(LONG_TITLE);
   await capture('editor');
-  await page
-    .getByText(/Parts and labour/)
-    .last()
-    .scrollIntoViewIfNeeded();
-  await page.getByRole('button', { name: 'Add row to Parts and labour' }).scrollIntoViewIfNeeded();
+  await page.getByText('Work carried out').scrollIntoViewIfNeeded();
   await capture('editor-table');
   await app.pressButton('Send to co-worker');
   await capture('send-to-co-worker');

@@ -1,4 +1,4 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, typography, type ColorName, type TextVariant } from '../../config/theme';
 
 export interface AppTextProps extends TextProps {
@@ -12,5 +12,13 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): React.JSX.Element {
-  return <Text style={[typography[variant], { color: colors[color] }, style]} {...textProps} />;
+  return (
+    <Text
+      style={[styles.text, typography[variant], { color: colors[color] }, style]}
+      {...textProps}
+    />
+  );
 }
+
+// Yoga's default, stated so that a browser also wraps an unbroken word inside a row.
+const styles = StyleSheet.create({ text: { minWidth: 0 } });

@@ -41,7 +41,7 @@ export function ScreenHeader({
             {titleAccessory}
           </View>
           {typeof subtitle === 'string' ? (
-            <AppText variant="caption" color="muted" numberOfLines={2}>
+            <AppText variant="caption" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.5}>
               {subtitle}
             </AppText>
           ) : (
