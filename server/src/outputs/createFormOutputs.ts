@@ -95,21 +95,18 @@ export async function createFormOutputs(
     workOrderForms = await findWorkOrderForms(transaction, form);
   }
 
-  const invoicedForm = { ...form, definition: version.definition };
+  // A route has at most one invoice format.
+  const mapping = formats.find(format => format.invoiceMapping)?.invoiceMapping;
+  const invoiceNumber = mapping
+    ? await allocateInvoice(transaction, { ...form, definition: version.definition }, mapping)
+    : null;
+
   const outputs: CreatedOutput[] = [];
-  let isInvoiced = false;
-  for (const format of formats) {
-    const { invoiceMapping: mapping } = format;
-    const invoiceNumber = mapping && (await allocateInvoice(transaction, invoicedForm, mapping));
-    if (mapping && invoiceNumber === null) {
-      continue;
-    }
-    isInvoiced ||= invoiceNumber !== null;
+  for (const format of formats.filter(({ kind }) => kind !== 'invoice' || invoiceNumber !== null)) {
     const earlierForms =
       format.mergeByWorkOrder && workOrderForms ? getMergedForms(workOrderForms, format) : null;
     const source = { form, version, format, invoiceNumber, earlierForms, recipientAddress: null };
     outputs.push(...(await insertFormatOutputs(transaction, source, fieldRecipients)));
   }
-  const hasInvoiceFormat = formats.some(format => format.kind === 'invoice');
-  return { outputs, isInvoiceSkipped: hasInvoiceFormat && !isInvoiced };
+  return { outputs, isInvoiceSkipped: Boolean(mapping) && invoiceNumber === null };
 }

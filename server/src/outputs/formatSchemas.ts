@@ -3,7 +3,6 @@ import { z } from '@hono/zod-openapi';
 export const OUTPUT_KINDS = ['pdf', 'image', 'xml', 'custom', 'invoice'] as const;
 export const CUSTOM_FILE_TYPES = ['text', 'csv', 'json', 'html', 'xml'] as const;
 
-export type OutputKind = (typeof OUTPUT_KINDS)[number];
 export type CustomFileType = (typeof CUSTOM_FILE_TYPES)[number];
 
 const MAX_TEMPLATE_TEXT_LENGTH = 100_000;

@@ -42,9 +42,9 @@ function getBaseName(source: OutputSource, outputId: string, revision: number | 
   if (revision !== null) {
     return buildBaseName([form.workOrder, format.name, `Revision ${revision}`, reference]);
   }
-  return invoiceNumber === null
-    ? buildBaseName([version.name, form.title, form.workOrder, reference])
-    : buildBaseName([`Invoice ${invoiceNumber}`, form.title, reference]);
+  return format.kind === 'invoice'
+    ? buildBaseName([`Invoice ${invoiceNumber}`, form.title, reference])
+    : buildBaseName([version.name, form.title, form.workOrder, reference]);
 }
 
 /** Fixes an output's forms, revision and name, enqueues its rendering and returns its id. */

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Transaction } from '../database/connection';
 import { forms } from '../forms/tables';
@@ -29,7 +29,7 @@ export async function readdressOutput(
     .innerJoin(forms, eq(forms.id, outputs.formId))
     .innerJoin(templateVersions, isVersionOfForm)
     .innerJoin(outputFormats, eq(outputFormats.id, outputs.formatId))
-    .leftJoin(invoices, and(eq(invoices.formId, forms.id), eq(outputFormats.kind, 'invoice')))
+    .leftJoin(invoices, eq(invoices.formId, forms.id))
     .where(eq(outputs.id, outputId));
   const isForOtherRecipient =
     output.recipientAddress !== null && output.recipientAddress !== address;

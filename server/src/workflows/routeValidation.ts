@@ -55,7 +55,11 @@ async function assertFormatsValid(
   routes: RouteInput[],
 ): Promise<void> {
   const formats = await transaction
-    .select({ id: outputFormats.id, templateId: outputFormats.templateId })
+    .select({
+      id: outputFormats.id,
+      kind: outputFormats.kind,
+      templateId: outputFormats.templateId,
+    })
     .from(outputFormats)
     .where(
       and(
@@ -78,6 +82,16 @@ async function assertFormatsValid(
           { routeIndex },
         );
       }
+    }
+    const invoiceFormats = formats.filter(
+      ({ id, kind }) => kind === 'invoice' && outputFormatIds.includes(id),
+    );
+    if (invoiceFormats.length > 1) {
+      throw new UnprocessableError(
+        'routeInvoiceRepeated',
+        `routes.${routeIndex} has ${invoiceFormats.length} invoice formats; a form has one invoice`,
+        { routeIndex },
+      );
     }
     if (targetIds.length > 0 && outputFormatIds.length === 0) {
       throw new UnprocessableError(

@@ -59,7 +59,7 @@ export async function getWorkflow(
   };
 }
 
-async function raiseRevision(
+async function incrementRevision(
   transaction: Transaction,
   templateId: string,
   editedRevision?: number,
@@ -139,7 +139,7 @@ export function saveWorkflow(
     // Waits for a concurrent publish, so that the routes are checked against its version.
     await lockTemplate(transaction, orgId, templateId);
     const template = await getWorkflowTemplate(transaction, orgId, templateId);
-    await raiseRevision(transaction, templateId, revision);
+    await incrementRevision(transaction, templateId, revision);
     await assertRoutesValid(transaction, template, routes);
     await replaceRoutes(transaction, template, routes);
     await updatePendingApprovals(transaction, template);

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { buildDefinition, publishNextVersion } from '../support/fixtures';
 import { createTestServer } from '../support/testServer';
-import { buildRoute, createWorkflowFixture } from './workflowFixtures';
+import { buildInvoiceFormat, buildRoute, createWorkflowFixture } from './workflowFixtures';
 
 const server = await createTestServer();
 const org = await createWorkflowFixture(server);
@@ -42,6 +42,15 @@ test('refuses a target without a format', async () => {
   const target = await org.createTarget({ kind: 'email', addresses: ['a@example.test'] });
 
   expect((await getSaveError({ targetIds: [target.id] })).code).toBe('routeFormatRequired');
+});
+
+test('refuses two invoice formats, since a form has one invoice', async () => {
+  const partsFormat = await org.createFormat(buildInvoiceFormat(org.template.id, 'a'));
+  const labourFormat = await org.createFormat(buildInvoiceFormat(org.template.id, 'b'));
+
+  const error = await getSaveError({ outputFormatIds: [partsFormat.id, labourFormat.id] });
+
+  expect(error).toMatchObject({ code: 'routeInvoiceRepeated', details: { routeIndex: 0 } });
 });
 
 test('refuses a target whose recipient field the template lacks', async () => {

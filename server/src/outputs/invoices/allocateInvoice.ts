@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import type { Transaction } from '../../database/connection';
 import { getOrganisation } from '../../organisations/queries';
@@ -11,9 +11,8 @@ import { hasCharges } from './calculateAmounts';
 const MIN_SEQUENCE_DIGIT_COUNT = 4;
 
 /**
- * Returns the form's invoice number, and allocates the organisation's next one if it has none.
- * Returns null, and allocates nothing, if `mapping` finds no charges in the form.
- * The caller must hold the form's row lock. The counter stays locked until the transaction ends.
+ * Creates the form's only invoice and returns its number, or returns null if `mapping` finds no
+ * charges. The organisation's counter stays locked until the transaction ends.
  */
 export async function allocateInvoice(
   transaction: Transaction,
@@ -21,14 +20,6 @@ export async function allocateInvoice(
   mapping: InvoiceMapping,
 ): Promise<string | null> {
   const { id: formId, orgId } = form;
-  const [existingInvoice] = await transaction
-    .select({ number: invoices.number })
-    .from(invoices)
-    .where(eq(invoices.formId, formId));
-  if (existingInvoice) {
-    return existingInvoice.number;
-  }
-
   const organisation = await getOrganisation(transaction, orgId);
   const content = buildInvoiceContent(form, mapping, organisation, new Date());
   if (!hasCharges(content)) {

@@ -2,7 +2,7 @@ import { isDecimalString } from '@triplicate/form-engine';
 import { addDays, formatISO, parseISO } from 'date-fns';
 
 import type { InvoiceLineSource, InvoiceMapping } from '../formatSchemas';
-import { toZonedDate, type Regional } from '../rendering/formatting';
+import { toZonedDate, type RegionalSettings } from '../rendering/formatting';
 import { resolveSections, type Answer } from '../rendering/resolveForm';
 import type { OutputForm } from '../rendering/types';
 import { calculateAmounts, type BilledItem } from './calculateAmounts';
@@ -48,7 +48,7 @@ function getBilledItems(source: InvoiceLineSource, findAnswer: FindAnswer): Bill
 export function buildInvoiceContent(
   form: Pick<OutputForm, 'definition' | 'values'>,
   mapping: InvoiceMapping,
-  regional: Regional,
+  regional: RegionalSettings,
   issuedAt: Date,
 ): InvoiceContent {
   const answers = resolveSections(form, regional).flatMap(section => section.answers);

@@ -8,7 +8,7 @@ import {
   type TableRow,
 } from '@triplicate/form-engine';
 
-import { toZonedTimestamp, type Regional } from './formatting';
+import { toZonedTimestamp, type RegionalSettings } from './formatting';
 import type { OutputForm } from './types';
 
 export interface AuditEntryDescription {
@@ -23,7 +23,7 @@ export interface AuditEntryDescription {
 }
 
 /** An entry for a table holds the changed rows, which are listed one to a line. */
-function describeValue(field: Field, value: FieldValue | null, regional: Regional): string {
+function describeValue(field: Field, value: FieldValue | null, regional: RegionalSettings): string {
   if (field.type !== 'table' || !isValueShapeValid(field, value)) {
     return formatFieldValue(field, value, regional);
   }
@@ -37,7 +37,7 @@ function describeValue(field: Field, value: FieldValue | null, regional: Regiona
 
 export function describeAuditEntries(
   form: OutputForm,
-  regional: Regional,
+  regional: RegionalSettings,
 ): AuditEntryDescription[] {
   const fieldsById = new Map(getFields(form.definition).map(field => [field.id, field]));
   return form.auditEntries.map(({ fieldId, userName, at, lat, lon, oldValue, newValue }) => {

@@ -3,27 +3,27 @@ import { formatFieldValue, type Field } from '@triplicate/form-engine';
 
 import type { OutputOrganisation } from './types';
 
-export type Regional = Pick<OutputOrganisation, 'locale' | 'timeZone' | 'currency'>;
+export type RegionalSettings = Pick<OutputOrganisation, 'locale' | 'timeZone' | 'currency'>;
 
-function formatAs(field: Partial<Field>, value: string, regional: Regional): string {
+function formatAs(field: Partial<Field>, value: string, regional: RegionalSettings): string {
   const layout = { x: 0, y: 0, w: 12, h: 1 };
   return formatFieldValue({ id: '', label: '', type: 'text', layout, ...field }, value, regional);
 }
 
-export function formatDate(date: string, regional: Regional): string {
+export function formatDate(date: string, regional: RegionalSettings): string {
   return formatAs({ type: 'date' }, date, regional);
 }
 
-export function formatTimestamp(timestamp: string, regional: Regional): string {
+export function formatTimestamp(timestamp: string, regional: RegionalSettings): string {
   return formatAs({ type: 'timestamp' }, timestamp, regional);
 }
 
-export function formatQuantity(decimal: string, regional: Regional): string {
+export function formatQuantity(decimal: string, regional: RegionalSettings): string {
   return formatAs({ type: 'number', decimals: 0 }, decimal, regional);
 }
 
 /** Prints two decimals, or more for a unit price that has more. */
-export function formatMoney(decimal: string, regional: Regional): string {
+export function formatMoney(decimal: string, regional: RegionalSettings): string {
   return formatAs({ type: 'number', decimals: 2, isCurrency: true }, decimal, regional);
 }
 

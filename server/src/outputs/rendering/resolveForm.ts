@@ -14,7 +14,7 @@ import {
   type TableColumn,
 } from '@triplicate/form-engine';
 
-import type { Regional } from './formatting';
+import type { RegionalSettings } from './formatting';
 import type { OutputForm } from './types';
 
 export interface CellAnswer {
@@ -46,7 +46,7 @@ export interface ResolvedForm extends OutputForm {
   sections: ResolvedSection[];
 }
 
-function resolveTable(state: FormState, field: Field, regional: Regional): TableAnswer {
+function resolveTable(state: FormState, field: Field, regional: RegionalSettings): TableAnswer {
   const columns = field.columns ?? [];
   const createCell = (column: TableColumn, value: FieldValue | null): CellAnswer => ({
     column,
@@ -64,7 +64,7 @@ function resolveTable(state: FormState, field: Field, regional: Regional): Table
   };
 }
 
-function resolveAnswer(state: FormState, field: Field, regional: Regional): Answer {
+function resolveAnswer(state: FormState, field: Field, regional: RegionalSettings): Answer {
   const value = getFieldValue(state, field.id);
   return {
     field,
@@ -77,7 +77,7 @@ function resolveAnswer(state: FormState, field: Field, regional: Regional): Answ
 /** Returns the visible sections and answers, evaluated by the engine that the editor uses. */
 export function resolveSections(
   { definition, values }: Pick<OutputForm, 'definition' | 'values'>,
-  regional: Regional,
+  regional: RegionalSettings,
 ): ResolvedSection[] {
   const state = evaluateForm(compileTemplate(definition), values);
   return definition.sections
@@ -90,6 +90,6 @@ export function resolveSections(
     }));
 }
 
-export function resolveForm(form: OutputForm, regional: Regional): ResolvedForm {
+export function resolveForm(form: OutputForm, regional: RegionalSettings): ResolvedForm {
   return { ...form, sections: resolveSections(form, regional) };
 }

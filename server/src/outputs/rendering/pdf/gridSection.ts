@@ -98,8 +98,8 @@ export function drawGridSection(
     .map(answer => answer.field);
   const headers = [createTitleRow(flow, title)];
 
-  const getAnswers = (someFields: Field[]): Answer[] =>
-    someFields.flatMap(field => answersById.get(field.id) ?? []);
+  const getAnswers = (layoutFields: Field[]): Answer[] =>
+    layoutFields.flatMap(field => answersById.get(field.id) ?? []);
 
   // A table takes the full width, below the boxes that share its rows.
   const rows = getLayoutRows({ fields }).flatMap(layoutRow => {

@@ -13,7 +13,7 @@ import {
 import { PDF_COLORS, TEXT_STYLES } from '../../../pdf/theme';
 import { hasCharges } from '../../invoices/calculateAmounts';
 import type { Invoice } from '../../invoices/types';
-import { formatDate, formatMoney, formatQuantity, type Regional } from '../formatting';
+import { formatDate, formatMoney, formatQuantity, type RegionalSettings } from '../formatting';
 import type { OutputForm } from '../types';
 import { SECTION_GAP, type PdfContext } from './context';
 import { drawDetailBoxes } from './detailBoxes';
@@ -37,7 +37,7 @@ function drawCustomer({ flow }: PdfContext, invoice: Invoice): void {
   ]);
 }
 
-function getLineRows(invoice: Invoice, regional: Regional): string[][] {
+function getLineRows(invoice: Invoice, regional: RegionalSettings): string[][] {
   const lines = invoice.lines.filter(line => !(line.isAdjustment && new Big(line.amount).eq(0)));
   const rows = lines.map(({ description, quantity, unitPrice, amount, isAdjustment }) => [
     description,
@@ -51,7 +51,11 @@ function getLineRows(invoice: Invoice, regional: Regional): string[][] {
 }
 
 /** Returns one block, so that the totals stay together on a page. */
-function createTotalsBlock({ flow }: PdfContext, invoice: Invoice, regional: Regional): Block {
+function createTotalsBlock(
+  { flow }: PdfContext,
+  invoice: Invoice,
+  regional: RegionalSettings,
+): Block {
   const { pdf } = flow;
   const textWidth = TOTALS_WIDTH - 2 * TOTALS_PADDING;
 

@@ -23,7 +23,7 @@ const PADDING = 1.5;
 /** Text is centred vertically in a low box, and starts this far down in a tall one. */
 const MAX_TOP_OFFSET = 4;
 
-const getInkStyle = (size: number): TextStyle => ({ size, color: PDF_COLORS.primary });
+const getAnswerStyle = (size: number): TextStyle => ({ size, color: PDF_COLORS.primary });
 
 function insetRect({ x, y, width, height }: PageRect): PageRect {
   return { x: x + PADDING, y, width: Math.max(1, width - 2 * PADDING), height };
@@ -44,7 +44,7 @@ function drawLines(pdf: Pdf, lines: TextLine[], style: TextStyle, rect: PageRect
 /** Draws `text` at the largest size that fits `rect`. Returns false if no size does. */
 function drawFittedText(pdf: Pdf, text: string, rect: PageRect, canWrap: boolean): boolean {
   for (const size of FONT_SIZES) {
-    const style = getInkStyle(size);
+    const style = getAnswerStyle(size);
     const lines = wrapText(pdf, text, style, rect.width);
     if (lines.length <= Math.min(getMaxLineCount(rect, style), canWrap ? Infinity : 1)) {
       drawLines(pdf, lines, style, rect);
@@ -56,7 +56,7 @@ function drawFittedText(pdf: Pdf, text: string, rect: PageRect, canWrap: boolean
 
 /** Draws as much of `text` as fits, then a reference to the note that holds all of it. */
 function drawNoteReference(pdf: Pdf, text: string, noteNumber: number, rect: PageRect): void {
-  const style = getInkStyle(MIN_FONT_SIZE + 1);
+  const style = getAnswerStyle(MIN_FONT_SIZE + 1);
   const fullReference = `[see note ${noteNumber}]`;
   const reference =
     measureText(pdf, fullReference, style) <= rect.width ? fullReference : `[${noteNumber}]`;
