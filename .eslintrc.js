@@ -86,6 +86,24 @@ module.exports = {
       ],
     ),
     {
+      files: ['src/**/*.tsx'],
+      excludedFiles: ['src/components/base/ModalLayer.tsx'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: 'JSXOpeningElement[name.name="Modal"]',
+            message: 'Use ModalLayer: nested Modals that unmount together freeze the app on iOS.',
+          },
+          {
+            selector:
+              'JSXAttribute[name.name="contentContainerStyle"] Property[key.name="marginBottom"]',
+            message: 'Use paddingBottom: a native ScrollView ignores the margin of its content.',
+          },
+        ],
+      },
+    },
+    {
       files: ['e2e/**/*.ts'],
       // Playwright reads fixture names from a destructuring pattern, even an empty one.
       rules: { 'no-empty-pattern': 'off' },

@@ -1,10 +1,11 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../config/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { AppText } from './AppText';
 import { ButtonStretchContext } from './Button';
 import { IconButton } from './IconButton';
+import { CanCoverParentContext, ModalLayer } from './ModalLayer';
 
 export interface DialogProps {
   title: string;
@@ -19,6 +20,8 @@ export interface DialogProps {
   maxWidth?: number;
   /** Called on iOS once the dialog has left the screen. */
   onDismiss?: () => void;
+  /** A modal that covers this dialog and can unmount together with it. */
+  overlay?: React.ReactNode;
 }
 
 /**
@@ -34,27 +37,19 @@ export function Dialog({
   isScrollable = true,
   maxWidth = 480,
   onDismiss,
+  overlay,
   children,
 }: React.PropsWithChildren<DialogProps>): React.JSX.Element {
   const { isPhone } = useLayout();
   const insets = useSafeAreaInsets();
   const content = (
-    <>
+    <CanCoverParentContext value={false}>
       {message !== undefined && <AppText color="label">{message}</AppText>}
       {children}
-    </>
+    </CanCoverParentContext>
   );
   return (
-    <Modal
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
-      onDismiss={onDismiss}
-      aria-label={title}
-    >
+    <ModalLayer {...{ title, isVisible, onClose, onDismiss }}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
           style={[
@@ -97,7 +92,8 @@ export function Dialog({
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+      {overlay}
+    </ModalLayer>
   );
 }
 

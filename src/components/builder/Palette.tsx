@@ -1,5 +1,5 @@
 import { getFields, LIMITS, type FieldType } from '@triplicate/form-engine';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { FIELD_TYPE_APPEARANCES } from '../../config/fieldTypes';
 import { colors, radii, shadows, spacing } from '../../config/theme';
 import { formatCount } from '../../utils/format';
@@ -37,7 +37,10 @@ export function Palette({ onAdded }: PaletteProps): React.JSX.Element {
       { definition },
       { selection: firstPage ? { kind: 'section', sectionId: firstPage.id } : null },
     );
-    onAdded?.();
+    // On iOS the palette's dialog cannot close while the import's dialog is being dismissed.
+    if (Platform.OS !== 'ios') {
+      onAdded?.();
+    }
   }
 
   function renderTile(item: DragItem, addItem: () => void): React.JSX.Element {

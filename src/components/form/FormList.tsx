@@ -114,7 +114,8 @@ export function FormList({
           onViewableItemsChanged={trackActiveSection}
           contentContainerStyle={[
             hasSheet ? [sheetStyles.sheet, styles.sheet] : styles.stack,
-            { marginBottom: bottomClearance },
+            // A native ScrollView cannot scroll into the bottom margin of its content.
+            { paddingBottom: bottomClearance },
           ]}
           ListHeaderComponent={
             <View ref={anchorRef} collapsable={false}>
@@ -154,5 +155,5 @@ function RequestedInputScroller({
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
   stack: { paddingHorizontal: spacing.md },
-  sheet: { marginTop: SHEET_MARGIN, marginHorizontal: spacing.xl },
+  sheet: { marginVertical: SHEET_MARGIN, marginHorizontal: spacing.xl },
 });

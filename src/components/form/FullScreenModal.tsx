@@ -1,8 +1,8 @@
-import { KeyboardAvoidingView, Modal, StatusBar, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../config/theme';
-import { AppText, IconButton } from '../base';
+import { AppText, IconButton, ModalLayer } from '../base';
 
 interface FullScreenModalProps {
   title: string;
@@ -28,13 +28,7 @@ export function FullScreenModal({
     paddingRight: insets.right,
   };
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
-      aria-label={title}
-    >
+    <ModalLayer title={title} onClose={onClose}>
       {isDark && <StatusBar barStyle="light-content" />}
       {/* An Android modal is a window of its own, outside the app's gesture root. */}
       <GestureHandlerRootView style={isDark ? styles.darkRoot : styles.lightRoot}>
@@ -64,7 +58,7 @@ export function FullScreenModal({
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

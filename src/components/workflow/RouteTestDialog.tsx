@@ -56,6 +56,11 @@ export function RouteTestDialog(props: RouteTestDialogProps): React.JSX.Element 
     <Dialog
       title="Test with a form"
       message="See which route it would take. Nothing is sent."
+      overlay={
+        isTypingAnswers && (
+          <SampleAnswersModal {...props} onClose={() => setIsTypingAnswers(false)} />
+        )
+      }
       onClose={onClose}
     >
       <Button
@@ -91,9 +96,6 @@ export function RouteTestDialog(props: RouteTestDialogProps): React.JSX.Element 
           </View>
         )}
       </QueryView>
-      {isTypingAnswers && (
-        <SampleAnswersModal {...props} onClose={() => setIsTypingAnswers(false)} />
-      )}
     </Dialog>
   );
 }

@@ -97,7 +97,8 @@ export function BuilderSheet({ subtitle }: { subtitle: string }): React.JSX.Elem
           sheetStyles.sheet,
           styles.sheet,
           !isWide && styles.narrowSheet,
-          { marginBottom: bottomClearance },
+          // A native ScrollView cannot scroll into the bottom margin of its content.
+          { paddingBottom: bottomClearance },
         ]}
         ListHeaderComponent={<SheetHeading subtitle={subtitle} />}
         ListFooterComponent={
@@ -122,8 +123,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_SHEET_WIDTH,
     alignSelf: 'center',
-    marginTop: 20,
-    paddingBottom: spacing.md,
+    marginVertical: 20,
   },
   narrowSheet: { marginTop: spacing.sm, paddingHorizontal: spacing.sm, paddingTop: spacing.md },
   addButton: { alignSelf: 'center', marginTop: spacing.md },
