@@ -7,8 +7,8 @@ const FONT_SCALE = 2;
 
 /**
  * Scales the text that is in the page now, because the browser has no system font scale. Icons and
- * decorative text keep their size, as on a device. `maxFontSizeMultiplier` is not in the DOM, so
- * screen titles come out larger than on a device.
+ * decorative text keep their size, as on a device. `allowFontScaling` and `maxFontSizeMultiplier`
+ * are not in the DOM, so headers and the product name come out larger than on a device.
  */
 function scaleFonts(page: Page): Promise<void> {
   return page.evaluate(fontScale => {

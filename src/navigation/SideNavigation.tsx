@@ -98,7 +98,12 @@ export function SideNavigation({
       <View style={styles.brand}>
         <Logo size={40} />
         <View style={styles.text}>
-          <AppText variant="screenTitle" color="onPrimary" style={styles.productName}>
+          <AppText
+            variant="screenTitle"
+            color="onPrimary"
+            allowFontScaling={false}
+            style={styles.productName}
+          >
             Triplicate
           </AppText>
           <AppText variant="caption" color="onDrawerMuted" numberOfLines={2}>

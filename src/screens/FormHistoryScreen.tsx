@@ -1,8 +1,10 @@
+import { View } from 'react-native';
 import { Screen } from '../components/base';
 import { FormHistoryView } from '../components/history/FormHistoryView';
 import { useForms } from '../hooks/useWorkspaceState';
 import type { ScreenProps } from '../navigation/types';
 import { getFormHeading } from '../utils/describeForm';
+import { styles } from './FormHistoryScreen.styles';
 
 export function FormHistoryScreen({
   navigation,
@@ -19,7 +21,9 @@ export function FormHistoryScreen({
       subtitle={summary && getFormHeading(summary)}
       onBack={navigation.goBack}
     >
-      <FormHistoryView formId={formId} />
+      <View style={styles.content}>
+        <FormHistoryView formId={formId} />
+      </View>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { getField } from '@triplicate/form-engine';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../config/theme';
+import { spacing } from '../../config/theme';
 import { useFormHistory } from '../../hooks/useFormHistory';
 import type { FormHistory } from '../../services/workspace/Workspace';
 import { EmptyState, OptionPicker, Pill, QueryView, ScreenList } from '../base';
@@ -104,6 +104,6 @@ function Timeline({ template, auditEntries, events, attachments }: FormHistory):
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, width: '100%', maxWidth: sizes.content, alignSelf: 'center' },
+  container: { flex: 1 },
   filters: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -82,7 +82,7 @@ export function RouteCard({
             style={styles.title}
           >
             <View style={styles.position}>
-              <AppText variant="label" color="onPrimary">
+              <AppText variant="label" color="onPrimary" allowFontScaling={false}>
                 {position}
               </AppText>
             </View>

@@ -35,12 +35,23 @@ interface RegionalFieldProps {
   options: Option[];
 }
 
-function RegionalField({ control, name, ...selectProps }: RegionalFieldProps): React.JSX.Element {
+function RegionalField({
+  control,
+  name,
+  options,
+  ...selectProps
+}: RegionalFieldProps): React.JSX.Element {
   const { field } = useController({ control, name });
+  // The lists have hundreds of options, so the current one comes first.
+  const sortedOptions = [
+    ...options.filter(option => option.value === field.value),
+    ...options.filter(option => option.value !== field.value),
+  ];
   // The server's command accepts values that are not among the choices, such as a zone's alias.
   return (
     <SelectField
       {...selectProps}
+      options={sortedOptions}
       placeholder={field.value}
       value={field.value}
       onChange={field.onChange}

@@ -17,6 +17,7 @@ import { describeError, getErrorCode } from '../../utils/describeError';
 import { findRouteProblem } from '../../utils/workflow/routeDraft';
 
 const ERROR_TEXTS = {
+  routeInvoiceRepeated: 'A form has only one invoice. Keep one invoice format in each route.',
   approverInvalid: 'An approver is no longer a manager. Choose another one.',
   notFound: 'A format or target in these routes has just been deleted. Choose another one.',
   recipientFieldMissing: 'A target takes its address from a field that this form no longer has.',
