@@ -3,5 +3,5 @@ import { spacing } from '../config/theme';
 
 export const styles = StyleSheet.create({
   loading: { padding: spacing.lg },
-  submitButton: { flexGrow: 1 },
+  submitButton: { flexGrow: 8 },
 });

@@ -156,6 +156,7 @@ function FormEditor({ formId, session, summary, navigation }: FormEditorProps): 
         </>
       }
       footer={isPhone && !isKeyboardVisible && buttons}
+      isFooterStretched
     >
       <FormView
         ref={formViewRef}

@@ -30,7 +30,13 @@ export function SaveStatus({ summary }: { summary: FormSummary }): React.JSX.Ele
         size={15}
         color={hasSaveFailed ? colors.danger : savedColor}
       />
-      <AppText variant="caption" color="muted" numberOfLines={2} style={styles.text}>
+      <AppText
+        variant="caption"
+        color="muted"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.5}
+        style={styles.text}
+      >
         {joinDetails(
           hasSaveFailed ? 'Not saved' : savedText,
           isPhone ? describeProgress(summary.progress) : summary.title && summary.templateName,

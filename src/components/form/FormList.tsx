@@ -1,5 +1,12 @@
 import { getWorkOrder } from '@triplicate/form-engine';
-import { useCallback, useDeferredValue, useEffect, useImperativeHandle, useMemo } from 'react';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+} from 'react';
 import { FlatList, Platform, StyleSheet, View, type ViewToken } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { spacing } from '../../config/theme';
@@ -25,6 +32,8 @@ const SHEET_MARGIN = 20;
 const INITIAL_STACKED_ITEM_COUNT = 24;
 const INITIAL_GRID_ITEM_COUNT = 16;
 const INITIAL_PAGE_ITEM_COUNT = 3;
+/** Small, so that a keystroke does not wait for a batch of items outside the viewport. */
+const RENDER_BATCH_ITEM_COUNT = 6;
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10 };
 
 export interface FormListHandle {
@@ -43,7 +52,7 @@ function renderItem({ item }: { item: FormItem }): React.JSX.Element {
 }
 
 /** The virtualised sheet. It renders again only when sections or table rows come and go. */
-export function FormList({
+export const FormList = memo(function FormListBase({
   title,
   subtitle,
   isStacked,
@@ -105,7 +114,8 @@ export function FormList({
           data={items}
           renderItem={renderItem}
           initialNumToRender={showsPages ? INITIAL_PAGE_ITEM_COUNT : rowItemCount}
-          windowSize={5}
+          windowSize={3}
+          maxToRenderPerBatch={RENDER_BATCH_ITEM_COUNT}
           // Clipping a focused text box closes the keyboard on Android.
           removeClippedSubviews={false}
           keyboardShouldPersistTaps="handled"
@@ -127,7 +137,7 @@ export function FormList({
       <RequestedInputScroller items={items} scrollToItem={scrollToItem} />
     </View>
   );
-}
+});
 
 function FormTitle(props: Pick<FormListProps, 'title' | 'subtitle'>): React.JSX.Element {
   const workOrder = useSessionSelector(state => getWorkOrder(state.formState));

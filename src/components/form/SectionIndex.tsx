@@ -1,6 +1,6 @@
 import { type FormState, getFieldState, getProgress, type Section } from '@triplicate/form-engine';
 import { memo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { colors, radii, shadows, sizes, spacing } from '../../config/theme';
 import { AppText, Icon, type IconName, ProgressBar, Touchable } from '../base';
@@ -8,6 +8,7 @@ import { listVisibleSections } from './formItems';
 import { useSessionSelector, useViewSelector } from './FormViewContext';
 
 export const SECTION_INDEX_WIDTH = 254;
+const INITIAL_LINK_COUNT = 14;
 
 type SectionStatus = 'complete' | 'incomplete' | 'needsAttention' | 'untouched';
 
@@ -35,7 +36,10 @@ interface SectionIndexProps {
   onSelect: (sectionId: string) => void;
 }
 
-export function SectionIndex({ isHorizontal, onSelect }: SectionIndexProps): React.JSX.Element {
+export const SectionIndex = memo(function SectionIndexBase({
+  isHorizontal,
+  onSelect,
+}: SectionIndexProps): React.JSX.Element {
   const sections = useSessionSelector(useShallow(state => listVisibleSections(state.formState)));
   return (
     <View
@@ -44,19 +48,19 @@ export function SectionIndex({ isHorizontal, onSelect }: SectionIndexProps): Rea
       style={isHorizontal ? styles.strip : styles.column}
     >
       <FormProgress />
-      <ScrollView
+      <FlatList
+        data={sections}
+        renderItem={({ item }) => <SectionLink section={item} onSelect={onSelect} />}
+        initialNumToRender={INITIAL_LINK_COUNT}
+        windowSize={3}
         horizontal={isHorizontal}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.links}
-      >
-        {sections.map(section => (
-          <SectionLink key={section.id} section={section} onSelect={onSelect} />
-        ))}
-      </ScrollView>
+      />
     </View>
   );
-}
+});
 
 function FormProgress(): React.ReactNode {
   const { completedCount, requiredCount } = useSessionSelector(

@@ -16,7 +16,7 @@ import { searchLookupRows } from '../../utils/searchLookupRows';
 import { AppText, Button, Dialog, OptionRow, QueryView, SearchField } from '../base';
 
 /** A keystroke renders one page; scrolling adds more. */
-const PAGE_SIZE = 15;
+const PAGE_SIZE = 12;
 const MAX_DETAIL_COUNT = 4;
 
 const ERROR_TEXTS = {
@@ -55,13 +55,19 @@ function LookupResults({
 }): React.JSX.Element {
   const valueIndex = columns.findIndex(column => column.name === binding.valueColumn);
   const listRef = useRef<FlatList<string[]>>(null);
+  const scrollOffset = useRef(0);
   const [paging, setPaging] = useState({ query, rowCount: PAGE_SIZE });
   const rowCount = paging.query === query ? paging.rowCount : PAGE_SIZE;
   const { rowIndexes, matchCount } = useMemo(
     () => searchLookupRows(rows, query, rowCount),
     [rows, query, rowCount],
   );
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  useEffect(() => {
+    // Scrolling forces a layout, so a list that is already at the top is left alone.
+    if (scrollOffset.current > 0) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [query]);
   const matches = rowIndexes.map(rowIndex => rows[rowIndex]).filter(row => row[valueIndex]);
 
   function describeRow(row: string[]): string {
@@ -94,6 +100,7 @@ function LookupResults({
           Nothing matches your search.
         </AppText>
       }
+      onScroll={event => (scrollOffset.current = event.nativeEvent.contentOffset.y)}
       onEndReached={() =>
         matchCount > rowCount && setPaging({ query, rowCount: rowCount + PAGE_SIZE })
       }
