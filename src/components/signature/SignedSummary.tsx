@@ -87,9 +87,9 @@ function SummaryEntry({
         ))}
         {field.columns
           ?.filter(column => column.showTotal)
-          .map(column => (
+          .map((column, _index, totalledColumns) => (
             <AppText key={column.id} variant="cardTitle" style={styles.total}>
-              {column.label}, total{' '}
+              {totalledColumns.length === 1 ? 'Total' : `${column.label}, total`}{' '}
               {formatValue(
                 { ...column, type: 'number' },
                 getColumnTotal(formState, field.id, column.id),

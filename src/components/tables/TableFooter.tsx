@@ -129,5 +129,10 @@ const styles = StyleSheet.create({
   totalRow: { alignItems: 'center', gap: spacing.md },
   totalCell: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'center' },
   totalLabel: { flex: 1 },
-  totalValue: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  totalValue: {
+    flexShrink: 1,
+    maxWidth: '100%',
+    textAlign: 'right',
+    fontVariant: ['tabular-nums'],
+  },
 });
