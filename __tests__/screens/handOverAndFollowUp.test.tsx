@@ -26,6 +26,7 @@ test("acceptance 7: a hand-over reaches the co-worker's Inbox and the history", 
   await userEvent.press(card);
   await pressButton('Form history');
   expect(await screen.findByText('Sent to Bob Baker')).toBeOnTheScreen();
+  expect(screen.getByText('Previously with Sam Okafor')).toBeOnTheScreen();
 });
 
 test('acceptance 11: a follow-up opens with the mapped values', async () => {

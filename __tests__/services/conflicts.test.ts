@@ -68,6 +68,21 @@ describe('a merge', () => {
     expect(auditEntries.at(-1)).toMatchObject({ kind: 'merge', oldValue: 'Too late' });
   });
 
+  test('audits the return of a total to the value that was signed', async () => {
+    const { tablet, computer, database, formId } = await createSharedForm();
+    await computer.setValues(formId, { hours: '2' });
+    await signForm(computer, formId);
+    await computer.sync();
+    await tablet.setValues(formId, { hours: '3' });
+    await tablet.sync();
+    const { auditEntries } = database.getForm(formId);
+    expect(auditEntries.filter(({ fieldId }) => fieldId === 'total').at(-1)).toMatchObject({
+      kind: 'merge',
+      oldValue: '120.00',
+      newValue: '80.00',
+    });
+  });
+
   test('still submits a form that stays complete', async () => {
     const { tablet, computer, database, formId } = await createSharedForm();
     await computer.setValues(formId, { serial: 'A17' });

@@ -1,6 +1,6 @@
 import type { Tone } from '../../config/theme';
 import type { FormEvent } from '../../services/api/apiTypes';
-import { formatCount, formatDate } from '../../utils/format';
+import { formatCount, formatDate, joinDetails } from '../../utils/format';
 import type { IconName } from '../base';
 
 export interface EventDescription {
@@ -39,18 +39,30 @@ function describeDueDate({ dueDate }: FormEvent['details']): string | undefined 
   return typeof dueDate === 'string' ? `Due ${formatDate(dueDate)}` : undefined;
 }
 
-export function describeEvent({ kind, targetUserName, details }: FormEvent): EventDescription {
+/** Only the assignee can hand a form over, so that step's user is the previous assignee. */
+function describePreviousAssignee({ kind, userName, details }: FormEvent): string | undefined {
+  const name = kind === 'handedOver' ? userName : details.previousAssigneeName;
+  return name ? `Previously with ${name}` : undefined;
+}
+
+export function describeEvent(event: FormEvent): EventDescription {
+  const { kind, targetUserName, details } = event;
   switch (kind) {
     case 'assigned':
     case 'reassigned':
       return {
         title: `${kind === 'assigned' ? 'Assigned' : 'Reassigned'} to ${targetUserName}`,
-        detail: describeDueDate(details),
+        detail: joinDetails(describePreviousAssignee(event), describeDueDate(details)) || undefined,
         icon: 'assignment-ind',
         tone: 'info',
       };
     case 'recalled':
-      return { title: 'Assignment recalled', icon: 'undo', tone: 'neutral' };
+      return {
+        title: 'Assignment recalled',
+        detail: describePreviousAssignee(event),
+        icon: 'undo',
+        tone: 'neutral',
+      };
     case 'dueDateChanged':
       return {
         title: 'Due date changed',
@@ -59,7 +71,12 @@ export function describeEvent({ kind, targetUserName, details }: FormEvent): Eve
         tone: 'neutral',
       };
     case 'handedOver':
-      return { title: `Sent to ${targetUserName}`, icon: 'forward-to-inbox', tone: 'info' };
+      return {
+        title: `Sent to ${targetUserName}`,
+        detail: describePreviousAssignee(event),
+        icon: 'forward-to-inbox',
+        tone: 'info',
+      };
     case 'deleted':
       return { title: 'Deleted', icon: 'delete-outline', tone: 'danger' };
     case 'submitted':

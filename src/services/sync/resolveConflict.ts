@@ -1,5 +1,6 @@
 import {
   areValuesEqual,
+  diffFormValues,
   getAttachmentReferences,
   getInvalidFieldIds,
   getMissingFieldIds,
@@ -47,6 +48,19 @@ function getMergeNotice({ local }: Conflict, merge: Merge): FormNotice | null {
   return isUnchanged ? null : { kind: 'merged', replacedFieldCount };
 }
 
+/**
+ * Fields with local entries that the merge returned to the server's value without a conflict, such
+ * as a total whose input was displaced. The server sees no change in them and adds no entry.
+ */
+function listRevertedValues({ local, server }: Conflict, merge: Merge): ValueChange[] {
+  const fieldIds = new Set(local.auditEntries.map(({ fieldId }) => fieldId));
+  merge.displacedValues.forEach(({ fieldId }) => fieldIds.delete(fieldId));
+  diffFormValues(server.values, merge.values).forEach(({ fieldId }) => fieldIds.delete(fieldId));
+  return diffFormValues(local.values, merge.values)
+    .filter(({ fieldId }) => fieldIds.has(fieldId))
+    .map(change => ({ ...change, kind: 'merge' }));
+}
+
 function storeMerge(conflict: Conflict, merge: Merge): void {
   const { run, template, local, server } = conflict;
   const { forms, position } = run.context;
@@ -60,11 +74,12 @@ function storeMerge(conflict: Conflict, merge: Merge): void {
       newValue: keptValue,
     }),
   );
+  const changes = [...mergeNotes, ...listRevertedValues(conflict, merge)];
   forms.putForm({
     ...createPulledForm(template, server, local),
     values: merge.values,
     baseValues: server.values,
-    auditEntries: appendAuditEntries(local.auditEntries, mergeNotes, position.getEditOrigin()),
+    auditEntries: appendAuditEntries(local.auditEntries, changes, position.getEditOrigin()),
     pendingAction: isActionCancelled ? null : local.pendingAction,
     notice: notice ?? local.notice,
     display: createFormDisplay(template, merge.state),
