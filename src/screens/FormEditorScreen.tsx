@@ -67,7 +67,7 @@ type FormEditorProps = Extract<EditSessionResult, { status: 'ready' }> & { navig
 
 function FormEditor({ formId, session, summary, navigation }: FormEditorProps): React.JSX.Element {
   const { user, organisation, coworkers } = useAccount();
-  const { isPhone } = useLayout();
+  const { isPhone, hasPermanentDrawer: isWide } = useLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
   const formViewRef = useRef<FormViewHandle>(null);
   const [dialog, setDialog] = useState<'handOver' | 'sections' | 'delete' | null>(null);
@@ -96,10 +96,10 @@ function FormEditor({ formId, session, summary, navigation }: FormEditorProps): 
     <>
       <Button label="Save" variant="secondary" onPress={actions.saveForm} />
       <Button
-        label={isPhone ? 'Send to…' : 'Send to co-worker'}
+        label={isWide ? 'Send to co-worker' : 'Send to…'}
         aria-label="Send to co-worker"
         variant="secondary"
-        icon={isPhone ? undefined : 'forward-to-inbox'}
+        icon={isWide ? 'forward-to-inbox' : undefined}
         onPress={() => setDialog('handOver')}
       />
       <Button

@@ -4,12 +4,13 @@ import type { FormsState, Workspace } from '../workspace/Workspace';
 export const AUTOSAVE_DELAY_MS = 3000;
 export const POLL_INTERVAL_MS = 30_000;
 
-/** Changes whenever an edit is committed to a form that the server lacks. */
-function describeUnsyncedEdits({ inbox }: FormsState): string {
-  return inbox
-    .filter(form => form.isUnsynced)
-    .map(form => `${form.id} ${form.updatedAt}`)
-    .join();
+/**
+ * A keystroke makes a form unsynced, but only a commit changes `updatedAt`. A run during typing
+ * would compete with it for the thread and audit half a word.
+ */
+function hasNewCommit({ inbox }: FormsState, previousState: FormsState): boolean {
+  const previousTimes = new Map(previousState.inbox.map(form => [form.id, form.updatedAt]));
+  return inbox.some(form => form.isUnsynced && form.updatedAt !== previousTimes.get(form.id));
 }
 
 /** Syncs now, when the network link changes, shortly after edits, and periodically. */
@@ -26,8 +27,7 @@ export function startAutoSync(workspace: Workspace, connectivity: Connectivity):
     wasConnected = isConnected;
   });
   const unsubscribeFromForms = workspace.formsStore.subscribe((state, previousState) => {
-    const unsyncedEdits = describeUnsyncedEdits(state);
-    if (unsyncedEdits && unsyncedEdits !== describeUnsyncedEdits(previousState)) {
+    if (hasNewCommit(state, previousState)) {
       clearTimeout(autosaveTimer);
       autosaveTimer = setTimeout(syncAutomatically, AUTOSAVE_DELAY_MS);
     }
