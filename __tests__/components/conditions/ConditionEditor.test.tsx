@@ -87,5 +87,5 @@ test('recomputes the live result for a changed sample', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Change' }));
   fireEvent.changeText(screen.getByLabelText('Sample total'), '1');
 
-  expect(screen.getByText('total 1 gives false')).toBeTruthy();
+  expect(screen.getByText('total 1 gives “No”')).toBeTruthy();
 });

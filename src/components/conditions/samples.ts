@@ -62,10 +62,17 @@ function describeSample(sample: Sample): string {
   return `${label} ${text === '' ? 'empty' : valueText}`;
 }
 
+function describeResult(value: ExpressionPreview['value']): string {
+  if (typeof value === 'boolean') {
+    return value ? '“Yes”' : '“No”';
+  }
+  return value === null ? 'no result' : String(value);
+}
+
 /** Returns, for example, "Quantity 12 and Price 5.00 give 54.00". */
 export function describePreview(samples: Sample[], { value, warning }: ExpressionPreview): string {
   const reason = warning ? `: ${WARNING_TEXTS[warning]}` : '';
-  const result = `${value === null ? 'no result' : String(value)}${reason}`;
+  const result = `${describeResult(value)}${reason}`;
   const parts = samples.map(describeSample);
   const lastPart = parts.pop();
   if (lastPart === undefined) {

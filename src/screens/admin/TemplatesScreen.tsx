@@ -47,8 +47,8 @@ export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>): React
         <EmptyState
           icon="dashboard-customize"
           title="No templates yet"
-          message="A template is the blank form that your team fills in. Start from a ready-made one or build your own."
-          action={{ ...newAction, label: 'Create the first template' }}
+          message="Start from a ready-made template, import a paper form or build your own."
+          action={newAction}
         />
       );
     }
@@ -94,7 +94,8 @@ export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>): React
   return (
     <Screen
       title="Templates"
-      primaryAction={newAction}
+      subtitle="The blank forms that your team fills in"
+      primaryAction={templatesQuery.data?.length !== 0 && newAction}
       banner={
         templatesQuery.data && <OfflineBanner message="Changing templates needs a connection." />
       }
