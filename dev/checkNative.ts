@@ -24,20 +24,21 @@ function runCommand(executable: string, commandArguments: string[]): string {
   });
 }
 
-function assertNoSourceFrom(directories: string[], sourceMapPath: string): void {
+function readSourcePaths(sourceMapPath: string): string[] {
   const { sources }: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  const sourcePaths = sources.map(source =>
+  return sources.map(source =>
     path.relative(ROOT_DIRECTORY, path.resolve(path.dirname(sourceMapPath), source)),
   );
-  assert(sourcePaths.includes('App.tsx'), `${sourceMapPath} does not list App.tsx`);
+}
+
+function assertNoSourceFrom(directories: string[], sourceMapPaths: string[]): void {
+  const sourcePaths = sourceMapPaths.flatMap(readSourcePaths);
+  const mapList = sourceMapPaths.join(', ');
+  assert(sourcePaths.includes('App.tsx'), `App.tsx is not in the source maps [${mapList}]`);
   const forbiddenPaths = sourcePaths.filter(source =>
     directories.includes(source.split(path.sep)[0]),
   );
-  assert.deepEqual(
-    forbiddenPaths,
-    [],
-    `${sourceMapPath} lists code from ${directories.join(', ')}`,
-  );
+  assert.deepEqual(forbiddenPaths, [], `[${mapList}] list code from ${directories.join(', ')}`);
 }
 
 function checkBundle(platform: string): void {
@@ -47,7 +48,7 @@ function checkBundle(platform: string): void {
     ...['--dev', 'false', '--minify', 'false'],
     ...['--bundle-output', bundlePath, '--sourcemap-output', `${bundlePath}.map`],
   ]);
-  assertNoSourceFrom([...TEST_DIRECTORIES, 'web'], `${bundlePath}.map`);
+  assertNoSourceFrom([...TEST_DIRECTORIES, 'web'], [`${bundlePath}.map`]);
 
   const bytecodePath = `${bundlePath}.hbc`;
   const compilerDirectory = path.dirname(require.resolve('hermes-compiler/package.json'));
@@ -97,9 +98,10 @@ function checkWebBuild(): void {
     '--emptyOutDir',
   ]);
   const assetDirectory = path.join(buildDirectory, 'assets');
-  const mapNames = readdirSync(assetDirectory).filter(fileName => fileName.endsWith('.js.map'));
-  assert.equal(mapNames.length, 1, `Expected one script in ${assetDirectory}`);
-  assertNoSourceFrom(TEST_DIRECTORIES, path.join(assetDirectory, mapNames[0]));
+  const mapPaths = readdirSync(assetDirectory)
+    .filter(fileName => fileName.endsWith('.js.map'))
+    .map(fileName => path.join(assetDirectory, fileName));
+  assertNoSourceFrom(TEST_DIRECTORIES, mapPaths);
   console.log('Web build: no development code');
 }
 
