@@ -117,6 +117,20 @@ test('the missing file of a cleared signature does not block its form', async ()
   expect(database.forms.has(formId)).toBe(true);
 });
 
+test('a form whose signature was refused as damaged syncs once the signature is cleared', async () => {
+  const { tablet, server, database } = await createSyncFixture();
+  const formId = await tablet.createForm({ customer: 'Acme' });
+  await tablet.editForm(formId, editor => editor.saveSignature('signature', DRAWING, null));
+  server.switches.refusal = { pathPart: '/attachments', status: 422, code: 'invalidAttachment' };
+  await tablet.sync();
+  expect(tablet.inbox[0].syncError?.code).toBe('invalidAttachment');
+
+  await tablet.editForm(formId, editor => editor.clearSignature('signature'));
+  await tablet.sync();
+
+  expect(database.forms.has(formId)).toBe(true);
+});
+
 test('an attachment that the server has lost is uploaded again', async () => {
   const { tablet, database } = await createSyncFixture();
   const formId = await tablet.createForm();

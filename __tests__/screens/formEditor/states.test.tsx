@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { defineTemplate, openFormAsCoworker, renderEditor } from '../../support/editor';
-import { enterText, pressButton } from '../../support/renderApp';
+import { rejectForm } from '../../../dev/inMemoryServer/formWrites';
+import { defineTemplate, openFormAsCoworker, renderEditor, submitForm } from '../../support/editor';
+import { enterText, pressButton, renderApp } from '../../support/renderApp';
 
 const definition = defineTemplate([{ id: 'asset', label: 'Asset', type: 'text' }], {
   titleFieldId: 'asset',
@@ -34,6 +35,21 @@ test('shows the note of a hand-over to its recipient', async () => {
   await openFormAsCoworker(definition, async () => {});
 
   expect(screen.getByText(/Note from Sam Okafor: “Please finish”/)).toBeOnTheScreen();
+});
+
+test('shows both the comment and the note on a returned form that was handed over', async () => {
+  const { server } = await renderEditor(definition);
+  await enterText('Asset', 'Pump 7');
+  const form = await submitForm(server);
+  screen.unmount();
+  rejectForm(form, 'Missing photo', 'Meg Manager');
+  form.sender = { name: 'Tom Becker', note: 'The camera is in the van' };
+
+  await renderApp({ server, user: server.database.users[0] });
+  await pressButton(/Pump 7/);
+
+  expect(await screen.findByText(/Returned by Meg Manager: “Missing photo”/)).toBeOnTheScreen();
+  expect(screen.getByText(/Note from Tom Becker: “The camera is in the van”/)).toBeOnTheScreen();
 });
 
 test('warns "Not saved" until a failed write has been retried', async () => {

@@ -79,7 +79,7 @@ export function EditorBanners({
   onDismissNotice,
 }: EditorBannersProps): React.JSX.Element {
   const signedAt = useStore(session.store, state => getSignedAt(state.formState));
-  const { state, notice, syncError, canReopen } = summary;
+  const { state, notice, syncError, canReopen, rejection, sender } = summary;
   const isEditable = state !== 'pendingSync' && state !== 'submitted';
   const reopenLabel = syncError?.isRefusal ? 'Correct it' : 'Edit';
   return (
@@ -102,7 +102,22 @@ export function EditorBanners({
           action={{ label: 'Dismiss', onPress: onDismissNotice }}
         />
       )}
-      {isEditable && <MessageBanner summary={summary} />}
+      {isEditable && rejection && (
+        <MessageBanner
+          tone="danger"
+          icon="assignment-return"
+          title={`Returned by ${rejection.byName}`}
+          message={rejection.comment}
+        />
+      )}
+      {isEditable && sender?.note ? (
+        <MessageBanner
+          tone="primary"
+          icon="sticky-note-2"
+          title={`Note from ${sender.name}`}
+          message={sender.note}
+        />
+      ) : null}
       {isEditable && signedAt !== null && session.template.lockedFieldIds.size > 0 && (
         <Banner
           tone="info"
@@ -117,22 +132,20 @@ export function EditorBanners({
 /** A message of this length fits the collapsed banner on a phone. */
 const SHORT_MESSAGE_LENGTH = 90;
 
-/** The approver's comment on a returned form, or else the sender's note. */
-function MessageBanner({ summary }: { summary: FormSummary }): React.ReactNode {
+interface MessageBannerProps extends Pick<BannerProps, 'tone' | 'icon'> {
+  title: string;
+  message: string;
+}
+
+/** Quotes an approver's comment or a sender's note. */
+function MessageBanner({ tone, icon, title, message }: MessageBannerProps): React.JSX.Element {
   const [isOpen, setIsOpen] = useState(false);
-  const { state, rejection, sender } = summary;
-  const isReturned = state === 'returned' && rejection !== null;
-  const message = isReturned ? rejection.comment : sender?.note;
-  if (!message) {
-    return null;
-  }
-  const title = isReturned ? `Returned by ${rejection.byName}` : `Note from ${sender?.name}`;
   const isLong = message.length > SHORT_MESSAGE_LENGTH || message.includes('\n');
   return (
     <>
       <Banner
-        tone={isReturned ? 'danger' : 'primary'}
-        icon={isReturned ? 'assignment-return' : 'sticky-note-2'}
+        tone={tone}
+        icon={icon}
         title={`${title}:`}
         message={`“${message}”`}
         numberOfLines={isLong ? 3 : undefined}

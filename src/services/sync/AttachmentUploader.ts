@@ -80,12 +80,20 @@ export class AttachmentUploader {
     if (!listPendingUploads(this.context, formId).includes(attachment)) {
       return;
     }
+    // A lost or damaged file that only the history refers to, such as a cleared signature, is
+    // skipped: the user could do nothing to unblock the form.
+    const isInUse = (): boolean => JSON.stringify(forms.getForm(formId)?.values ?? {}).includes(id);
     const bytes = await this.readAttachment(attachment);
     if (bytes) {
       const query = { id, formId, fieldId, kind };
-      await api.upload('/attachments', { query, bytes, contentType: CONTENT_TYPES[kind] });
-    } else if (JSON.stringify(forms.getForm(formId)?.values ?? {}).includes(id)) {
-      // A lost file that only the history refers to, such as a cleared signature, is skipped.
+      try {
+        await api.upload('/attachments', { query, bytes, contentType: CONTENT_TYPES[kind] });
+      } catch (error) {
+        if (!hasErrorCode(error, 'invalidAttachment') || isInUse()) {
+          throw error;
+        }
+      }
+    } else if (isInUse()) {
       throw new LocalSyncError('attachmentUnreadable', `File of attachment ${id} is missing`);
     }
     forms.updateForm(formId, form => ({
