@@ -5,7 +5,8 @@ import type {
 } from '@react-navigation/native';
 import type { ScreenDefinition, ScreenParams } from './types';
 
-const PREFIXES = ['triplicate://'];
+/** Addresses are for the browser; the phone apps register no link scheme. */
+const PREFIXES: string[] = [];
 const BASE_PATH = 'app';
 
 function getPaths(screens: ScreenDefinition[]): Record<string, string> {
