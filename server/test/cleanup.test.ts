@@ -1,8 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { accountCodes, sessions } from '../src/auth/tables';
 import { CLEANUP_CRON_ITEMS } from '../src/jobs/cleanup';
 import { enqueueJob } from '../src/jobs/enqueueJob';
+import { startWorker } from '../src/jobs/worker';
 import { spreadsheetUploads } from '../src/spreadsheets/tables';
 import { createTestServer } from './support/testServer';
 
@@ -52,4 +53,13 @@ test('deletes only the spreadsheet uploads that are over a day old', async () =>
   await runCleanup();
 
   expect(await db.select().from(spreadsheetUploads)).toMatchObject([{ fileName: 'recent.csv' }]);
+});
+
+test('is scheduled by a worker', async () => {
+  const runner = await startWorker(server.dependencies);
+  onTestFinished(() => runner.stop());
+
+  await expect
+    .poll(() => db.$count(sql`graphile_worker._private_known_crontabs`), { timeout: 30_000 })
+    .toBe(1);
 });
