@@ -21,6 +21,19 @@ test('a draft is uploaded shortly after an edit', async () => {
   expect(database.getForm(formId).title).toBe('Acme');
 });
 
+test('continuous typing starts no sync', async () => {
+  const { tablet, server } = await startAutoSyncOnTablet();
+  const formId = await tablet.createForm({ customer: 'Acme' });
+  await jest.advanceTimersByTimeAsync(2 * AUTOSAVE_DELAY_MS);
+  const session = await tablet.workspace.openEditSession(formId);
+  server.requestLog.length = 0;
+  for (const text of ['B', 'Br', 'Bri', 'Brid', 'Bridg', 'Bridge']) {
+    session?.setValue('customer', text);
+    await jest.advanceTimersByTimeAsync(AUTOSAVE_DELAY_MS / 3);
+  }
+  expect(server.requestLog).toEqual([]);
+});
+
 test('losing the link shows the offline state', async () => {
   const { tablet } = await startAutoSyncOnTablet();
   tablet.setSwitches({ isAirplaneMode: true });

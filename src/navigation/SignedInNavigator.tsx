@@ -18,7 +18,9 @@ import { findScreen, getScreensForRole } from './screenRegistry';
 import { ScreenStack } from './ScreenStack';
 import { SideNavigation } from './SideNavigation';
 import type { ScreenDefinition } from './types';
+import { useEditorPreload } from './useEditorPreload';
 
+/** Also provides the GestureHandlerRootView that the screens' gestures need. */
 const Drawer = createDrawerNavigator();
 
 function usePermittedScreens(): ScreenDefinition[] {
@@ -42,6 +44,7 @@ export function SignedInNavigator(): React.JSX.Element {
   const linking = useMemo(() => createSignedInLinking(screens), [screens]);
   useSyncToasts();
   useAutoSync();
+  useEditorPreload();
 
   /** The system can end the process behind the camera; the user then returns to the same form. */
   function reopenLastForm(): void {

@@ -5,7 +5,7 @@ import {
   type LookupFill,
   type TableColumn,
 } from '@triplicate/form-engine';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useLookupContent } from '../../hooks/useLookupLists';
@@ -42,17 +42,47 @@ interface LookupPickerProps {
   onClose: () => void;
 }
 
+interface LookupRowProps {
+  row: string[];
+  columns: LookupContent['columns'];
+  valueIndex: number;
+  isSelected: boolean;
+  onSelectRow: (row: string[]) => void;
+}
+
+/** Memoised, because a keystroke leaves many of the first matches at their index. */
+const LookupRow = memo(function LookupRowBase({
+  row,
+  columns,
+  valueIndex,
+  isSelected,
+  onSelectRow,
+}: LookupRowProps): React.JSX.Element {
+  const details = columns.map(
+    (column, index) => index !== valueIndex && formatLookupCell(row[index], column.type),
+  );
+  return (
+    <OptionRow
+      role="radio"
+      label={row[valueIndex]}
+      description={joinDetails(...details.filter(Boolean).slice(0, MAX_DETAIL_COUNT))}
+      isSelected={isSelected}
+      onPress={() => onSelectRow(row)}
+    />
+  );
+});
+
+type LookupSearchProps = Omit<LookupPickerProps, 'title' | 'onClear'>;
+
 function LookupResults({
   content: { columns, rows },
   query,
   binding,
+  targets,
   selectedValues,
-  onSelectRow,
-}: Pick<LookupPickerProps, 'binding' | 'selectedValues'> & {
-  content: LookupContent;
-  query: string;
-  onSelectRow: (value: string, row: string[]) => void;
-}): React.JSX.Element {
+  onSelect,
+  onClose,
+}: LookupSearchProps & { content: LookupContent; query: string }): React.JSX.Element {
   const valueIndex = columns.findIndex(column => column.name === binding.valueColumn);
   const listRef = useRef<FlatList<string[]>>(null);
   const scrollOffset = useRef(0);
@@ -70,12 +100,13 @@ function LookupResults({
   }, [query]);
   const matches = rowIndexes.map(rowIndex => rows[rowIndex]).filter(row => row[valueIndex]);
 
-  function describeRow(row: string[]): string {
-    const details = columns.map(
-      (column, index) => index !== valueIndex && formatLookupCell(row[index], column.type),
-    );
-    return joinDetails(...details.filter(Boolean).slice(0, MAX_DETAIL_COUNT));
-  }
+  const selectRow = useCallback(
+    (row: string[]) => {
+      onSelect({ value: row[valueIndex], fills: getLookupFills(binding, columns, row, targets) });
+      onClose();
+    },
+    [binding, columns, targets, valueIndex, onSelect, onClose],
+  );
 
   return (
     <FlatList
@@ -87,12 +118,10 @@ function LookupResults({
       keyboardShouldPersistTaps="handled"
       style={styles.list}
       renderItem={({ item: row }) => (
-        <OptionRow
-          role="radio"
-          label={row[valueIndex]}
-          description={describeRow(row)}
+        <LookupRow
+          {...{ row, columns, valueIndex }}
           isSelected={selectedValues.includes(row[valueIndex])}
-          onPress={() => onSelectRow(row[valueIndex], row)}
+          onSelectRow={selectRow}
         />
       )}
       ListEmptyComponent={
@@ -109,18 +138,27 @@ function LookupResults({
   );
 }
 
+/** Holds the query, so that a keystroke does not render the dialog. */
+function LookupSearch(props: LookupSearchProps): React.JSX.Element {
+  const contentQuery = useLookupContent(props.binding.listId);
+  const [query, setQuery] = useState('');
+  return (
+    <>
+      <SearchField placeholder="Search the list" value={query} onChangeText={setQuery} autoFocus />
+      <QueryView query={contentQuery} errorTexts={ERROR_TEXTS} isInline>
+        {content => <LookupResults {...props} content={content} query={query} />}
+      </QueryView>
+    </>
+  );
+}
+
 /** Searches a lookup list, offline too, and closes after a selection. Mount it only while open. */
 export function LookupPicker({
   title,
-  binding,
-  targets,
-  selectedValues,
-  onSelect,
   onClear,
-  onClose,
+  ...searchProps
 }: LookupPickerProps): React.JSX.Element {
-  const contentQuery = useLookupContent(binding.listId);
-  const [query, setQuery] = useState('');
+  const { selectedValues, onClose } = searchProps;
 
   function clearSelection(): void {
     onClear?.();
@@ -129,18 +167,7 @@ export function LookupPicker({
 
   return (
     <Dialog title={title} onClose={onClose} isScrollable={false} maxWidth={560}>
-      <SearchField placeholder="Search the list" value={query} onChangeText={setQuery} autoFocus />
-      <QueryView query={contentQuery} errorTexts={ERROR_TEXTS} isInline>
-        {content => (
-          <LookupResults
-            {...{ content, query, binding, selectedValues }}
-            onSelectRow={(value, row) => {
-              onSelect({ value, fills: getLookupFills(binding, content.columns, row, targets) });
-              onClose();
-            }}
-          />
-        )}
-      </QueryView>
+      <LookupSearch {...searchProps} />
       {onClear && selectedValues.length > 0 && (
         <Button label="Clear" variant="secondary" onPress={clearSelection} />
       )}

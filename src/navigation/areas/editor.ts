@@ -1,18 +1,22 @@
-import { FormEditorScreen } from '../../screens/FormEditorScreen';
-import { FormHistoryScreen } from '../../screens/FormHistoryScreen';
-import type { ScreenDefinition } from '../types';
+import { createLazyScreen } from '../createLazyScreen';
+import type { ScreenDefinition, ScreenProps } from '../types';
 
 export type EditorParams = {
   FormEditor: { formId: string };
   FormHistory: { formId: string };
 };
 
+export const LazyFormEditorScreen = createLazyScreen<'FormEditorScreen', ScreenProps<'FormEditor'>>(
+  () => import('../../screens/FormEditorScreen'),
+  'FormEditorScreen',
+);
+
 export const editorScreens: ScreenDefinition[] = [
   {
     name: 'FormEditor',
     title: 'Form',
     path: 'forms/:formId',
-    component: FormEditorScreen,
+    component: LazyFormEditorScreen,
     access: 'everyone',
     isFullScreen: true,
   },
@@ -20,7 +24,10 @@ export const editorScreens: ScreenDefinition[] = [
     name: 'FormHistory',
     title: 'Form history',
     path: 'forms/:formId/history',
-    component: FormHistoryScreen,
+    component: createLazyScreen(
+      () => import('../../screens/FormHistoryScreen'),
+      'FormHistoryScreen',
+    ),
     access: 'everyone',
     isFullScreen: true,
   },

@@ -3,8 +3,8 @@ import { InboxScreen } from '../../screens/InboxScreen';
 import { NewFormScreen } from '../../screens/NewFormScreen';
 import { SettingsScreen } from '../../screens/SettingsScreen';
 import { SignInScreen } from '../../screens/SignInScreen';
-import { SubmittedFormScreen } from '../../screens/SubmittedFormScreen';
 import { SubmittedScreen } from '../../screens/SubmittedScreen';
+import { createLazyScreen } from '../createLazyScreen';
 import type { ScreenDefinition } from '../types';
 
 export type FormsParams = {
@@ -51,7 +51,10 @@ export const formsScreens: ScreenDefinition[] = [
     name: 'SubmittedForm',
     title: 'Submitted form',
     path: 'submitted/:formId',
-    component: SubmittedFormScreen,
+    component: createLazyScreen(
+      () => import('../../screens/SubmittedFormScreen'),
+      'SubmittedFormScreen',
+    ),
     access: 'everyone',
   },
   {
