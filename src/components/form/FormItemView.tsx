@@ -2,6 +2,7 @@ import { type Field, isSectionVisible, type Section } from '@triplicate/form-eng
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
+import { getSectionHeading } from '../../utils/getSectionHeading';
 import { Icon } from '../base';
 import { InputBox } from '../fields/InputBox';
 import { PageView } from '../pages/PageView';
@@ -29,8 +30,7 @@ function SectionBand({ section, number }: { section: Section; number: number }):
   );
   return (
     <SectionHeader
-      number={number}
-      title={section.title}
+      title={getSectionHeading(section, number)}
       accessory={hasLockedField && <Icon name="lock" size={16} />}
     />
   );

@@ -4,19 +4,17 @@ import { AppText } from '../base';
 import { SECTION_GAP } from './PaperSheet';
 
 interface SectionHeaderProps {
-  /** Counted from 1. */
-  number: number;
   title: string;
   accessory?: React.ReactNode;
 }
 
 /** The tinted band above a section's rows, with the gap that separates it from the one before. */
-export function SectionHeader({ number, title, accessory }: SectionHeaderProps): React.JSX.Element {
+export function SectionHeader({ title, accessory }: SectionHeaderProps): React.JSX.Element {
   return (
     <View style={styles.gap}>
       <View style={styles.band}>
         <AppText variant="overline" color="primary" role="heading" style={styles.title}>
-          {number} {title}
+          {title}
         </AppText>
         {accessory}
       </View>

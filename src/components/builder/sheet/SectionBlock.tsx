@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../../config/theme';
 import { moveSection } from '../../../utils/templateEdits/sectionEdits';
+import { getSectionHeading } from '../../../utils/getSectionHeading';
 import { getSectionName, type Selection } from '../../../utils/templateEdits/selection';
 import { AppText, Badge, Icon } from '../../base';
 import { SECTION_GAP } from '../../sheet/PaperSheet';
@@ -54,7 +55,7 @@ function SectionBand({ section, index }: SectionBlockProps): React.JSX.Element {
       <View style={styles.titleRow}>
         <Icon name="drag-indicator" size={18} />
         <AppText variant="overline" color="primary" style={styles.title}>
-          {index + 1} {title}
+          {getSectionHeading({ ...section, title }, index + 1)}
         </AppText>
       </View>
       {hasProblem && <Badge tone="danger" icon="error" label="Check the condition" />}
