@@ -28,6 +28,11 @@ body {
   background: #1a237e url('/icon.svg') center / 144px no-repeat;
 }
 
+/* The form's scroller. Block layout halves the layout time of a keystroke. */
+div[role='document'] {
+  display: block;
+}
+
 /* The date dialog has a calendar of its own. */
 input[type='date']::-webkit-calendar-picker-indicator {
   display: none;

@@ -111,6 +111,7 @@ export const FormList = memo(function FormListBase({
       <RevealContext value={revealView}>
         <FlatList
           {...listProps}
+          role="document"
           data={items}
           renderItem={renderItem}
           initialNumToRender={showsPages ? INITIAL_PAGE_ITEM_COUNT : rowItemCount}
