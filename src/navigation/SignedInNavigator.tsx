@@ -20,7 +20,6 @@ import { SideNavigation } from './SideNavigation';
 import type { ScreenDefinition } from './types';
 import { useEditorPreload } from './useEditorPreload';
 
-/** Also provides the GestureHandlerRootView that the screens' gestures need. */
 const Drawer = createDrawerNavigator();
 
 function usePermittedScreens(): ScreenDefinition[] {
