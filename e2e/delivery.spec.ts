@@ -85,3 +85,20 @@ test('removes a stored Authorization header', async ({ app, page, organisation }
   const { items } = await api.get('/delivery-targets');
   expect(items[0].storedSecretNames).toEqual(['signingSecret']);
 });
+
+test("Connect opens the drive's consent page for this server", async ({
+  app,
+  page,
+  organisation,
+}) => {
+  await app.signIn(organisation.users.admin, 'delivery/new/dropbox');
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Archive');
+  // Records the address in place of opening it.
+  await page.evaluate('window.open = url => { window.openedUrl = String(url); }; null');
+
+  await app.pressButton(/^Connect/);
+
+  await expect
+    .poll(() => page.evaluate('window.openedUrl ?? ""'))
+    .toMatch(/^https:\/\/(www\.)?dropbox\.com\/oauth2\/authorize\?.*client_id=test-client/);
+});

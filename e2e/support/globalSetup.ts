@@ -18,7 +18,12 @@ async function startStack({ addCleanup }: CleanupStack): Promise<void> {
   const ports = { apiPort: await findFreePort(), previewPort: await findFreePort() };
   const backend = describeBackend({ ...sink, ...ports, databaseUrl, host: '127.0.0.1' });
   await buildServer();
-  const server = spawnServer(backend.environment);
+  // These only enable the Connect button. No test opens the consent page or reaches the provider.
+  const driveCredentials = {
+    DROPBOX_CLIENT_ID: 'test-client',
+    DROPBOX_CLIENT_SECRET: 'test-secret',
+  };
+  const server = spawnServer({ ...backend.environment, ...driveCredentials });
   addCleanup(() => stopProcess(server));
 
   const bundleDirectory = path.join(directory, 'preview');
