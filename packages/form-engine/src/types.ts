@@ -170,12 +170,7 @@ export interface TableRow {
 
 /** Numbers are decimal strings, dates `YYYY-MM-DD`, and timestamps ISO 8601 with an offset. */
 export type FieldValue =
-  | CellValue
-  | string[]
-  | PhotoValue[]
-  | SignatureValue
-  | GpsValue
-  | TableRow[];
+  CellValue | string[] | PhotoValue[] | SignatureValue | GpsValue | TableRow[];
 
 /** Values by field id. An empty field has no key. */
 export type FormValues = Record<string, FieldValue>;

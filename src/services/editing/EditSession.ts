@@ -36,7 +36,11 @@ export interface EditSession extends AttachmentSource {
   addPhoto(fieldId: string, photo: PickedPhoto): Promise<AddPhotoResult>;
   removePhoto(fieldId: string, photoId: string): void;
   setAnnotations(fieldId: string, photoId: string, annotations: Annotation[]): void;
-  saveSignature(fieldId: string, drawing: SignatureDrawing, signerName: string | null): Promise<void>;
+  saveSignature(
+    fieldId: string,
+    drawing: SignatureDrawing,
+    signerName: string | null,
+  ): Promise<void>;
   clearSignature(fieldId: string): void;
   /** Stores the current position in a GPS field; false if none is available. */
   captureLocation(fieldId: string): Promise<boolean>;
