@@ -102,11 +102,13 @@ function addFormRoutes(app: MemoryApp, database: MemoryDatabase): void {
 
   // The archive has one page here, filtered only by template and work order.
   app.get('/forms', context => {
-    const { templateId, workOrder = '' } = context.req.query();
+    const { templateId, search = '' } = context.req.query();
     const forms = database
       .listSubmittedForms(context.var.user)
       .filter(form => !templateId || form.templateId === templateId)
-      .filter(form => (form.workOrder ?? '').toLowerCase().includes(workOrder.toLowerCase()))
+      .filter(form =>
+        [form.title, form.workOrder].join('\n').toLowerCase().includes(search.toLowerCase()),
+      )
       .map(form => ({
         ...toFormDetail(form),
         templateName: database.getTemplate(form.templateId, form.templateVersion).name,
