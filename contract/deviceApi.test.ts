@@ -213,6 +213,19 @@ describe.each(servers)('the $name server', ({ url, templateId, addFieldUser }) =
     ]);
   });
 
+  test.each(['handover', 'submit'] as const)(
+    'records the origin of a repeated %s once',
+    async action => {
+      const id = randomUUID();
+      const origin = { at: '2001-02-03T04:05:06.000Z', lat: 51.5, lon: -0.12, accuracyM: null };
+      const request = { path: { id }, body: { ...buildWrite({ origin }), recipientId: bob.id } };
+      await ann.api.post(`/forms/{id}/${action}`, request);
+      await ann.api.post(`/forms/{id}/${action}`, request);
+      const userEvents = (await getForm(id)).events.filter(event => event.userName !== null);
+      expect(userEvents).toMatchObject([{ userName: 'Ann Archer', details: origin }]);
+    },
+  );
+
   test('refuses a hand-over to an unknown user', async () => {
     await expect(handOver(randomUUID(), randomUUID())).rejects.toMatchObject({
       status: 422,

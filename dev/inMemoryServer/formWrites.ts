@@ -123,6 +123,7 @@ function writeForm(
   validateState(database, formId, state, operation.kind === 'submit');
   const receivedAt = new Date().toISOString();
   const userName = user.displayName;
+  const details = body.origin ?? {};
 
   if (operation.kind === 'handover') {
     const recipient = database.users.find(({ id }) => id === operation.body.recipientId);
@@ -137,10 +138,11 @@ function writeForm(
       userName,
       targetUserName: recipient.displayName,
       comment: note,
+      details,
     });
   } else if (operation.kind === 'submit') {
     Object.assign(form, { status: 'distributed', submittedAt: receivedAt, rejection: null });
-    addEvent(form, { kind: 'submitted', userName });
+    addEvent(form, { kind: 'submitted', userName, details });
   }
   setValues(form, state, isOpen(form) ? getFormValues(state) : getSubmittedValues(state));
   const knownIds = new Set(form.auditEntries.map(({ id }) => id));

@@ -29,3 +29,9 @@ test('orders a step after the entries that arrived with it and before unsynced o
     'synced',
   ]);
 });
+
+test('orders a queued step after unsynced entries', () => {
+  const entries = [createEntry('unsynced', '2027-01-10T10:01:00Z', null)];
+
+  expect(listKeys(entries, [{ at: null }])).toEqual(['step:0', 'unsynced']);
+});

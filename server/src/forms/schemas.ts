@@ -14,16 +14,22 @@ export const formStatusSchema = z.enum(FORM_STATUSES).openapi('FormStatus');
 
 const auditValueSchema = z.union([z.null(), fieldValueSchema]);
 
+const originSchema = z
+  .object({
+    at: instantSchema,
+    lat: z.number().min(-90).max(90).nullable(),
+    lon: z.number().min(-180).max(180).nullable(),
+    accuracyM: z.number().nullable(),
+  })
+  .openapi('Origin', { description: "The device's clock and position" });
+
 export const auditEntryInputSchema = z
   .object({
     id: idSchema,
     sequence: z.int32().min(0).describe('Orders the entries of one request'),
     kind: z.enum(['edit', 'merge']).describe('For `merge`, `oldValue` is the displaced value'),
     fieldId: z.string().max(1000),
-    at: instantSchema,
-    lat: z.number().min(-90).max(90).nullable(),
-    lon: z.number().min(-180).max(180).nullable(),
-    accuracyM: z.number().nullable(),
+    ...originSchema.shape,
     oldValue: auditValueSchema,
     newValue: auditValueSchema,
   })
@@ -46,6 +52,9 @@ export const formWriteSchema = z
     isConflictCopy: z.boolean().optional(),
     values: formValuesSchema,
     auditEntries: boundedArray(auditEntryInputSchema, MAX_AUDIT_ENTRIES_PER_REQUEST),
+    origin: originSchema
+      .optional()
+      .describe('Of a hand-over or submit; becomes the `details` of its event'),
   })
   .openapi('FormWrite');
 

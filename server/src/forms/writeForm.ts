@@ -179,7 +179,7 @@ async function applyAction(
 
 /** The workflow steps that the action records, and the status that they lead to. */
 async function planTransition(
-  { transaction, user, formId, action }: Write,
+  { transaction, user, formId, body, action }: Write,
   form: WritableForm,
   state: FormState,
 ): Promise<Transition> {
@@ -187,14 +187,15 @@ async function planTransition(
   if (action.kind === 'save') {
     return { changes, events: [] };
   }
+  const userEvent = { formId, userId: user.id, details: body.origin };
   if (action.kind === 'handOver') {
     const { recipientId: targetUserId, note: comment } = action;
     return {
       changes,
-      events: [{ formId, kind: 'handedOver', userId: user.id, targetUserId, comment }],
+      events: [{ ...userEvent, kind: 'handedOver', targetUserId, comment }],
     };
   }
-  const submitEvent: NewFormEvent = { formId, kind: 'submitted', userId: user.id };
+  const submitEvent: NewFormEvent = { ...userEvent, kind: 'submitted' };
   if (form.duplicateStatus === 'held') {
     return { changes, events: [submitEvent, { formId, kind: 'duplicateHeld' }] };
   }

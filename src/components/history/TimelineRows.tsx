@@ -2,18 +2,14 @@ import { type Field, isValueShapeValid, type SignatureValue } from '@triplicate/
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, spacing, type Tone } from '../../config/theme';
 import { useValueFormatter } from '../../hooks/editor/useValueFormatter';
-import type { FormEvent } from '../../services/api/apiTypes';
 import type { AttachmentSource } from '../../services/editing/EditSession';
-import type { HistoryEntry } from '../../services/workspace/Workspace';
-import { formatDateTime, joinDetails } from '../../utils/format';
-import { formatCoordinates } from '../../utils/formatCoordinates';
+import type { HistoryEntry, HistoryEvent } from '../../services/workspace/Workspace';
+import { joinDetails } from '../../utils/format';
 import { AppText, Card, type IconName, IconTile } from '../base';
 import { SignatureImage } from '../signature/SignatureImage';
 import { type ChangeLine, describeChange } from './describeChange';
 import { describeEvent } from './describeEvent';
-
-/** A larger difference between the device's and the server's time is worth showing. */
-const MAX_UNREMARKABLE_DELAY_MS = 5 * 60 * 1000;
+import { describeEventOrigin, describeOrigin } from './describeOrigin';
 
 const KIND_NOTES: Record<HistoryEntry['kind'], string | null> = {
   edit: null,
@@ -44,33 +40,17 @@ function TimelineCard({
   );
 }
 
-export function StepRow({ event }: { event: FormEvent }): React.JSX.Element {
+export function StepRow({ event }: { event: HistoryEvent }): React.JSX.Element {
   const { detail, ...cardProps } = describeEvent(event);
   return (
     <TimelineCard {...cardProps}>
       {detail !== undefined && <AppText>{detail}</AppText>}
       {Boolean(event.comment) && <AppText>“{event.comment}”</AppText>}
       <AppText variant="caption" color="muted">
-        {joinDetails(event.userName, formatDateTime(event.at))}
+        {joinDetails(event.userName, describeEventOrigin(event))}
       </AppText>
     </TimelineCard>
   );
-}
-
-function describePosition({ lat, lon, accuracyM }: HistoryEntry): string {
-  if (lat === null || lon === null) {
-    return 'No location';
-  }
-  const accuracy = accuracyM === null ? '' : ` (within ${Math.round(accuracyM)} m)`;
-  return formatCoordinates({ lat, lon }) + accuracy;
-}
-
-function describeReceipt({ at, receivedAt }: HistoryEntry): string | null {
-  if (receivedAt === null) {
-    return 'Not synced yet';
-  }
-  const delayMs = Math.abs(Date.parse(receivedAt) - Date.parse(at));
-  return delayMs > MAX_UNREMARKABLE_DELAY_MS ? `Received ${formatDateTime(receivedAt)}` : null;
 }
 
 interface ChangeRowProps {
@@ -105,12 +85,7 @@ export function ChangeRow({ entry, field, attachments }: ChangeRowProps): React.
       )}
       {note !== null && <AppText color="muted">{note}</AppText>}
       <AppText variant="caption" color="muted">
-        {joinDetails(
-          entry.userName,
-          formatDateTime(entry.at),
-          describePosition(entry),
-          describeReceipt(entry),
-        )}
+        {joinDetails(entry.userName, describeOrigin(entry, entry.receivedAt))}
       </AppText>
     </TimelineCard>
   );

@@ -1,5 +1,5 @@
 import type { Tone } from '../../config/theme';
-import type { FormEvent } from '../../services/api/apiTypes';
+import type { HistoryEvent } from '../../services/workspace/Workspace';
 import { formatCount, formatDate, joinDetails } from '../../utils/format';
 import type { IconName } from '../base';
 
@@ -10,7 +10,7 @@ export interface EventDescription {
   tone: Tone;
 }
 
-function describeRouteReason({ reason, condition }: FormEvent['details']): string {
+function describeRouteReason({ reason, condition }: HistoryEvent['details']): string {
   switch (reason) {
     case 'matched':
       return `Because ${condition}`;
@@ -25,7 +25,7 @@ function describeDistribution({
   hasRoute,
   deliveryCount,
   isInvoiceSkipped,
-}: FormEvent['details']): string {
+}: HistoryEvent['details']): string {
   if (!hasRoute) {
     return 'No route matched, so it went to the archive only';
   }
@@ -35,17 +35,17 @@ function describeDistribution({
   return isInvoiceSkipped ? `${outcome}. No invoice, because the form has no charges` : outcome;
 }
 
-function describeDueDate({ dueDate }: FormEvent['details']): string | undefined {
+function describeDueDate({ dueDate }: HistoryEvent['details']): string | undefined {
   return typeof dueDate === 'string' ? `Due ${formatDate(dueDate)}` : undefined;
 }
 
 /** Only the assignee can hand a form over, so that step's user is the previous assignee. */
-function describePreviousAssignee({ kind, userName, details }: FormEvent): string | undefined {
+function describePreviousAssignee({ kind, userName, details }: HistoryEvent): string | undefined {
   const name = kind === 'handedOver' ? userName : details.previousAssigneeName;
   return name ? `Previously with ${name}` : undefined;
 }
 
-export function describeEvent(event: FormEvent): EventDescription {
+export function describeEvent(event: HistoryEvent): EventDescription {
   const { kind, targetUserName, details } = event;
   switch (kind) {
     case 'assigned':

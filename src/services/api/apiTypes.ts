@@ -12,6 +12,7 @@ export type TemplateSummary = Catalog['templates'][number];
 export type Coworker = Catalog['coworkers'][number];
 
 export type FormDetail = Schemas['FormDetail'];
+export type Origin = Schemas['Origin'];
 export type AuditEntryInput = Schemas['AuditEntryInput'];
 export type AuditEntry = FormDetail['auditEntries'][number];
 export type FormEvent = FormDetail['events'][number];

@@ -1,10 +1,17 @@
-import type { FormDetail } from '../api/apiTypes';
+import type { FormDetail, Origin } from '../api/apiTypes';
 
 export type InboxState = 'draft' | 'assigned' | 'returned' | 'pendingSync';
 
+/** `origin` is missing from an action that version 1.0 queued. */
 export type PendingAction =
-  | { kind: 'submit' }
-  | { kind: 'handOver'; recipientId: string; recipientName: string; note: string | null }
+  | { kind: 'submit'; origin?: Origin }
+  | {
+      kind: 'handOver';
+      recipientId: string;
+      recipientName: string;
+      note: string | null;
+      origin?: Origin;
+    }
   | { kind: 'delete' };
 
 export type ConflictReason = 'submitted' | 'deleted' | 'reassigned' | 'bothSigned';

@@ -9,13 +9,17 @@ import {
 } from '@triplicate/form-engine';
 import { v4 as createUuid } from 'uuid';
 import type { LocationFix } from '../../platform/PlatformAdapters';
-import type { AuditEntryInput } from '../api/apiTypes';
+import type { AuditEntryInput, Origin } from '../api/apiTypes';
 
 export type ValueChange = Pick<AuditEntryInput, 'kind' | 'fieldId' | 'oldValue' | 'newValue'>;
 
 export interface EditOrigin {
   at: string;
   fix: LocationFix | null;
+}
+
+export function toOrigin({ at, fix }: EditOrigin): Origin {
+  return { at, lat: fix?.lat ?? null, lon: fix?.lon ?? null, accuracyM: fix?.accuracyM ?? null };
 }
 
 function getRowsNotIn(rows: FieldValue | null, otherRows: FieldValue | null): TableRow[] | null {
@@ -46,17 +50,14 @@ export function listEdits(
 export function appendAuditEntries(
   entries: AuditEntryInput[],
   changes: ValueChange[],
-  { at, fix }: EditOrigin,
+  origin: EditOrigin,
 ): AuditEntryInput[] {
   const firstSequence = (entries.at(-1)?.sequence ?? -1) + 1;
   const newEntries = changes.map((change, index) => ({
     ...change,
     id: createUuid(),
     sequence: firstSequence + index,
-    at,
-    lat: fix?.lat ?? null,
-    lon: fix?.lon ?? null,
-    accuracyM: fix?.accuracyM ?? null,
+    ...toOrigin(origin),
   }));
   return entries.concat(newEntries);
 }

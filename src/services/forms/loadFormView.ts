@@ -1,7 +1,7 @@
 import { isRefusal } from '../sync/syncErrors';
 import { createReadOnlySession } from '../editing/createReadOnlySession';
 import type { PinnedTemplate } from '../templates/TemplateCache';
-import type { FormHistory, FormView, HistoryEntry } from '../workspace/Workspace';
+import type { FormHistory, FormView, HistoryEntry, HistoryEvent } from '../workspace/Workspace';
 import type { WorkspaceContext } from '../workspace/WorkspaceContext';
 import { createPulledForm } from './formTransitions';
 import { isOpenForm, type CachedHistory, type LocalForm } from './LocalForm';
@@ -52,6 +52,18 @@ export async function loadFormView(context: WorkspaceContext, formId: string): P
   };
 }
 
+function listPendingEvents({ pendingAction }: LocalForm, userName: string): HistoryEvent[] {
+  if (!pendingAction || pendingAction.kind === 'delete') {
+    return [];
+  }
+  const event = { at: null, userName, details: pendingAction.origin ?? {} };
+  if (pendingAction.kind === 'submit') {
+    return [{ ...event, kind: 'submitted', targetUserName: null, comment: null }];
+  }
+  const { recipientName, note } = pendingAction;
+  return [{ ...event, kind: 'handedOver', targetUserName: recipientName, comment: note }];
+}
+
 export async function loadHistory(context: WorkspaceContext, formId: string): Promise<FormHistory> {
   const { form, template, history } = await loadForm(context, formId);
   const { user } = context.accountStore.getState();
@@ -64,7 +76,7 @@ export async function loadHistory(context: WorkspaceContext, formId: string): Pr
   return {
     template: template.compiled,
     auditEntries: [...history.auditEntries, ...localEntries],
-    events: history.events,
+    events: [...history.events, ...listPendingEvents(form, user.displayName)],
     attachments: context.attachmentFiles.createSource(() => formId),
   };
 }

@@ -8,6 +8,7 @@ import {
 import type { PinnedTemplate } from '../templates/TemplateCache';
 import type { QueueResult } from '../workspace/Workspace';
 import type { WorkspaceContext } from '../workspace/WorkspaceContext';
+import { toOrigin } from './auditEntries';
 import type { PendingAction } from './FormSummary';
 import { applyEdit, commitEdits } from './formTransitions';
 import { canDeleteForm, canReopenForm, isEditable, type LocalForm } from './LocalForm';
@@ -49,7 +50,7 @@ export function submitForm(context: WorkspaceContext, formId: string): Promise<Q
     }
     const stampedForm =
       state === enteredState ? form : commitEdits(applyEdit(form, state), template, origin, state);
-    return queueAction(context, stampedForm, { kind: 'submit' });
+    return queueAction(context, stampedForm, { kind: 'submit', origin: toOrigin(origin) });
   });
 }
 
@@ -71,6 +72,7 @@ export function handOverForm(
       recipientId,
       recipientName: recipient.displayName,
       note: sanitizeText(note ?? '').trim() || null,
+      origin: toOrigin(context.position.getEditOrigin()),
     });
   });
 }

@@ -46,11 +46,16 @@ function postRequest(
   };
   switch (action?.kind) {
     case 'submit':
-      return api.post('/forms/{id}/submit', { path, body });
+      return api.post('/forms/{id}/submit', { path, body: { ...body, origin: action.origin } });
     case 'handOver':
       return api.post('/forms/{id}/handover', {
         path,
-        body: { ...body, recipientId: action.recipientId, note: action.note },
+        body: {
+          ...body,
+          recipientId: action.recipientId,
+          note: action.note,
+          origin: action.origin,
+        },
       });
     case 'delete':
       return api.post('/forms/{id}/delete', { path, body: { operationId, syncRev } });

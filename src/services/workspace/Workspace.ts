@@ -73,11 +73,14 @@ export type QueueResult =
 /** `receivedAt` is null for an entry that the device has not confirmed with the server. */
 export type HistoryEntry = Omit<AuditEntry, 'receivedAt'> & { receivedAt: string | null };
 
+/** `at` is the server's time of receipt, and null for an action that is still queued. */
+export type HistoryEvent = Omit<FormEvent, 'id' | 'at'> & { at: string | null };
+
 export interface FormHistory {
   template: CompiledTemplate;
   /** Oldest first. An entry for a table holds only the rows that changed. */
   auditEntries: HistoryEntry[];
-  events: FormEvent[];
+  events: HistoryEvent[];
   attachments: AttachmentSource;
 }
 
