@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Modal, Platform, Text } from 'react-native';
-import { Dialog, ModalLayer } from '../../src/components/base';
+import { ActionMenu, Dialog, ModalLayer, SelectField } from '../../src/components/base';
 
 const nestedModalCount = Platform.OS === 'ios' ? 1 : 2;
 
@@ -26,14 +26,63 @@ test('nests no Modal on iOS for the overlay of a dialog', () => {
   expect(countModals()).toBe(nestedModalCount);
 });
 
-test('uses a Modal in the scrolling content of a dialog', () => {
-  render(
-    <Dialog title="Assign" onClose={jest.fn()}>
-      <Dialog title="Choose a person" onClose={jest.fn()} />
-    </Dialog>,
-  );
+describe('a picker in the scrolling content of a dialog', () => {
+  function openPicker() {
+    const onChange = jest.fn();
+    render(
+      <Dialog title="Assign" onClose={jest.fn()}>
+        <SelectField
+          label="Person"
+          options={[{ value: 'ann', label: 'Ann' }]}
+          value={null}
+          onChange={onChange}
+        />
+      </Dialog>,
+    );
+    fireEvent.press(screen.getByRole('button', { name: /^Person/ }));
+    return onChange;
+  }
 
-  expect(countModals()).toBe(2);
+  test('nests no Modal on iOS', () => {
+    openPicker();
+
+    expect(countModals()).toBe(nestedModalCount);
+  });
+
+  test('reports the chosen option', () => {
+    const onChange = openPicker();
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Ann' }));
+
+    expect(onChange).toHaveBeenCalledWith('ann');
+  });
+});
+
+describe('a menu in a layer', () => {
+  function openMenu() {
+    const onPress = jest.fn();
+    render(
+      <ModalLayer title="Route" onClose={jest.fn()}>
+        <ActionMenu title="Rule" actions={[{ label: 'Remove', icon: 'delete', onPress }]} />
+      </ModalLayer>,
+    );
+    fireEvent.press(screen.getByRole('button', { name: 'More actions for Rule' }));
+    return onPress;
+  }
+
+  test('nests no Modal on iOS', () => {
+    openMenu();
+
+    expect(countModals()).toBe(nestedModalCount);
+  });
+
+  test('runs the chosen action once', () => {
+    const onPress = openMenu();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
+
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
 });
 
 test("closes a nested layer on the platform's back gesture", () => {

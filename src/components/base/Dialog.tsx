@@ -5,7 +5,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { AppText } from './AppText';
 import { ButtonStretchContext } from './Button';
 import { IconButton } from './IconButton';
-import { CanCoverParentContext, ModalLayer } from './ModalLayer';
+import { LayerParentContext, ModalLayer } from './ModalLayer';
 
 export interface DialogProps {
   title: string;
@@ -20,7 +20,7 @@ export interface DialogProps {
   maxWidth?: number;
   /** Called on iOS once the dialog has left the screen. */
   onDismiss?: () => void;
-  /** A modal that covers this dialog and can unmount together with it. */
+  /** A layer that covers this dialog and can present a system picker, such as the camera. */
   overlay?: React.ReactNode;
 }
 
@@ -43,10 +43,10 @@ export function Dialog({
   const { isPhone } = useLayout();
   const insets = useSafeAreaInsets();
   const content = (
-    <CanCoverParentContext value={false}>
+    <LayerParentContext value="clipped">
       {message !== undefined && <AppText color="label">{message}</AppText>}
       {children}
-    </CanCoverParentContext>
+    </LayerParentContext>
   );
   return (
     <ModalLayer {...{ title, isVisible, onClose, onDismiss }}>
@@ -86,7 +86,9 @@ export function Dialog({
             )}
             {Boolean(actions) && (
               <View style={styles.actions}>
-                <ButtonStretchContext value={isPhone}>{actions}</ButtonStretchContext>
+                <LayerParentContext value="clipped">
+                  <ButtonStretchContext value={isPhone}>{actions}</ButtonStretchContext>
+                </LayerParentContext>
               </View>
             )}
           </View>

@@ -1,5 +1,6 @@
-import { createContext, useContext } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { createContext, useContext, useEffect, useEffectEvent } from 'react';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 
 interface ModalLayerProps {
   title: string;
@@ -11,16 +12,49 @@ interface ModalLayerProps {
 }
 
 /**
- * True where the parent view fills an open layer, so that a nested layer can cover that view.
- * Content that is clipped or scrolls sets it to false.
+ * What encloses a component: no layer, a view that fills an open layer, or content of an open layer
+ * that is clipped or scrolls.
  */
-export const CanCoverParentContext = createContext(false);
+export const LayerParentContext = createContext<'none' | 'filled' | 'clipped'>('none');
+
+/** React Native exports it, and its Modal resets it, but its type declarations omit it. */
+const { Context: ScrollViewContext } = ScrollView as unknown as { Context: React.Context<null> };
+
+function NestedIosLayer({
+  onClose,
+  onDismiss,
+  children,
+}: React.PropsWithChildren<Pick<ModalLayerProps, 'onClose' | 'onDismiss'>>): React.JSX.Element {
+  const layerParent = useContext(LayerParentContext);
+  const reportDismissal = useEffectEvent(() => onDismiss?.());
+  useEffect(() => () => reportDismissal(), []);
+
+  const layer = (
+    <View
+      aria-modal
+      onAccessibilityEscape={onClose}
+      // Keeps a touch from reaching a pressable ancestor in the component tree.
+      onStartShouldSetResponder={() => true}
+      style={StyleSheet.absoluteFill}
+    >
+      <LayerParentContext value="filled">{children}</LayerParentContext>
+    </View>
+  );
+  // A layer with `onDismiss` is a menu, which is mounted beside its button at any depth.
+  return layerParent === 'filled' && !onDismiss ? (
+    layer
+  ) : (
+    <FullWindowOverlay>
+      <ScrollViewContext value={null}>{layer}</ScrollViewContext>
+    </FullWindowOverlay>
+  );
+}
 
 /**
  * A transparent layer over the whole window.
  *
- * On iOS a nested layer is a plain view where possible: a Modal that unmounts while it presents
- * another one stays on screen, empty, and blocks every touch.
+ * On iOS a nested layer is never a Modal: a Modal that unmounts while it presents another one stays
+ * on screen, empty, and blocks every touch.
  */
 export function ModalLayer({
   title,
@@ -29,17 +63,10 @@ export function ModalLayer({
   onDismiss,
   children,
 }: React.PropsWithChildren<ModalLayerProps>): React.ReactNode {
-  const canCoverParent = useContext(CanCoverParentContext);
+  const layerParent = useContext(LayerParentContext);
 
-  // Only a Modal reports its dismissal.
-  if (Platform.OS === 'ios' && canCoverParent && !onDismiss) {
-    return (
-      isVisible && (
-        <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
-          {children}
-        </View>
-      )
-    );
+  if (Platform.OS === 'ios' && layerParent !== 'none') {
+    return isVisible && <NestedIosLayer {...{ onClose, onDismiss }}>{children}</NestedIosLayer>;
   }
   return (
     <Modal
@@ -53,7 +80,7 @@ export function ModalLayer({
       onDismiss={onDismiss}
       aria-label={title}
     >
-      <CanCoverParentContext value>{children}</CanCoverParentContext>
+      <LayerParentContext value="filled">{children}</LayerParentContext>
     </Modal>
   );
 }
