@@ -235,6 +235,22 @@ test('saves a pending edit on leaving the builder', async ({
   await expect(page.getByText('Unpublished changes')).toBeVisible();
 });
 
+test('saves an edit that was made offline before a restart', async ({
+  app,
+  builder,
+  templateId: _,
+}) => {
+  await app.goOffline();
+  await builder.addField('Text', 'Notes');
+  await expect(app.page.getByText('Your changes are kept on this device')).toBeVisible();
+
+  await app.page.reload();
+  await app.goOnline();
+
+  await expect(builder.getField('Notes')).toBeVisible();
+  await builder.waitForSave();
+});
+
 test('imports an exported template', async ({ app, page, builder, templateId: _ }) => {
   await app.pressButton('Back');
   await app.pressButton('More actions for Timesheet');

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { View } from 'react-native';
 import {
   AppText,
@@ -7,6 +8,7 @@ import {
   Banner,
   Button,
   Card,
+  ConfirmDialog,
   DetailRow,
   Screen,
   ScreenScroll,
@@ -16,6 +18,7 @@ import { NotSavedBanner } from '../components/status/NotSavedBanner';
 import { OfflineBanner } from '../components/status/OfflineBanner';
 import { SyncButton } from '../components/status/SyncButton';
 import { ROLE_LABELS } from '../config/labels';
+import { useUnsavedTemplates } from '../hooks/templates/useTemplateQueries';
 import { useSession } from '../hooks/useSession';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { useAccount, useSyncStatus } from '../hooks/useWorkspaceState';
@@ -30,6 +33,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): React.J
   const { user, organisation } = useAccount();
   const lastSyncAt = useSyncStatus(status => status.lastSyncAt);
   const pendingCount = useSyncStatus(status => status.pendingCount);
+  const unsavedTemplateNames = useUnsavedTemplates().map(({ name }) => `“${name}”`);
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   const signOut = useMutation({
     mutationFn: () => session.signOut(),
     onSuccess: result => {
@@ -105,11 +110,27 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): React.J
               variant="dangerOutline"
               icon="logout"
               isLoading={signOut.isPending}
-              onPress={signOut.mutate}
+              onPress={() =>
+                unsavedTemplateNames.length > 0 ? setIsConfirmingSignOut(true) : signOut.mutate()
+              }
             />
           </View>
         </Card>
       </ScreenScroll>
+      {isConfirmingSignOut && (
+        <ConfirmDialog
+          title="Sign out without saving?"
+          message={`Your changes to ${unsavedTemplateNames.join(', ')} are only on this device. To keep them, open the template while you are online.`}
+          cancelLabel="Stay signed in"
+          confirmLabel="Discard and sign out"
+          isDestructive
+          onClose={() => setIsConfirmingSignOut(false)}
+          onConfirm={() => {
+            setIsConfirmingSignOut(false);
+            signOut.mutate();
+          }}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { ApiError } from '../../../src/services/api/ApiError';
 import { createAutosave, toDraft } from '../../../src/services/builder/autosave';
 import { createBuilderStore } from '../../../src/services/builder/builderStore';
+import type { WorkingCopy } from '../../../src/services/builder/unsavedEdits';
 import { timesheet } from '../../support/templateDrafts';
 
 /** A server with the real one's rule: a stale revision conflicts unless the content is stored already. */
@@ -28,11 +29,31 @@ function setUpAutosave() {
       return server.record;
     }),
   };
-  const builder = createBuilderStore(toDraft(server.record as never));
-  const autosave = createAutosave(api as never, builder, server.record as never);
-  autosave.startSaving();
-  const setName = (name: string) => builder.getState().editDraft({ name });
-  return { server, api, builder, autosave, setName };
+  const device = { storedEdits: null as WorkingCopy | null };
+
+  function openBuilder() {
+    const workingCopy = device.storedEdits ?? {
+      record: server.record as never,
+      draft: null,
+      unconfirmedDraft: null,
+    };
+    const builder = createBuilderStore(toDraft(workingCopy.record));
+    const autosave = createAutosave(api as never, builder, workingCopy, edits => {
+      device.storedEdits = JSON.parse(JSON.stringify(edits));
+    });
+    autosave.startSaving();
+    const setName = (name: string) => builder.getState().editDraft({ name });
+    return { builder, autosave, setName };
+  }
+
+  async function restartBuilder() {
+    jest.clearAllTimers();
+    const session = openBuilder();
+    await jest.runAllTimersAsync();
+    return session;
+  }
+
+  return { server, api, device, restartBuilder, ...openBuilder() };
 }
 
 async function setUpConflict() {
@@ -108,4 +129,54 @@ test('keeps the replaced draft in the undo history', async () => {
   builder.getState().undoEdit();
 
   expect(builder.getState().draft.name).toBe('Mine');
+});
+
+describe('after a restart', () => {
+  test('saves an edit that was never sent', async () => {
+    const { server, setName, restartBuilder } = setUpAutosave();
+    setName('Typed offline');
+
+    await restartBuilder();
+
+    expect(server.record.name).toBe('Typed offline');
+  });
+
+  test('removes the stored edits once they are saved', async () => {
+    const { device, setName, restartBuilder } = setUpAutosave();
+    setName('Typed offline');
+
+    await restartBuilder();
+
+    expect(device.storedEdits).toBeNull();
+  });
+
+  test('does not conflict with a request that was in flight', async () => {
+    const { server, api, autosave, setName, restartBuilder } = setUpAutosave();
+    api.put.mockImplementationOnce(() => new Promise(() => {}));
+    setName('First');
+    void autosave.saveNow();
+    server.record = { ...server.record, name: 'First', revision: 2 };
+    setName('Second');
+
+    await restartBuilder();
+
+    expect(server.record.name).toBe('Second');
+  });
+
+  test("keeps the edits without overwriting another administrator's", async () => {
+    const { server, restartBuilder } = await setUpConflict();
+
+    const { builder } = await restartBuilder();
+
+    expect([server.record.name, builder.getState().draft.name]).toEqual(['Theirs', 'Mine']);
+  });
+
+  test('does not restore discarded edits', async () => {
+    const { autosave, restartBuilder } = await setUpConflict();
+    autosave.discardEdits();
+
+    const { builder } = await restartBuilder();
+
+    expect(builder.getState().draft.name).toBe('Theirs');
+  });
 });

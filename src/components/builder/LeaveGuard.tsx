@@ -6,6 +6,7 @@ interface LeaveGuardProps {
   hasUnsavedChanges: boolean;
   /** Resolves with whether everything is saved. */
   onSave: () => Promise<boolean>;
+  onDiscard: () => void;
   /** If given, Back calls it instead of leaving, to close a view within the screen. */
   onInnerBack: (() => void) | null;
 }
@@ -14,6 +15,7 @@ interface LeaveGuardProps {
 export function LeaveGuard({
   hasUnsavedChanges,
   onSave,
+  onDiscard,
   onInnerBack,
 }: LeaveGuardProps): React.ReactNode {
   const navigation = useNavigation();
@@ -38,7 +40,10 @@ export function LeaveGuard({
         confirmLabel="Leave"
         isDestructive
         onClose={() => setBlockedAction(null)}
-        onConfirm={() => navigation.dispatch(blockedAction)}
+        onConfirm={() => {
+          onDiscard();
+          navigation.dispatch(blockedAction);
+        }}
       />
     )
   );

@@ -4,7 +4,7 @@ import { describeError } from '../../utils/describeError';
 import { ActionSheet, Banner } from '../base';
 
 const SAVE_ERROR_TEXTS = {
-  offline: 'Keep this screen open: your changes are saved when the connection returns.',
+  offline: 'Your changes are kept on this device, and are saved when the connection returns.',
   notFound: 'This template has been deleted.',
 };
 

@@ -7,6 +7,7 @@ import { useTrial } from '../../hooks/templates/useTrial';
 import { useLayout } from '../../hooks/useLayout';
 import { useAccount } from '../../hooks/useWorkspaceState';
 import type { Schemas } from '../../services/api/apiTypes';
+import type { WorkingCopy } from '../../services/builder/unsavedEdits';
 import { describeError } from '../../utils/describeError';
 import { joinDetails } from '../../utils/format';
 import { Badge, Button, Dialog, IconButton, Screen, showToast } from '../base';
@@ -22,7 +23,7 @@ import { TrialView } from './TrialView';
 
 interface TemplateBuilderProps {
   /** The template as it was loaded. */
-  initialRecord: Schemas['Template'];
+  workingCopy: WorkingCopy;
   /** Opens with the publish dialog. */
   startsPublishing: boolean;
   onBack: () => void;
@@ -30,14 +31,14 @@ interface TemplateBuilderProps {
 }
 
 export function TemplateBuilder({
-  initialRecord,
+  workingCopy,
   startsPublishing,
   onBack,
   onPublished,
 }: TemplateBuilderProps): React.JSX.Element {
   const { isPhone, hasPermanentDrawer: isWide } = useLayout();
   const { organisation } = useAccount();
-  const { store, autosave, saveState } = useBuilderSession(initialRecord);
+  const { store, autosave, saveState, saveBeforeLeaving } = useBuilderSession(workingCopy);
   const [context] = useState(() => ({ store, dragController: new DragController(store) }));
   const { draft, template, selection, past, future, selectItem, undoEdit, redoEdit } =
     useStore(store);
@@ -161,7 +162,8 @@ export function TemplateBuilder({
       )}
       <LeaveGuard
         hasUnsavedChanges={saveState.hasUnsavedChanges}
-        onSave={autosave.saveNow}
+        onSave={saveBeforeLeaving}
+        onDiscard={autosave.discardEdits}
         onInnerBack={trial.session && trial.endTrial}
       />
     </BuilderContext>

@@ -6,6 +6,7 @@ import {
   useExportTemplate,
   useRetireTemplate,
 } from '../../hooks/templates/useTemplateActions';
+import { useUnsavedTemplates } from '../../hooks/templates/useTemplateQueries';
 import type { ApiError } from '../../services/api/ApiError';
 import type { Schemas } from '../../services/api/apiTypes';
 import { describeError, getErrorCode } from '../../utils/describeError';
@@ -48,6 +49,7 @@ export function TemplateCard({
   const retireTemplate = useRetireTemplate();
   const deleteTemplate = useDeleteTemplate();
   const exportTemplate = useExportTemplate();
+  const hasUnsavedEdits = useUnsavedTemplates().some(unsaved => unsaved.id === id);
 
   function closeDialog(): void {
     setOpenDialog(null);
@@ -79,8 +81,12 @@ export function TemplateCard({
           <IconTile icon="description" tone={status === 'published' ? 'primary' : 'neutral'} />
         }
         detail={
-          status !== 'draft' &&
-          hasUnpublishedChanges && <Badge tone="info" icon="edit" label="Unpublished changes" />
+          hasUnsavedEdits ? (
+            <Badge tone="warning" icon="cloud-off" label="Open to save your changes" />
+          ) : (
+            status !== 'draft' &&
+            hasUnpublishedChanges && <Badge tone="info" icon="edit" label="Unpublished changes" />
+          )
         }
         trailing={<Badge {...TEMPLATE_STATUSES[status]} />}
         onPress={() => onOpen(id)}

@@ -1,6 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Schemas } from '../../services/api/apiTypes';
-import { useApi } from '../useWorkspace';
+import {
+  listUnsavedTemplates,
+  readUnsavedEdits,
+  type WorkingCopy,
+} from '../../services/builder/unsavedEdits';
+import { useApi, useWorkspace } from '../useWorkspace';
 
 export const TEMPLATE_LIST_KEY = ['templateList'];
 
@@ -12,12 +17,27 @@ export function useTemplateList(): UseQueryResult<Schemas['TemplateListItem'][]>
   });
 }
 
-/** The working copy, loaded once: the builder holds the edits from then on. */
-export function useWorkingCopy(id: string): UseQueryResult<Schemas['Template']> {
-  const api = useApi();
+/** The templates with builder edits that only this device holds. */
+export function useUnsavedTemplates(): Schemas['Template'][] {
+  const { resources } = useWorkspace();
+  const { data } = useQuery({
+    queryKey: [...TEMPLATE_LIST_KEY, 'unsaved'],
+    queryFn: () => listUnsavedTemplates(resources),
+  });
+  return data ?? [];
+}
+
+/** Loaded once: the builder holds the edits from then on. Unsaved edits open without a request. */
+export function useWorkingCopy(id: string): UseQueryResult<WorkingCopy> {
+  const { api, resources } = useWorkspace();
   return useQuery({
     queryKey: ['templateWorkingCopy', id],
-    queryFn: () => api.get('/templates/{id}', { path: { id } }),
+    queryFn: async () =>
+      (await readUnsavedEdits(resources, id)) ?? {
+        record: await api.get('/templates/{id}', { path: { id } }),
+        draft: null,
+        unconfirmedDraft: null,
+      },
     staleTime: Infinity,
   });
 }

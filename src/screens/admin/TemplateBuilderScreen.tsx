@@ -26,7 +26,7 @@ export function TemplateBuilderScreen({
   return (
     <TemplateBuilder
       key={params.templateId}
-      initialRecord={templateQuery.data}
+      workingCopy={templateQuery.data}
       startsPublishing={params.action === 'publish'}
       onBack={showList}
       onPublished={finishPublishing}

@@ -3,6 +3,7 @@ import type { ApiClient } from '../api/ApiClient';
 import { hasErrorCode, isConnectionError } from '../api/ApiError';
 import type { Schemas } from '../api/apiTypes';
 import type { BuilderStore, TemplateDraft } from './builderStore';
+import type { WorkingCopy } from './unsavedEdits';
 
 const SAVE_DELAY_MS = 700;
 const RETRY_DELAY_MS = 5000;
@@ -32,6 +33,8 @@ export interface Autosave {
   saveNow(): Promise<boolean>;
   overwriteConflict(): Promise<boolean>;
   loadConflictingVersion(): Promise<void>;
+  /** Removes the unsaved edits from the device. */
+  discardEdits(): void;
 }
 
 export function toDraft({ name, description, definition }: Template): TemplateDraft {
@@ -42,27 +45,40 @@ export function toTemplateBody(draft: TemplateDraft): Schemas['NewTemplate'] {
   return { ...draft, name: draft.name.trim() || UNTITLED_TEMPLATE_NAME };
 }
 
+/**
+ * `builder` starts with the record of `workingCopy`, and its draft is applied as an edit.
+ * `storeEdits` gets each state that the server lacks, and null once it is saved.
+ */
 export function createAutosave(
   api: Pick<ApiClient, 'get' | 'put'>,
   builder: BuilderStore,
-  initialRecord: Template,
+  workingCopy: WorkingCopy,
+  storeEdits: (workingCopy: WorkingCopy | null) => void,
 ): Autosave {
-  const path = { id: initialRecord.id };
-  const store = createStore<SaveState>(() => ({
-    record: initialRecord,
-    hasUnsavedChanges: false,
-    error: null,
-    conflict: null,
-  }));
+  const path = { id: workingCopy.record.id };
   let savedDraft = builder.getState().draft;
-  /** A draft whose request got no response. It is repeated first, to learn its revision. */
-  let unconfirmedDraft: TemplateDraft | null = null;
+  let { unconfirmedDraft } = workingCopy;
   let runningSave: Promise<boolean> | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isStarted = false;
 
   const hasUnsavedChanges = (): boolean =>
     unconfirmedDraft !== null || builder.getState().draft !== savedDraft;
+
+  builder.getState().editDraft(workingCopy.draft ?? {});
+  const store = createStore<SaveState>(() => ({
+    record: workingCopy.record,
+    hasUnsavedChanges: hasUnsavedChanges(),
+    error: null,
+    conflict: null,
+  }));
+
+  function updateState(changes: Partial<SaveState> = {}): void {
+    store.setState({ ...changes, hasUnsavedChanges: hasUnsavedChanges() });
+    const { record } = store.getState();
+    const { draft } = builder.getState();
+    storeEdits(hasUnsavedChanges() ? { record, draft, unconfirmedDraft } : null);
+  }
 
   function scheduleSave(delayMs: number): void {
     clearTimeout(timer);
@@ -72,15 +88,15 @@ export function createAutosave(
   function confirmSave(record: Template, draft: TemplateDraft): void {
     savedDraft = draft;
     unconfirmedDraft = null;
-    store.setState({ record, hasUnsavedChanges: hasUnsavedChanges(), error: null, conflict: null });
+    updateState({ record, error: null, conflict: null });
   }
 
   function recordFailure(error: unknown, draft: TemplateDraft): void {
     unconfirmedDraft = isConnectionError(error) ? draft : null;
     if (hasErrorCode(error, 'revisionConflict')) {
-      store.setState({ error: null, conflict: error.details as SaveConflict });
+      updateState({ error: null, conflict: error.details as SaveConflict });
     } else {
-      store.setState({ error });
+      updateState({ error });
     }
     if (unconfirmedDraft) {
       scheduleSave(RETRY_DELAY_MS);
@@ -91,6 +107,9 @@ export function createAutosave(
     while (hasUnsavedChanges() && !store.getState().conflict) {
       const draft = unconfirmedDraft ?? builder.getState().draft;
       const body = { ...toTemplateBody(draft), revision: store.getState().record.revision };
+      // The process can end before the response arrives.
+      unconfirmedDraft = draft;
+      updateState();
       try {
         confirmSave(await api.put('/templates/{id}', { path, body }), draft);
       } catch (error) {
@@ -114,9 +133,14 @@ export function createAutosave(
     saveNow,
     startSaving() {
       isStarted = true;
+      if (hasUnsavedChanges()) {
+        scheduleSave(0);
+      } else {
+        updateState();
+      }
       const unsubscribe = builder.subscribe((state, previousState) => {
         if (state.draft !== previousState.draft) {
-          store.setState({ hasUnsavedChanges: hasUnsavedChanges() });
+          updateState();
           scheduleSave(SAVE_DELAY_MS);
         }
       });
@@ -126,6 +150,7 @@ export function createAutosave(
         unsubscribe();
       };
     },
+    discardEdits: () => storeEdits(null),
     overwriteConflict() {
       const { record, conflict } = store.getState();
       const revision = conflict?.revision ?? record.revision;

@@ -1,9 +1,11 @@
 import type { TemplateDefinition } from '@triplicate/form-engine';
 import type { ApiClient } from '../api/ApiClient';
 
-/** Downloaded data that offline work needs. It is erased at sign-out. */
+/** Data other than forms that offline work needs. It is erased at sign-out. */
 export interface ResourceCache {
   readJson<Value>(key: string): Promise<Value | null>;
+  /** The result can include the key of a removed entry, which reads as null. */
+  listKeys(prefix: string): string[];
   /** `value` may have any size. Null removes the entry. */
   writeJson(key: string, value: unknown): void;
   /** Returns a URI for an `Image`. `download` is called only if the file is not cached. */

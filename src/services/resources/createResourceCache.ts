@@ -12,6 +12,10 @@ export function createResourceCache(
   const fileCache = new FileCache(files);
   return {
     readJson: key => documents.readDocument(partition.getResourceKey(key)),
+    listKeys: prefix =>
+      documents
+        .listKeys(partition.getResourceKey(prefix))
+        .map(key => decodeURIComponent(key.slice(partition.getResourceKey('').length))),
     writeJson: (key, value) => documents.writeDocument(partition.getResourceKey(key), value),
     async getFileUri(fileName, download) {
       const path = partition.getResourceKey(fileName);
