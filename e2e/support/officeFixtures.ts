@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Field, FormValues } from '@triplicate/form-engine';
 import type { Organisation, TestUser } from '../../dev/demo/organisation';
 import { publishTemplate, type PublishedTemplate } from '../../dev/demo/templates';
+import type { FormDetail } from '../../src/services/api/apiTypes';
 import { stackFields } from './acceptanceTemplates';
 
 type FieldInput = Omit<Field, 'layout'>;
@@ -55,4 +56,9 @@ export async function submitValues(
     },
   });
   return id;
+}
+
+export async function getJobs({ users: { office } }: Organisation): Promise<FormDetail[]> {
+  const { forms } = await office.api.get('/dispatch/forms');
+  return Promise.all(forms.map(({ id }) => office.api.get('/forms/{id}', { path: { id } })));
 }
