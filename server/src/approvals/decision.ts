@@ -5,6 +5,7 @@ import type { Dependencies } from '../dependencies';
 import { addFormEvent } from '../forms/events';
 import { formParticipants, forms, type FormRow } from '../forms/tables';
 import { UnprocessableError } from '../http/errors';
+import { getUser } from '../users/queries';
 import { users } from '../users/tables';
 import { getNextStatus, type FormStatus } from '../workflows/formStateMachine';
 import { planDistribution } from '../workflows/planDistribution';
@@ -13,29 +14,36 @@ import { lockPendingApproval } from './queries';
 import type { DecisionRequest } from './schemas';
 import { approvals } from './tables';
 
-/** The owner; if they have been deactivated, the submitter, and failing that the approver. */
-async function chooseReturnRecipient(
+/**
+ * Locks the users to whom a rejection could return the form, and returns the owner; if they have
+ * been deactivated, the submitter, and failing that the approver. Like a deactivation, a rejection
+ * locks users before the approval, so the two cannot deadlock.
+ */
+async function lockReturnRecipient(
   transaction: Transaction,
-  form: FormRow,
-  approverId: string,
+  approver: SessionUser,
+  approvalId: string,
 ): Promise<string> {
-  const candidateIds = [form.ownerId, form.submittedById ?? form.ownerId];
+  const [form] = await transaction
+    .select({ ownerId: forms.ownerId, submittedById: forms.submittedById })
+    .from(approvals)
+    .innerJoin(forms, eq(forms.id, approvals.formId))
+    .where(and(eq(approvals.id, approvalId), eq(approvals.orgId, approver.orgId)));
+  const candidateIds = [form?.ownerId, form?.submittedById, approver.id].flatMap(id => id ?? []);
   const activeUsers = await transaction
     .select({ id: users.id })
     .from(users)
     .where(and(inArray(users.id, candidateIds), users.active))
     .for('share');
-  return candidateIds.find(id => activeUsers.some(user => user.id === id)) ?? approverId;
+  return candidateIds.find(id => activeUsers.some(user => user.id === id)) ?? approver.id;
 }
 
 async function returnForm(
   transaction: Transaction,
   form: FormRow,
-  approverId: string,
-  comment: string | null,
+  { approverId, userId, comment }: { approverId: string; userId: string; comment: string | null },
 ): Promise<FormStatus> {
   const status = getNextStatus(form.status, 'reject', 'returnToOwner');
-  const userId = await chooseReturnRecipient(transaction, form, approverId);
   await transaction
     .update(forms)
     .set({
@@ -53,6 +61,15 @@ async function returnForm(
     .insert(formParticipants)
     .values({ formId: form.id, userId, submittedAt: form.submittedAt, templateId: form.templateId })
     .onConflictDoNothing();
+  if (userId !== form.ownerId) {
+    const owner = await getUser(transaction, form.orgId, form.ownerId);
+    await addFormEvent(transaction, {
+      formId: form.id,
+      kind: 'reassigned',
+      targetUserId: userId,
+      details: { previousAssigneeName: owner.displayName },
+    });
+  }
   return status;
 }
 
@@ -71,6 +88,8 @@ export async function decideApproval(
     );
   }
   return runInTransaction(pool, async transaction => {
+    const recipientId =
+      decision === 'rejected' ? await lockReturnRecipient(transaction, user, approvalId) : null;
     const approval = await lockPendingApproval(transaction, user, approvalId);
     await transaction
       .update(approvals)
@@ -82,8 +101,8 @@ export async function decideApproval(
       .where(eq(forms.id, approval.formId))
       .returning();
     await addFormEvent(transaction, { formId: form.id, kind: decision, userId: user.id, comment });
-    if (decision === 'rejected') {
-      return returnForm(transaction, form, user.id, comment);
+    if (recipientId) {
+      return returnForm(transaction, form, { approverId: user.id, userId: recipientId, comment });
     }
     const approvedForm = { ...form, status: getNextStatus(form.status, 'approve') };
     const route = { ...approval, id: approval.routeId };

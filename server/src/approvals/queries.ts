@@ -32,6 +32,7 @@ async function selectApprovals(
       formTitle: forms.title,
       workOrder: forms.workOrder,
       templateName: templates.name,
+      submitterId: submitters.id,
       submitterName: submitters.displayName,
       approverName: users.displayName,
     })

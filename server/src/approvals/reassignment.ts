@@ -4,6 +4,7 @@ import { runInTransaction, type Transaction } from '../database/connection';
 import type { Dependencies } from '../dependencies';
 import { addFormEvent } from '../forms/events';
 import { forms } from '../forms/tables';
+import { UnprocessableError } from '../http/errors';
 import { assertCanApprove, chooseApprover } from './approvers';
 import { lockPendingApproval } from './queries';
 import { approvals, isPendingApproval } from './tables';
@@ -59,7 +60,12 @@ export function reassignApproval(
 ): Promise<void> {
   return runInTransaction(pool, async transaction => {
     await assertCanApprove(transaction, user.orgId, approverId);
-    await lockPendingApproval(transaction, user, approvalId);
+    const { formId } = await lockPendingApproval(transaction, user, approvalId);
+    const isSubmittedByApprover = and(eq(forms.id, formId), eq(forms.submittedById, approverId));
+    if ((await transaction.$count(forms, isSubmittedByApprover)) > 0) {
+      const message = `approverId ${approverId} submitted form ${formId}`;
+      throw new UnprocessableError('approverIsSubmitter', message);
+    }
     await moveApproval(transaction, { approvalId, approverId, actorId: user.id });
   });
 }

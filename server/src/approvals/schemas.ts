@@ -11,6 +11,7 @@ export const approvalSummarySchema = z
     formTitle: z.string().nullable(),
     templateName: z.string(),
     workOrder: z.string().nullable(),
+    submitterId: z.uuid(),
     submitterName: z.string(),
     approverId: z.uuid(),
     approverName: z.string(),

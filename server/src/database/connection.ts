@@ -3,8 +3,10 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import { Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
+import { isDeadlock } from './errors';
 
 const CONNECTION_TIMEOUT_MS = 20_000;
+const MAX_TRANSACTION_ATTEMPT_COUNT = 3;
 
 /** The pool or a transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
@@ -54,8 +56,7 @@ export function definePreparedQuery<Query>(
 
 const getClientDatabase = memoizeByIdentity<PoolClient, Database>(createDatabase);
 
-/** Like `db.transaction`, but keeps each connection's prepared queries. Do not nest it. */
-export async function runInTransaction<Result>(
+async function attemptTransaction<Result>(
   pool: Pool,
   runQueries: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
@@ -73,5 +74,24 @@ export async function runInTransaction<Result>(
     throw error;
   } finally {
     client.release(isConnectionBroken);
+  }
+}
+
+/**
+ * Like `db.transaction`, but keeps each connection's prepared queries. Do not nest it. If PostgreSQL
+ * aborts it to resolve a deadlock, `runQueries` runs again, so it must change only the database.
+ */
+export async function runInTransaction<Result>(
+  pool: Pool,
+  runQueries: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  for (let attemptCount = 1; ; attemptCount++) {
+    try {
+      return await attemptTransaction(pool, runQueries);
+    } catch (error) {
+      if (!isDeadlock(error) || attemptCount === MAX_TRANSACTION_ATTEMPT_COUNT) {
+        throw error;
+      }
+    }
   }
 }

@@ -9,3 +9,7 @@ export function getDatabaseError(error: unknown): DatabaseError | null {
 export function isUniqueViolation(error: unknown): boolean {
   return getDatabaseError(error)?.code === '23505';
 }
+
+export function isDeadlock(error: unknown): boolean {
+  return getDatabaseError(error)?.code === '40P01';
+}

@@ -17,24 +17,30 @@ export async function transferOpenForms(
   transaction: Transaction,
   { fromUser, toUserId, actorId }: { fromUser: UserRow; toUserId: string; actorId: string },
 ): Promise<void> {
-  const change = { syncRev: sql`${forms.syncRev} + 1`, updatedAt: new Date() };
+  const ownerId = sql`case when ${eq(forms.ownerId, fromUser.id)} then ${toUserId} else ${forms.ownerId} end`;
+  const change = { ownerId, syncRev: sql`${forms.syncRev} + 1`, updatedAt: new Date() };
   const reassignedForms = await transaction
     .update(forms)
     .set({ ...change, status: 'assigned', assigneeId: toUserId, sentById: actorId, note: null })
     .where(and(isOpenForm, eq(forms.assigneeId, fromUser.id)))
     .returning({ formId: forms.id });
-  await transaction
+  const handedOverForms = await transaction
     .update(forms)
-    .set({ ...change, ownerId: toUserId })
-    .where(and(isOpenForm, eq(forms.ownerId, fromUser.id)));
-  await addFormEvents(
-    transaction,
-    reassignedForms.map(({ formId }) => ({
-      formId,
-      kind: 'reassigned',
-      userId: actorId,
-      targetUserId: toUserId,
+    .set(change)
+    .where(and(isOpenForm, eq(forms.ownerId, fromUser.id)))
+    .returning({ formId: forms.id });
+
+  const event = { kind: 'reassigned', userId: actorId, targetUserId: toUserId } as const;
+  await addFormEvents(transaction, [
+    ...reassignedForms.map(form => ({
+      ...event,
+      ...form,
       details: { previousAssigneeName: fromUser.displayName },
     })),
-  );
+    ...handedOverForms.map(form => ({
+      ...event,
+      ...form,
+      details: { previousOwnerName: fromUser.displayName },
+    })),
+  ]);
 }

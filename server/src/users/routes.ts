@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { issueAccountCode } from '../auth/accountCodes';
+import { runInTransaction } from '../database/connection';
 import type { Dependencies } from '../dependencies';
 import { ConflictError } from '../http/errors';
 import { defineRoute, idParamsSchema, jsonBody, jsonResponse, type App } from '../http/route';
@@ -15,7 +16,7 @@ import {
   workloadSchema,
 } from './schemas';
 
-export function registerUserRoutes(app: App, { db, config }: Dependencies): void {
+export function registerUserRoutes(app: App, { db, pool, config }: Dependencies): void {
   app.openapi(
     defineRoute({
       method: 'get',
@@ -102,7 +103,7 @@ export function registerUserRoutes(app: App, { db, config }: Dependencies): void
     }),
     async context => {
       const { id } = context.req.valid('param');
-      const user = await db.transaction(transaction =>
+      const user = await runInTransaction(pool, transaction =>
         updateUser(transaction, context.var.user, id, context.req.valid('json')),
       );
       return context.json(toManagedUser(user), 200);
@@ -121,7 +122,7 @@ export function registerUserRoutes(app: App, { db, config }: Dependencies): void
     }),
     async context => {
       const { id } = context.req.valid('param');
-      const user = await db.transaction(transaction =>
+      const user = await runInTransaction(pool, transaction =>
         deactivateUser(transaction, context.var.user, id, context.req.valid('json')),
       );
       return context.json(toManagedUser(user), 200);
@@ -140,7 +141,7 @@ export function registerUserRoutes(app: App, { db, config }: Dependencies): void
     }),
     async context => {
       const { id } = context.req.valid('param');
-      const user = await db.transaction(transaction =>
+      const user = await runInTransaction(pool, transaction =>
         reactivateUser(transaction, context.var.user, id),
       );
       return context.json(toManagedUser(user), 200);

@@ -94,13 +94,13 @@ export function PendingApprovalList({
         <OptionPicker
           title="Who should approve it?"
           options={(approvers.data ?? [])
-            .filter(user => user.id !== selected.approverId)
+            .filter(user => user.id !== selected.approverId && user.id !== selected.submitterId)
             .map(user => ({ value: user.id, label: user.displayName, description: user.email }))}
           selectedValues={[]}
           emptyMessage={
             approvers.error
               ? describeError(approvers.error)
-              : 'There is no other manager. You can add one under Users.'
+              : 'No other manager can approve this form. You can add one under Users.'
           }
           onSelect={approverId => reassignApproval(selected.id, approverId)}
           onClose={() => setSelected(null)}

@@ -13,6 +13,7 @@ export type ApprovalSummary = Schemas['ApprovalSummary'];
 export const APPROVAL_ERROR_TEXTS = {
   approvalDecided: 'This form has already been approved or rejected.',
   approverInvalid: 'This person is no longer a manager.',
+  approverIsSubmitter: 'This person submitted the form, so someone else must approve it.',
   notFound: 'This form is no longer waiting for you. It may have gone to another manager.',
 };
 
