@@ -7,6 +7,7 @@ export const DELIVERY_ERROR_CODES = [
   'connectionFailed',
   'hostNotFound',
   'invalidRecipient',
+  'invoiceWithheld',
   'rateLimited',
   'reconnectRequired',
   'redirected',
@@ -26,6 +27,7 @@ export type DeliveryErrorCode = (typeof DELIVERY_ERROR_CODES)[number];
 const PERMANENT_ERROR_CODES: DeliveryErrorCode[] = [
   'addressNotAllowed',
   'invalidRecipient',
+  'invoiceWithheld',
   'reconnectRequired',
   'renderingFailed',
   'storageFull',

@@ -16,9 +16,12 @@ async function loadFiles(dependencies: Dependencies, outputId: string): Promise<
   try {
     return await getOutputFiles(dependencies, outputId);
   } catch (error) {
-    // A timeout includes the wait for a thread, so a retry can succeed with the same format.
-    const isFormatFault = error instanceof ApiError && error.code !== 'processingTimeout';
-    throw isFormatFault ? new DeliveryError('renderingFailed', error.message) : error;
+    // A timeout includes the wait in the queue, so a retry can succeed with the same format.
+    if (!(error instanceof ApiError) || error.code === 'processingTimeout') {
+      throw error;
+    }
+    const code = error.code === 'invoiceWithheld' ? error.code : 'renderingFailed';
+    throw new DeliveryError(code, error.message);
   }
 }
 

@@ -3,8 +3,11 @@ import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 import type { Transaction } from '../database/connection';
 import { forms, type FormRow } from '../forms/tables';
 import { templateVersions } from '../templates/tables';
+import type { InvoiceMapping } from './formatSchemas';
 import { insertOutput, type OutputSource } from './insertOutput';
 import { allocateInvoice } from './invoices/allocateInvoice';
+import { hasCharges } from './invoices/calculateAmounts';
+import { prepareInvoice } from './invoices/prepareInvoice';
 import { outputFormats } from './tables';
 import {
   findWorkOrderForms,
@@ -31,7 +34,35 @@ interface CreatedOutput {
 interface FormOutputs {
   outputs: CreatedOutput[];
   /** Whether an invoice format found no charges, so that the form has no invoice. */
-  isInvoiceSkipped: boolean;
+  isInvoiceSkipped?: boolean;
+  /** Whether the form has no invoice because its amount is in doubt. */
+  isInvoiceWithheld?: boolean;
+}
+
+type InvoiceOutcome = Omit<FormOutputs, 'outputs'> & { invoiceNumber: string | null };
+
+async function createInvoice(
+  transaction: Transaction,
+  { form, version, format }: Pick<OutputSource, 'form' | 'version' | 'format'>,
+  mapping: InvoiceMapping,
+): Promise<InvoiceOutcome> {
+  const invoicedForm = { ...form, definition: version.definition };
+  const content = await prepareInvoice(transaction, invoicedForm, { id: format.id, mapping });
+  if (!content) {
+    // This output goes to nobody. It fails to render for lack of an invoice, which raises an alert.
+    await insertOutput(transaction, {
+      form,
+      version,
+      format,
+      invoiceNumber: null,
+      earlierForms: null,
+      recipientAddress: null,
+    });
+    return { invoiceNumber: null, isInvoiceWithheld: true };
+  }
+  return hasCharges(content)
+    ? { invoiceNumber: await allocateInvoice(transaction, form, content, mapping.numberPrefix) }
+    : { invoiceNumber: null, isInvoiceSkipped: true };
 }
 
 async function insertFormatOutputs(
@@ -96,10 +127,14 @@ export async function createFormOutputs(
   }
 
   // A route has at most one invoice format.
-  const mapping = formats.find(format => format.invoiceMapping)?.invoiceMapping;
-  const invoiceNumber = mapping
-    ? await allocateInvoice(transaction, { ...form, definition: version.definition }, mapping)
-    : null;
+  const invoiceFormat = formats.find(format => format.invoiceMapping);
+  const { invoiceNumber, ...invoiceOutcome } = invoiceFormat?.invoiceMapping
+    ? await createInvoice(
+        transaction,
+        { form, version, format: invoiceFormat },
+        invoiceFormat.invoiceMapping,
+      )
+    : { invoiceNumber: null };
 
   const outputs: CreatedOutput[] = [];
   for (const format of formats.filter(({ kind }) => kind !== 'invoice' || invoiceNumber !== null)) {
@@ -108,5 +143,5 @@ export async function createFormOutputs(
     const source = { form, version, format, invoiceNumber, earlierForms, recipientAddress: null };
     outputs.push(...(await insertFormatOutputs(transaction, source, fieldRecipients)));
   }
-  return { outputs, isInvoiceSkipped: Boolean(mapping) && invoiceNumber === null };
+  return { outputs, ...invoiceOutcome };
 }

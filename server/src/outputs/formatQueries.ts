@@ -1,3 +1,4 @@
+import { areValuesEqual } from '@triplicate/form-engine';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 
 import { approvals, isPendingApproval } from '../approvals/tables';
@@ -104,6 +105,16 @@ async function lockFormat(
   return getFormat(transaction, orgId, id);
 }
 
+/** The value of `earlierMappings` once `definition` replaces `format`. */
+function getEarlierMappings(format: OutputFormat, definition: FormatDefinition): SQL {
+  if (definition.templateId !== format.templateId) {
+    return sql`'[]'`;
+  }
+  const isUnchanged = areValuesEqual(format.invoiceMapping, definition.invoiceMapping);
+  const replacedMappings = isUnchanged ? [] : [format.invoiceMapping];
+  return sql`${JSON.stringify(replacedMappings)}::jsonb || ${outputFormats.earlierMappings}`;
+}
+
 export function updateFormat(
   { pool }: Dependencies,
   orgId: string,
@@ -123,7 +134,11 @@ export function updateFormat(
     }
     await transaction
       .update(outputFormats)
-      .set({ ...definition, updatedAt: new Date() })
+      .set({
+        ...definition,
+        earlierMappings: getEarlierMappings(format, definition),
+        updatedAt: new Date(),
+      })
       .where(eq(outputFormats.id, id));
     return getFormat(transaction, orgId, id);
   });

@@ -3,7 +3,7 @@ import { NotFoundError, UnprocessableError } from '../http/errors';
 import { findTemplateVersion } from '../templates/queries';
 import type { TemplateVersionRow } from '../templates/tables';
 import type { FormatDefinition } from './formatSchemas';
-import { findBrokenReferences } from './invoices/mappingReferences';
+import { findBrokenReferences, getReferencePath } from './invoices/mappingReferences';
 import { checkLiquidSyntax } from './rendering/text/renderLiquid';
 
 export async function getLatestVersion(
@@ -33,9 +33,7 @@ export async function checkFormat(
   const version = await getLatestVersion(db, orgId, templateId);
   const references = findBrokenReferences(invoiceMapping, version.definition);
   if (references.length > 0) {
-    const names = references.map(({ fieldId, columnId }) =>
-      [fieldId, columnId ?? []].flat().join('.'),
-    );
+    const names = references.map(getReferencePath);
     const message = `invoiceMapping reads missing or wrongly typed fields: ${names.join(', ')}`;
     throw new UnprocessableError('invalidInvoiceMapping', message, { references });
   }

@@ -43,7 +43,7 @@ function getBaseName(source: OutputSource, outputId: string, revision: number | 
     return buildBaseName([form.workOrder, format.name, `Revision ${revision}`, reference]);
   }
   return format.kind === 'invoice'
-    ? buildBaseName([`Invoice ${invoiceNumber}`, form.title, reference])
+    ? buildBaseName([`Invoice ${invoiceNumber ?? ''}`, form.title, reference])
     : buildBaseName([version.name, form.title, form.workOrder, reference]);
 }
 

@@ -3,6 +3,7 @@ import { and, asc, eq, isNull } from 'drizzle-orm';
 import type { Database } from '../database/connection';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
+import { createWithheldError } from './invoices/prepareInvoice';
 import { loadOutputForms, loadRenderRequest } from './loadRenderData';
 import type { RenderedFile } from './rendering/types';
 import { outputFiles, outputFormats, outputs } from './tables';
@@ -51,6 +52,9 @@ async function renderAndStore({ db, workerPool }: RenderDependencies, id: string
   const { formIds, includesAuditTrail, revision, baseName } = output;
   try {
     const forms = await loadOutputForms(db, formIds, includesAuditTrail);
+    if (format.kind === 'invoice' && forms.some(form => form.invoice === null)) {
+      throw createWithheldError(output.formId);
+    }
     const workOrder = forms.at(-1)?.workOrder ?? '';
     const merge = revision === null ? null : { workOrder, revision };
     const request = await loadRenderRequest(db, format.orgId, { format, forms, merge, baseName });

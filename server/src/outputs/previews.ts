@@ -8,7 +8,7 @@ import { buildBaseName } from './fileNames';
 import { getFormat } from './formatQueries';
 import { formatDefinitionSchema, type FormatDefinition } from './formatSchemas';
 import { checkFormat, getLatestVersion } from './formatValidation';
-import { buildInvoiceContent } from './invoices/buildInvoice';
+import { createWithheldError, prepareInvoice } from './invoices/prepareInvoice';
 import { loadOutputForms, loadRenderRequest } from './loadRenderData';
 import type { RenderedFile, RenderRequest } from './rendering/types';
 import { createSampleAttachments, createSampleForm, SAMPLE_WORK_ORDER } from './sampleForm';
@@ -21,17 +21,24 @@ export const PREVIEW_TASK_OPTIONS = { timeoutMs: 25_000 };
 const STANDARD_PDF_FORMAT = formatDefinitionSchema.parse({ name: 'PDF', kind: 'pdf' });
 const DEFAULT_SAMPLE_TEMPLATE = { name: 'Service report', version: 1, definition: serviceReport };
 
-/** Gives the previewed form the invoice that `format` would make, without a number. */
-function addDraftInvoice(request: RenderRequest): RenderRequest {
-  const { format, organisation } = request;
-  const forms = request.forms.map(form => {
-    if (form !== request.forms.at(-1) || !format.invoiceMapping) {
-      return form;
-    }
-    const content = buildInvoiceContent(form, format.invoiceMapping, organisation, new Date());
-    return { ...form, invoice: { ...content, number: null } };
-  });
-  return { ...request, forms };
+/** Gives the last form of `request` the invoice that its format would make, without a number. */
+async function addDraftInvoice(
+  db: Database,
+  orgId: string,
+  request: RenderRequest,
+  formatId: string | null,
+): Promise<RenderRequest> {
+  const mapping = request.format.invoiceMapping;
+  if (!mapping) {
+    return request;
+  }
+  const form = request.forms[request.forms.length - 1];
+  const content = await prepareInvoice(db, { ...form, orgId }, { id: formatId, mapping });
+  if (!content) {
+    throw createWithheldError(form.id);
+  }
+  const invoicedForm = { ...form, invoice: { ...content, number: null } };
+  return { ...request, forms: request.forms.map(other => (other === form ? invoicedForm : other)) };
 }
 
 async function loadFormRequest(
@@ -71,19 +78,23 @@ async function loadSampleRequest(
   return loadRenderRequest(db, orgId, output, await createSampleAttachments());
 }
 
-function runPreview(
-  { workerPool }: Dependencies,
+async function runPreview(
+  { db, workerPool }: Dependencies,
+  user: Actor,
   request: RenderRequest,
-  firstPageIndex: number,
+  { formatId, firstPageIndex }: Pick<FormatPreviewRequest, 'formatId' | 'firstPageIndex'>,
 ): Promise<OutputPreview> {
-  const input = { request: addDraftInvoice(request), firstPageIndex };
+  const input = {
+    request: await addDraftInvoice(db, user.orgId, request, formatId),
+    firstPageIndex,
+  };
   return workerPool.run('renderPreview', input, PREVIEW_TASK_OPTIONS);
 }
 
 export async function previewFormat(
   dependencies: Dependencies,
   user: Actor,
-  { format, templateId, formId, firstPageIndex }: FormatPreviewRequest,
+  { format, templateId, formId, ...options }: FormatPreviewRequest,
 ): Promise<OutputPreview> {
   const { db } = dependencies;
   await checkFormat(db, user.orgId, format);
@@ -91,7 +102,7 @@ export async function previewFormat(
     formId === null
       ? await loadSampleRequest(db, user.orgId, format, format.templateId ?? templateId)
       : await loadFormRequest(db, await getVisibleForm(db, user, formId), format);
-  return runPreview(dependencies, request, firstPageIndex);
+  return runPreview(dependencies, user, request, options);
 }
 
 /** Previews one form alone, also with a format that merges. The standard PDF is the default. */
@@ -105,7 +116,7 @@ export async function previewForm(
   const form = await getVisibleForm(db, user, formId);
   const format = formatId ? await getFormat(db, user.orgId, formatId) : STANDARD_PDF_FORMAT;
   const request = await loadFormRequest(db, form, { ...format, mergeByWorkOrder: false });
-  return runPreview(dependencies, request, firstPageIndex);
+  return runPreview(dependencies, user, request, { formatId: formatId ?? null, firstPageIndex });
 }
 
 /** Renders the standard PDF of a form, for one that no route gave an output. */

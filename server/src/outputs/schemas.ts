@@ -20,6 +20,7 @@ export const outputPreviewSchema = z
 export const formatPreviewRequestSchema = z
   .object({
     format: formatDefinitionSchema,
+    formatId: z.uuid().nullable().default(null).describe('The saved format that is being edited'),
     templateId: z.uuid().nullable().default(null).describe('Sample answers for this template'),
     formId: z.uuid().nullable().default(null).describe('A real form; takes precedence'),
     firstPageIndex: z.int().min(0).max(MAX_PAGE_INDEX).default(0),

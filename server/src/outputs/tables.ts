@@ -40,6 +40,8 @@ export const outputFormats = pgTable(
     fileType: text({ enum: CUSTOM_FILE_TYPES }),
     templateText: text(),
     invoiceMapping: jsonb().$type<InvoiceMapping>(),
+    /** The mappings that edits replaced, newest first. Forms of older versions are billed by them. */
+    earlierMappings: jsonb().$type<InvoiceMapping[]>().notNull().default([]),
     createdAt: instant().notNull().defaultNow(),
     updatedAt: instant().notNull().defaultNow(),
     /** A deleted format is kept for the outputs and delivery jobs that refer to it. */

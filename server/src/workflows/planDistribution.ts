@@ -17,6 +17,7 @@ type RouteActions = Pick<RouteRow, 'id' | 'outputFormatIds' | 'targetIds'>;
 interface DistributionResult {
   deliveryCount: number;
   isInvoiceSkipped?: boolean;
+  isInvoiceWithheld?: boolean;
 }
 
 /** Creates the route's outputs, and one job per output and recipient. */
@@ -31,7 +32,7 @@ async function queueDeliveries(
     .where(inArray(deliveryTargets.id, route.targetIds))
     .orderBy(deliveryTargets.createdAt);
   const recipients = getRecipients(targets, form.values);
-  const { outputs, isInvoiceSkipped } = await createFormOutputs(transaction, {
+  const { outputs, ...invoiceOutcome } = await createFormOutputs(transaction, {
     formId: form.id,
     formatIds: route.outputFormatIds,
     fieldRecipients: recipients.flatMap(({ address, fieldId }) =>
@@ -51,7 +52,7 @@ async function queueDeliveries(
       })),
   );
   await createDeliveryJobs(transaction, jobs);
-  return { deliveryCount: jobs.length, isInvoiceSkipped };
+  return { deliveryCount: jobs.length, ...invoiceOutcome };
 }
 
 /** Without a route, the form goes to the archive only. */

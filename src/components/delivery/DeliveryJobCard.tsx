@@ -27,8 +27,7 @@ export function DeliveryJobCard({
 
   function dismissAlert(): void {
     dismissal.mutate(undefined, {
-      onSuccess: () =>
-        showToast('info', 'Alert dismissed', 'You can still resend it from the log.'),
+      onSuccess: () => showToast('info', 'Alert dismissed', 'You can still find it in the log.'),
       onError: error => showToast('danger', 'Not dismissed', describeError(error)),
     });
   }
@@ -53,7 +52,7 @@ export function DeliveryJobCard({
               {targetId !== null && !isTargetDeleted && (
                 <Button label="Edit target" variant="link" onPress={() => onOpenTarget(targetId)} />
               )}
-              {!isTargetDeleted && <ResendButton job={job} />}
+              <ResendButton job={job} />
             </>
           )
         }

@@ -9,8 +9,8 @@ const ERROR_TEXTS = {
   invalidRequest: 'Enter an address such as name@example.com.',
 };
 
-/** Resends a failed or retrying job. For an email it first offers to correct the address. */
-export function ResendButton({ job }: { job: DeliveryJob }): React.JSX.Element {
+/** Resends a failed or retrying job, if that can help. For an email it first offers to correct the address. */
+export function ResendButton({ job }: { job: DeliveryJob }): React.ReactNode {
   const resending = useResendDelivery(job.id);
   const [address, setAddress] = useState<string | null>(null);
 
@@ -33,6 +33,9 @@ export function ResendButton({ job }: { job: DeliveryJob }): React.JSX.Element {
     );
   }
 
+  if (job.lastErrorCode === 'targetDeleted' || job.lastErrorCode === 'invoiceWithheld') {
+    return null;
+  }
   return (
     <>
       <Button

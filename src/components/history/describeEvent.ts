@@ -25,6 +25,7 @@ function describeDistribution({
   hasRoute,
   deliveryCount,
   isInvoiceSkipped,
+  isInvoiceWithheld,
 }: HistoryEvent['details']): string {
   if (!hasRoute) {
     return 'No route matched, so it went to the archive only';
@@ -32,6 +33,9 @@ function describeDistribution({
   const outcome = deliveryCount
     ? `${formatCount(Number(deliveryCount), 'delivery', 'deliveries')} queued`
     : 'Filed in the archive';
+  if (isInvoiceWithheld) {
+    return `${outcome}. Invoice withheld, because this older form may hold charges that the format no longer reads`;
+  }
   return isInvoiceSkipped ? `${outcome}. No invoice, because the form has no charges` : outcome;
 }
 
@@ -50,6 +54,14 @@ export function describeEvent(event: HistoryEvent): EventDescription {
   switch (kind) {
     case 'assigned':
     case 'reassigned':
+      if (details.previousOwnerName) {
+        return {
+          title: `${targetUserName} became the owner`,
+          detail: `Previously owned by ${details.previousOwnerName}`,
+          icon: 'assignment-ind',
+          tone: 'info',
+        };
+      }
       return {
         title: `${kind === 'assigned' ? 'Assigned' : 'Reassigned'} to ${targetUserName}`,
         detail: joinDetails(describePreviousAssignee(event), describeDueDate(details)) || undefined,

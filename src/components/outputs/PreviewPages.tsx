@@ -3,10 +3,11 @@ import { ActivityIndicator, Image, View } from 'react-native';
 import { colors } from '../../config/theme';
 import type { PreviewState } from '../../hooks/outputs/useOutputPreview';
 import { formatCount } from '../../utils/format';
+import { getErrorCode } from '../../utils/describeError';
 import {
   describeOutputError,
   getOutputErrorTexts,
-  isLayoutError,
+  isPermanentOutputError,
 } from '../../utils/outputs/describeOutputError';
 import { AppText, Banner, Button, EmptyState, ErrorState, Touchable } from '../base';
 import { PageViewer } from './PageViewer';
@@ -17,12 +18,14 @@ export function PreviewPages({ preview }: { preview: PreviewState }): React.JSX.
   const { data, error, isFetching } = preview;
   const [enlargedIndex, setEnlargedIndex] = useState<number | null>(null);
 
-  if (isLayoutError(error)) {
+  if (isPermanentOutputError(error)) {
     return (
       <EmptyState
         icon="edit-note"
         tone="warning"
-        title="The layout needs a correction"
+        title={
+          getErrorCode(error) === 'invoiceWithheld' ? 'No invoice' : 'The layout needs a correction'
+        }
         message={describeOutputError(error)}
       />
     );

@@ -137,6 +137,7 @@ export function FormatEditor({
             </ScreenScroll>
           </View>
           <FormatPreviewPane
+            formatId={formatId}
             templateOptions={templateOptions}
             isVisible={!isPhone || tab === 'preview'}
           />

@@ -24,6 +24,8 @@ function LivePreview({
 }
 
 interface FormatPreviewPaneProps {
+  /** Null for a new format. */
+  formatId: string | null;
   templateOptions: Option[];
   /** A hidden pane keeps the chosen form and requests no preview. */
   isVisible: boolean;
@@ -31,6 +33,7 @@ interface FormatPreviewPaneProps {
 
 /** Previews the draft of the surrounding form on sample answers or on a recent form. */
 export function FormatPreviewPane({
+  formatId,
   templateOptions,
   isVisible,
 }: FormatPreviewPaneProps): React.ReactNode {
@@ -48,11 +51,12 @@ export function FormatPreviewPane({
       firstError: findDraftErrors(previewDraft).at(0),
       request: {
         format: toFormatInput(previewDraft),
+        formatId,
         templateId: draft.templateId || null,
         formId,
       },
     };
-  }, [draft, formId]);
+  }, [draft, formatId, formId]);
 
   if (!isVisible) {
     return null;

@@ -1,6 +1,10 @@
 import { describeError, getErrorCode, type ErrorTexts } from '../describeError';
 
+export const WITHHELD_INVOICE_TEXT =
+  'This form was started on an older version of its template, and may hold charges that the invoice format no longer reads. To bill the job, create a follow-up form with its charges.';
+
 const OUTPUT_ERROR_TEXTS: ErrorTexts = {
+  invoiceWithheld: WITHHELD_INVOICE_TEXT,
   invalidJsonOutput: 'The result is not valid JSON. Check the quotes, commas and brackets.',
   outputTooLarge: 'This layout produces a file that is too large.',
   invalidInvoiceMapping: 'The template no longer has one of the chosen fields. Choose it again.',
@@ -17,9 +21,9 @@ export function getOutputErrorTexts(error: unknown): ErrorTexts {
   return { ...OUTPUT_ERROR_TEXTS, invalidOutputTemplate };
 }
 
-/** Whether the cause is a custom layout, so that trying again cannot help. */
-export function isLayoutError(error: unknown): boolean {
-  const codes = ['invalidOutputTemplate', 'invalidJsonOutput', 'outputTooLarge'];
+/** Whether the cause is a custom layout or a withheld invoice, so that trying again cannot help. */
+export function isPermanentOutputError(error: unknown): boolean {
+  const codes = ['invalidOutputTemplate', 'invalidJsonOutput', 'outputTooLarge', 'invoiceWithheld'];
   return codes.includes(getErrorCode(error) ?? '');
 }
 

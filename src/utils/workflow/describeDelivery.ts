@@ -2,6 +2,7 @@ import type { StatusAppearance } from '../../config/labels';
 import type { Schemas } from '../../services/api/apiTypes';
 import { getFormHeading } from '../describeForm';
 import { formatCount, formatRelativeDateTime, joinDetails } from '../format';
+import { WITHHELD_INVOICE_TEXT } from '../outputs/describeOutputError';
 
 export type DeliveryJob = Schemas['DeliveryJob'];
 
@@ -13,6 +14,7 @@ export const DELIVERY_FAILURE_TEXTS: Record<Schemas['DeliveryFailure']['code'], 
   connectionFailed: 'The server could not be reached.',
   hostNotFound: 'No server has this name. Check the spelling.',
   invalidRecipient: 'This is not a valid email address.',
+  invoiceWithheld: `Not invoiced. ${WITHHELD_INVOICE_TEXT}`,
   rateLimited: 'The service asked us to slow down.',
   reconnectRequired: 'The drive is not connected. Open the target and choose Connect.',
   redirected: 'The web address has moved. Enter its new address.',

@@ -44,7 +44,7 @@ function getBilledItems(source: InvoiceLineSource, findAnswer: FindAnswer): Bill
   });
 }
 
-/** Maps a form to an invoice. A field that is hidden, or that its version lacks, counts as empty. */
+/** A field that is hidden or missing counts as empty; `prepareInvoice` checks that this is right. */
 export function buildInvoiceContent(
   form: Pick<OutputForm, 'definition' | 'values'>,
   mapping: InvoiceMapping,

@@ -1,6 +1,6 @@
 import { getFields, type FieldType, type TemplateDefinition } from '@triplicate/form-engine';
 
-import type { InvoiceMapping } from '../formatSchemas';
+import type { InvoiceLineSource, InvoiceMapping } from '../formatSchemas';
 
 export interface MappingReference {
   fieldId: string;
@@ -12,32 +12,46 @@ export interface MappingReference {
 const NUMBER_TYPES: FieldType[] = ['number', 'calculated'];
 const TEXT_TYPES: FieldType[] = ['text', 'option', 'calculated'];
 
+function referenceField(fieldId: string | null, acceptedTypes: FieldType[]): MappingReference[] {
+  return fieldId === null ? [] : [{ fieldId, columnId: null, acceptedTypes }];
+}
+
+/** Returns `field` or `table.column`. */
+export function getReferencePath({ fieldId, columnId }: MappingReference): string {
+  return columnId === null ? fieldId : `${fieldId}.${columnId}`;
+}
+
+export function getLineReferences(source: InvoiceLineSource): MappingReference[] {
+  if (source.kind === 'field') {
+    const fieldIds = [source.quantityFieldId, source.unitPriceFieldId];
+    return fieldIds.flatMap(fieldId => referenceField(fieldId, NUMBER_TYPES));
+  }
+  const referenceColumn = (columnId: string | null, types: FieldType[]): MappingReference[] =>
+    columnId === null ? [] : [{ fieldId: source.tableFieldId, columnId, acceptedTypes: types }];
+  return [
+    ...referenceColumn(source.descriptionColumnId, TEXT_TYPES),
+    ...referenceColumn(source.quantityColumnId, NUMBER_TYPES),
+    ...referenceColumn(source.unitPriceColumnId, NUMBER_TYPES),
+  ];
+}
+
 /** Lists every field and table column that `mapping` reads. */
 export function getMappingReferences(mapping: InvoiceMapping): MappingReference[] {
-  const referenceField = (
-    fieldId: string | null,
-    acceptedTypes: FieldType[],
-  ): MappingReference[] => (fieldId === null ? [] : [{ fieldId, columnId: null, acceptedTypes }]);
-
-  const lineReferences = mapping.lineSources.flatMap(source => {
-    if (source.kind === 'field') {
-      const fieldIds = [source.quantityFieldId, source.unitPriceFieldId];
-      return fieldIds.flatMap(fieldId => referenceField(fieldId, NUMBER_TYPES));
-    }
-    const referenceColumn = (columnId: string | null, types: FieldType[]): MappingReference[] =>
-      columnId === null ? [] : [{ fieldId: source.tableFieldId, columnId, acceptedTypes: types }];
-    return [
-      ...referenceColumn(source.descriptionColumnId, TEXT_TYPES),
-      ...referenceColumn(source.quantityColumnId, NUMBER_TYPES),
-      ...referenceColumn(source.unitPriceColumnId, NUMBER_TYPES),
-    ];
-  });
   return [
-    ...lineReferences,
+    ...mapping.lineSources.flatMap(getLineReferences),
     ...referenceField(mapping.customerNameFieldId, TEXT_TYPES),
     ...referenceField(mapping.customerAddressFieldId, TEXT_TYPES),
     ...referenceField(mapping.totalFieldId, NUMBER_TYPES),
   ];
+}
+
+export function hasReference(
+  definition: TemplateDefinition,
+  { fieldId, columnId, acceptedTypes }: MappingReference,
+): boolean {
+  const field = getFields(definition).find(candidate => candidate.id === fieldId);
+  const input = columnId ? field?.columns?.find(column => column.id === columnId) : field;
+  return input !== undefined && acceptedTypes.includes(input.type);
 }
 
 /** Lists the references of `mapping` that `definition` lacks or has with another type. */
@@ -45,10 +59,5 @@ export function findBrokenReferences(
   mapping: InvoiceMapping,
   definition: TemplateDefinition,
 ): MappingReference[] {
-  const fields = getFields(definition);
-  return getMappingReferences(mapping).filter(({ fieldId, columnId, acceptedTypes }) => {
-    const field = fields.find(candidate => candidate.id === fieldId);
-    const input = columnId ? field?.columns?.find(column => column.id === columnId) : field;
-    return !input || !acceptedTypes.includes(input.type);
-  });
+  return getMappingReferences(mapping).filter(reference => !hasReference(definition, reference));
 }

@@ -1,0 +1,1 @@
+ALTER TABLE "output_formats" ADD COLUMN "earlier_mappings" jsonb DEFAULT '[]'::jsonb NOT NULL;
