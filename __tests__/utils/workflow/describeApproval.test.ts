@@ -29,3 +29,11 @@ test('keeps the parts of an AND together', () => {
     'Total is more than 100 and Hours is more than 8',
   );
 });
+
+test('groups the digits of a constant', () => {
+  const state = evaluateForm(template, { total: '1500' });
+
+  expect(describeMatchedCondition(state, 'total > 1000')).toBe(
+    `Total is more than ${(1000).toLocaleString()}`,
+  );
+});

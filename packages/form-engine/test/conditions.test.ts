@@ -3,6 +3,7 @@ import {
   describeCondition,
   evaluateCondition,
   evaluateForm,
+  formatFieldValue,
   getReferencedFieldIds,
   getReferencedOptions,
 } from '../src';
@@ -45,12 +46,20 @@ test.each([
 
 test.each([
   [null, 'Always'],
-  ['total > 1000 AND damage = yes', 'Total is more than 1000 and Damage is YES'],
+  [
+    'total > 1000 AND damage = yes',
+    `Total is more than ${(1000).toLocaleString()} and Damage is YES`,
+  ],
   ['urgent = no OR qty <> ""', 'Urgent is not ticked or Quantity is filled in'],
-  ['due < "2027-03-01"', 'Due is before 2027-03-01'],
   ['(qty + 1) * 2 >= 4', '(Quantity + 1) × 2 is at least 4'],
 ])('describes %s', (condition, expected) => {
   expect(describeCondition(template, condition)).toBe(expected);
+});
+
+test('describes a date as its field displays it', () => {
+  const dateText = formatFieldValue({ id: 'due', label: 'Due', type: 'date' }, '2027-03-01');
+
+  expect(describeCondition(template, 'due < "2027-03-01"')).toBe(`Due is before ${dateText}`);
 });
 
 test('lists referenced fields without option values', () => {

@@ -59,6 +59,8 @@ export async function planRouting(
     details: {
       routeName: route.name,
       condition: describeCondition(state.template, route.condition),
+      // The app describes this again in the device's locale.
+      expression: route.condition,
       reason,
     },
   };

@@ -25,6 +25,7 @@ test('takes the first route that matches and records why', async () => {
   expect(await getEventDetails(form.id, 'routed')).toEqual({
     routeName: 'Damage',
     condition: 'Damage found is Yes',
+    expression: 'damage = yes',
     reason: 'matched',
   });
 });

@@ -12,6 +12,8 @@ interface PillProps {
   isSelected?: boolean;
   /** `box` has the corners of an input, for a choice inside a form. */
   shape?: 'pill' | 'box';
+  /** A lighter selected state, for a filter that stands under a row of tabs. */
+  isSubtle?: boolean;
   disabled?: boolean;
 }
 
@@ -22,9 +24,11 @@ export function Pill({
   role = 'button',
   isSelected = false,
   shape = 'pill',
+  isSubtle = false,
   disabled,
 }: PillProps): React.JSX.Element {
-  const color = isSelected ? 'onPrimary' : 'text';
+  const selectedColor = isSubtle ? 'primary' : 'onPrimary';
+  const color = isSelected ? selectedColor : 'text';
   return (
     <Touchable
       role={role}
@@ -32,7 +36,11 @@ export function Pill({
       aria-checked={role === 'button' ? undefined : isSelected}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.pill, shape === 'box' && styles.box, isSelected && styles.selected]}
+      style={[
+        styles.pill,
+        shape === 'box' && styles.box,
+        isSelected && (isSubtle ? styles.subtleSelected : styles.selected),
+      ]}
     >
       {icon && <Icon name={icon} size={18} color={colors[color]} />}
       <AppText color={color} style={styles.label}>
@@ -59,5 +67,6 @@ const styles = StyleSheet.create({
   },
   box: { borderRadius: radii.input, borderColor: colors.inputBorder },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  subtleSelected: { borderColor: colors.primary, backgroundColor: colors.tint },
   label: { flexShrink: 1, fontWeight: '600' },
 });

@@ -44,7 +44,7 @@ function Timeline({ template, auditEntries, events, attachments }: FormHistory):
 
   function renderItem({ item }: { item: TimelineItem }): React.JSX.Element | null {
     if (item.kind === 'step') {
-      return <StepRow event={item.event} />;
+      return <StepRow event={item.event} template={template} />;
     }
     const field = getField(template, item.entry.fieldId);
     return field ? <ChangeRow entry={item.entry} field={field} attachments={attachments} /> : null;
@@ -61,12 +61,14 @@ function Timeline({ template, auditEntries, events, attachments }: FormHistory):
             <Pill
               label="Everything"
               role="radio"
+              isSubtle
               isSelected={filter === 'all'}
               onPress={() => setFilter('all')}
             />
             <Pill
               label="Workflow"
               role="radio"
+              isSubtle
               isSelected={filter === 'steps'}
               onPress={() => setFilter('steps')}
             />
@@ -74,6 +76,7 @@ function Timeline({ template, auditEntries, events, attachments }: FormHistory):
               label={filteredField?.label ?? 'One field'}
               icon="filter-list"
               role="radio"
+              isSubtle
               isSelected={filteredField !== undefined}
               onPress={() => setIsChoosingField(true)}
             />

@@ -1,4 +1,9 @@
-import { type Field, isValueShapeValid, type SignatureValue } from '@triplicate/form-engine';
+import {
+  type CompiledTemplate,
+  type Field,
+  isValueShapeValid,
+  type SignatureValue,
+} from '@triplicate/form-engine';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, spacing, type Tone } from '../../config/theme';
 import { useValueFormatter } from '../../hooks/editor/useValueFormatter';
@@ -8,7 +13,7 @@ import { joinDetails } from '../../utils/format';
 import { AppText, Card, type IconName, IconTile } from '../base';
 import { SignatureImage } from '../signature/SignatureImage';
 import { type ChangeLine, describeChange } from './describeChange';
-import { describeEvent } from './describeEvent';
+import { describeEvent, localizeCondition } from './describeEvent';
 import { describeEventOrigin, describeOrigin } from './describeOrigin';
 
 const KIND_NOTES: Record<HistoryEntry['kind'], string | null> = {
@@ -40,8 +45,14 @@ function TimelineCard({
   );
 }
 
-export function StepRow({ event }: { event: HistoryEvent }): React.JSX.Element {
-  const { detail, ...cardProps } = describeEvent(event);
+export function StepRow({
+  event,
+  template,
+}: {
+  event: HistoryEvent;
+  template: CompiledTemplate;
+}): React.JSX.Element {
+  const { detail, ...cardProps } = describeEvent(localizeCondition(event, template));
   return (
     <TimelineCard {...cardProps}>
       {detail !== undefined && <AppText>{detail}</AppText>}

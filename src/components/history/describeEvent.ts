@@ -1,3 +1,4 @@
+import { describeCondition, type CompiledTemplate } from '@triplicate/form-engine';
 import type { Tone } from '../../config/theme';
 import type { HistoryEvent } from '../../services/workspace/Workspace';
 import { formatCount, formatDate, joinDetails } from '../../utils/format';
@@ -8,6 +9,17 @@ export interface EventDescription {
   detail?: string;
   icon: IconName;
   tone: Tone;
+}
+
+/** Describes a route's condition again, so that its numbers and dates follow the device's locale. */
+export function localizeCondition(event: HistoryEvent, template: CompiledTemplate): HistoryEvent {
+  const { expression } = event.details;
+  return typeof expression === 'string'
+    ? {
+        ...event,
+        details: { ...event.details, condition: describeCondition(template, expression) },
+      }
+    : event;
 }
 
 function describeRouteReason({ reason, condition }: HistoryEvent['details']): string {
@@ -31,7 +43,7 @@ function describeDistribution({
     return 'No route matched, so it went to the archive only';
   }
   const outcome = deliveryCount
-    ? `${formatCount(Number(deliveryCount), 'delivery', 'deliveries')} queued`
+    ? `${formatCount(Number(deliveryCount), 'delivery', 'deliveries')} started`
     : 'Filed in the archive';
   if (isInvoiceWithheld) {
     return `${outcome}. Invoice withheld, because this older form may hold charges that the format no longer reads`;

@@ -3,6 +3,8 @@ import { parseExpression } from '../expressions/parseExpression';
 import type { ComparisonOperator, Expression, ExpressionOf } from '../expressions/syntax';
 import { isBlank } from '../template/fields';
 import { findNode, type CompiledTemplate, type InputNode } from '../template/graph';
+import type { Field, TableColumn } from '../types';
+import { formatFieldValue } from './formatFieldValue';
 
 type NodeFinder = (expression: Expression) => InputNode | undefined;
 
@@ -33,6 +35,13 @@ export function describeOperator(operator: ComparisonOperator, type?: InputNode[
   return (type === 'list' ? LIST_PHRASES : PHRASES)[operator];
 }
 
+const NUMBER_INPUT: TableColumn = { id: 'number', label: 'Number', type: 'number' };
+
+/** A constant as `input` displays it, or as written if it is not a value of `input`. */
+function formatConstant(input: Field | TableColumn, value: string): string {
+  return formatFieldValue(input, value) || value;
+}
+
 function describeComparison(comparison: ExpressionOf<'comparison'>, findInput: NodeFinder): string {
   const { left, operator, right } = comparison;
   const subject = describeNode(left, findInput);
@@ -46,7 +55,10 @@ function describeComparison(comparison: ExpressionOf<'comparison'>, findInput: N
     return `${subject} ${isTicked ? 'is ticked' : 'is not ticked'}`;
   }
   const optionLabel = node?.input.options?.find(option => option.value === literal)?.label;
-  const dateText = node?.type === 'date' || node?.type === 'timestamp' ? literal : null;
+  const dateText =
+    literal !== null && (node?.type === 'date' || node?.type === 'timestamp')
+      ? formatConstant(node.input, literal)
+      : null;
   const object = optionLabel ?? dateText ?? describeNode(right, findInput);
   return `${subject} ${describeOperator(operator, node?.type)} ${object}`;
 }
@@ -58,7 +70,7 @@ function describeNode(expression: Expression, findInput: NodeFinder): string {
   };
   switch (expression.kind) {
     case 'number':
-      return expression.value;
+      return formatConstant(NUMBER_INPUT, expression.value);
     case 'text':
       return `“${expression.value}”`;
     case 'name':
