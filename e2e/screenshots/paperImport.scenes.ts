@@ -1,5 +1,5 @@
 import { acceptPaperImport, choosePaperFile, chooseWorkPermit } from '../support/paperImport';
-import { scene } from './scene';
+import { expect, scene } from './scene';
 
 scene('paper import', async ({ app, page, organisation, capture }) => {
   await app.signIn(organisation.users.admin, 'templates');
@@ -12,5 +12,6 @@ scene('paper import', async ({ app, page, organisation, capture }) => {
   await acceptPaperImport(app);
   await capture('builder');
   await app.pressButton('Site name');
+  await expect(page.getByRole('img', { name: 'Site name, selected' })).toBeInViewport({ ratio: 1 });
   await capture('builder-selected');
 });

@@ -58,6 +58,7 @@ export const breakpoints = { tablet: 700, permanentDrawer: 1000 } as const;
 export const shadows = {
   card: '0px 1px 3px rgba(15, 23, 42, 0.08)',
   sheet: '0px 2px 10px rgba(15, 23, 42, 0.12)',
+  bottomPanel: '0px -4px 16px rgba(15, 23, 42, 0.2)',
   floating: '0px 6px 16px rgba(26, 35, 126, 0.3)',
 } as const;
 
@@ -74,5 +75,8 @@ export const typography = {
   caption: { fontSize: 12, lineHeight: 17 },
   overline: { fontSize: 12, fontWeight: '700', letterSpacing: 0.4, textTransform: 'uppercase' },
 } as const satisfies Record<string, TextStyle>;
+
+/** The largest scale of text in bars that do not scroll, so that they leave room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.5;
 
 export type TextVariant = keyof typeof typography;

@@ -65,3 +65,17 @@ test('shows the lock that a locked formula implies', () => {
 
   expect(screen.getByRole('switch', { name: 'Lock after the customer signs' })).toBeChecked();
 });
+
+test.each([
+  ['Move down', 0],
+  ['Move up', 1],
+])('swaps two sections with %s', (buttonName, sectionIndex) => {
+  const store = renderBuilder();
+  const getSectionIds = () => store.getState().draft.definition.sections.map(({ id }) => id);
+  const sectionIds = getSectionIds();
+  act(() => store.getState().selectItem({ kind: 'section', sectionId: sectionIds[sectionIndex] }));
+
+  pressButton(buttonName);
+
+  expect(getSectionIds().slice(0, 2)).toEqual([sectionIds[1], sectionIds[0]]);
+});

@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.dialog,
     borderTopRightRadius: radii.dialog,
     backgroundColor: colors.surface,
-    boxShadow: shadows.sheet,
+    boxShadow: shadows.bottomPanel,
   },
   expandedInspector: { flex: 20 },
 });

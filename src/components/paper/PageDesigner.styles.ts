@@ -26,6 +26,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.pageField,
   },
   invalidBox: { borderWidth: 2, borderColor: colors.dangerMarker, borderStyle: 'dashed' },
+  anchor: { position: 'absolute', pointerEvents: 'none' },
   selectedBox: { borderWidth: 2 },
   label: { overflow: 'hidden', flex: 1, paddingHorizontal: 2, fontSize: 10, lineHeight: 12 },
   handle: { position: 'absolute', width: sizes.minTouchTarget, height: sizes.minTouchTarget },

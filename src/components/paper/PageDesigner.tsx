@@ -24,6 +24,8 @@ const ERROR_TEXTS = {
 interface PageDesignerProps {
   section: Section;
   selectedFieldId: string | null | undefined;
+  /** Receives a view that covers the selected field's box. */
+  selectedBoxRef?: React.Ref<View>;
   invalidFieldIds: ReadonlySet<string>;
   onSelectField: (fieldId: string) => void;
   onMoveField: (fieldId: string, rect: PageRect) => void;
@@ -34,6 +36,7 @@ function PageCanvas({
   page,
   section,
   selectedFieldId,
+  selectedBoxRef,
   invalidFieldIds,
   onSelectField,
   onMoveField,
@@ -109,6 +112,7 @@ function PageCanvas({
               {section.fields.filter(field => field !== selectedField).map(renderBox)}
               {selectedField?.pageRect && (
                 <SelectedPageBox
+                  ref={selectedBoxRef}
                   label={getInputName(selectedField)}
                   rect={selectedField.pageRect}
                   page={page}

@@ -16,6 +16,7 @@ interface SelectedPageBoxProps {
   page: PageSize;
   scale: number;
   onChange: (rect: PageRect) => void;
+  ref?: React.Ref<View>;
 }
 
 /** The selected field's box: dragging it moves the field, and dragging its corner resizes it. */
@@ -25,6 +26,7 @@ export function SelectedPageBox({
   page,
   scale,
   onChange,
+  ref,
 }: SelectedPageBoxProps): React.JSX.Element {
   const [previewRect, setPreviewRect] = useState<PageRect | null>(null);
   const options = { scale, onPreview: setPreviewRect, onCommit: onChange };
@@ -44,6 +46,7 @@ export function SelectedPageBox({
 
   return (
     <>
+      <View ref={ref} collapsable={false} style={[styles.anchor, getRectStyle(rect, scale)]} />
       <GestureDetector gesture={moveGesture}>
         <View
           accessible

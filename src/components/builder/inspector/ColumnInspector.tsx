@@ -4,9 +4,9 @@ import { deleteInput } from '../../../utils/templateEdits/fieldEdits';
 import { findUsages } from '../../../utils/templateEdits/references';
 import { moveItem } from '../../../utils/templateEdits/sectionEdits';
 import { getInputName, type Selection } from '../../../utils/templateEdits/selection';
-import { Button, SwitchRow } from '../../base';
+import { SwitchRow } from '../../base';
 import { useBuilder } from '../BuilderContext';
-import { ChoiceField, ControlRow, controlStyles, DeleteButton } from './controls';
+import { ChoiceField, DeleteButton, MoveButtons } from './controls';
 import { DefaultValueField } from './DefaultValueField';
 import { InputSettings } from './InputSettings';
 import { InspectorFrame } from './InspectorFrame';
@@ -28,16 +28,6 @@ export function ColumnInspector({ table, column }: ColumnInspectorProps): React.
   const { label: typeLabel, icon } = FIELD_TYPE_APPEARANCES[column.type];
   const columns = table.columns ?? [];
   const index = columns.indexOf(column);
-
-  const renderMoveButton = (label: string, newIndex: number): React.JSX.Element => (
-    <Button
-      variant="secondary"
-      label={label}
-      disabled={newIndex < 0 || newIndex >= columns.length}
-      onPress={() => tableEditor.setProperties({ columns: moveItem(columns, index, newIndex) })}
-      style={controlStyles.fill}
-    />
-  );
 
   return (
     <InspectorFrame
@@ -79,10 +69,14 @@ export function ColumnInspector({ table, column }: ColumnInspectorProps): React.
         value={column.width ?? 1}
         onChange={width => setProperties({ width })}
       />
-      <ControlRow>
-        {renderMoveButton('Move left', index - 1)}
-        {renderMoveButton('Move right', index + 1)}
-      </ControlRow>
+      <MoveButtons
+        labels={['Move left', 'Move right']}
+        index={index}
+        itemCount={columns.length}
+        onMove={newIndex =>
+          tableEditor.setProperties({ columns: moveItem(columns, index, newIndex) })
+        }
+      />
     </InspectorFrame>
   );
 }

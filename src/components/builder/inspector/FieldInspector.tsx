@@ -9,12 +9,12 @@ import {
 } from '../../../utils/templateEdits/fieldEdits';
 import { findUsages } from '../../../utils/templateEdits/references';
 import { findSectionOfField, getInputName } from '../../../utils/templateEdits/selection';
-import { IconButton, SelectField, SwitchRow, TextField } from '../../base';
+import { SelectField, SwitchRow, TextField } from '../../base';
 import { ConditionEditor } from '../../conditions';
 import { PageRectControls } from '../../paper/PageRectControls';
 import { useBuilder } from '../BuilderContext';
 import { FIELD_TYPES } from '../paletteItems';
-import { DeleteButton } from './controls';
+import { ItemActions } from './controls';
 import { DefaultValueField } from './DefaultValueField';
 import { Disclosure } from './Disclosure';
 import { InputSettings } from './InputSettings';
@@ -64,21 +64,14 @@ export function FieldInspector({ field }: { field: Field }): React.JSX.Element {
       title={name}
       subtitle={hasValue(field) ? `${typeLabel} field` : 'Note'}
       actions={
-        <>
-          <IconButton
-            icon="content-copy"
-            label={`Duplicate ${name}`}
-            color="muted"
-            onPress={addCopy}
-          />
-          <DeleteButton
-            name={name}
-            getUsages={() => findUsages(template.definition, [path])}
-            onDelete={() =>
-              editDefinition(definition => deleteInput(definition, path), { selection: null })
-            }
-          />
-        </>
+        <ItemActions
+          name={name}
+          onDuplicate={addCopy}
+          getUsages={() => findUsages(template.definition, [path])}
+          onDelete={() =>
+            editDefinition(definition => deleteInput(definition, path), { selection: null })
+          }
+        />
       }
     >
       <InputSettings input={field} path={path} />

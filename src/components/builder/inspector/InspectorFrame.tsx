@@ -1,6 +1,6 @@
 import { areValuesEqual, type TemplateIssue } from '@triplicate/form-engine';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { spacing } from '../../../config/theme';
+import { colors, spacing } from '../../../config/theme';
 import { useLayout } from '../../../hooks/useLayout';
 import {
   AppText,
@@ -96,8 +96,13 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     paddingBottom: spacing.sm,
   },
-  phoneHeader: { paddingTop: spacing.sm },
+  phoneHeader: {
+    paddingTop: spacing.sm,
+    paddingRight: PADDING,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
   titles: { flex: 1 },
   actions: { flexDirection: 'row' },
-  content: { gap: spacing.md, paddingHorizontal: PADDING, paddingTop: spacing.sm },
+  content: { gap: spacing.md, paddingHorizontal: PADDING, paddingTop: spacing.md },
 });

@@ -8,11 +8,11 @@ import {
   updateSection,
 } from '../../../utils/templateEdits/sectionEdits';
 import { getSectionName } from '../../../utils/templateEdits/selection';
-import { Button, FieldFrame, IconButton, TextField } from '../../base';
+import { FieldFrame, TextField } from '../../base';
 import { ConditionEditor } from '../../conditions';
 import { useBuilder } from '../BuilderContext';
 import { SECTION_APPEARANCE } from '../paletteItems';
-import { ControlRow, controlStyles, DeleteButton } from './controls';
+import { ItemActions, MoveButtons } from './controls';
 import { InspectorFrame } from './InspectorFrame';
 
 const MAX_TITLE_LENGTH = 200;
@@ -35,42 +35,34 @@ export function SectionInspector({ section }: { section: Section }): React.JSX.E
     editDraft({ definition }, { selection: { kind: 'section', sectionId } });
   }
 
+  function moveToIndex(newIndex: number): void {
+    const gapIndex = newIndex > index ? newIndex + 1 : newIndex;
+    editDefinition(definition => moveSection(definition, section.id, gapIndex));
+  }
+
   function getUsages(): string[] {
     const paths = section.fields.map(field => ({ fieldId: field.id }));
     return findUsages(template.definition, paths);
   }
 
-  const renderMoveButton = (label: string, gapIndex: number): React.JSX.Element => (
-    <Button
-      variant="secondary"
-      label={label}
-      disabled={gapIndex < 0 || gapIndex > sections.length}
-      onPress={() => editDefinition(definition => moveSection(definition, section.id, gapIndex))}
-      style={controlStyles.fill}
-    />
-  );
-
   return (
     <InspectorFrame
       icon={SECTION_APPEARANCE.icon}
       title={name}
-      subtitle={`Section with ${formatCount(section.fields.length, 'field')}`}
+      subtitle={
+        section.fields.length === 0
+          ? 'Empty section'
+          : `Section with ${formatCount(section.fields.length, 'field')}`
+      }
       actions={
-        <>
-          <IconButton
-            icon="content-copy"
-            label={`Duplicate ${name}`}
-            color="muted"
-            onPress={addCopy}
-          />
-          <DeleteButton
-            name={name}
-            getUsages={getUsages}
-            onDelete={() =>
-              editDefinition(definition => deleteSection(definition, section), { selection: null })
-            }
-          />
-        </>
+        <ItemActions
+          name={name}
+          onDuplicate={addCopy}
+          getUsages={getUsages}
+          onDelete={() =>
+            editDefinition(definition => deleteSection(definition, section), { selection: null })
+          }
+        />
       }
     >
       <TextField
@@ -88,10 +80,12 @@ export function SectionInspector({ section }: { section: Section }): React.JSX.E
           onChange={showIf => typeProperties({ showIf })}
         />
       </FieldFrame>
-      <ControlRow>
-        {renderMoveButton('Move up', index - 1)}
-        {renderMoveButton('Move down', index + 2)}
-      </ControlRow>
+      <MoveButtons
+        labels={['Move up', 'Move down']}
+        index={index}
+        itemCount={sections.length}
+        onMove={moveToIndex}
+      />
     </InspectorFrame>
   );
 }

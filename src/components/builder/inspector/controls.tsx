@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../config/theme';
 import {
   AppText,
+  Button,
   ConfirmDialog,
   FieldFrame,
   IconButton,
@@ -82,6 +83,55 @@ export function DeleteButton({
         </ConfirmDialog>
       )}
     </>
+  );
+}
+
+interface ItemActionsProps extends Omit<DeleteButtonProps, 'icon'> {
+  onDuplicate: () => void;
+}
+
+/** The Duplicate and Delete buttons of an inspector's header. */
+export function ItemActions({ onDuplicate, ...deleteProps }: ItemActionsProps): React.JSX.Element {
+  return (
+    <>
+      <IconButton
+        icon="content-copy"
+        label={`Duplicate ${deleteProps.name}`}
+        color="muted"
+        onPress={onDuplicate}
+      />
+      <DeleteButton {...deleteProps} />
+    </>
+  );
+}
+
+interface MoveButtonsProps {
+  labels: [backward: string, forward: string];
+  index: number;
+  itemCount: number;
+  onMove: (newIndex: number) => void;
+}
+
+/** Moves the item at `index` by one position in its list. */
+export function MoveButtons({
+  labels,
+  index,
+  itemCount,
+  onMove,
+}: MoveButtonsProps): React.JSX.Element {
+  return (
+    <ControlRow>
+      {[index - 1, index + 1].map((newIndex, buttonIndex) => (
+        <Button
+          key={labels[buttonIndex]}
+          variant="secondary"
+          label={labels[buttonIndex]}
+          disabled={newIndex < 0 || newIndex >= itemCount}
+          onPress={() => onMove(newIndex)}
+          style={controlStyles.fill}
+        />
+      ))}
+    </ControlRow>
   );
 }
 

@@ -6,7 +6,10 @@ import { useBuilderContext } from '../BuilderContext';
 const SETTLE_DELAY_MS = 100;
 
 /** Returns a ref for a view that scrolls into sight when it is selected or `position` changes. */
-export function useReveal(isSelected: boolean, position: number): React.RefObject<View | null> {
+export function useReveal(
+  isSelected: boolean,
+  position: number | string,
+): React.RefObject<View | null> {
   const { dragController } = useBuilderContext();
   const viewRef = useRef<View>(null);
   useEffect(() => {
