@@ -1,4 +1,4 @@
-import { getFormStatusLine } from '../../src/utils/describeForm';
+import { describeSyncErrorReason, getFormStatusLine } from '../../src/utils/describeForm';
 import { buildFormSummary } from '../support/buildFormSummary';
 
 test('shows the comment and approver of a returned form', () => {
@@ -29,4 +29,10 @@ test("shows the server's message for a refusal with an unknown code", () => {
   const line = getFormStatusLine(buildFormSummary({ syncError }), false);
 
   expect(line.text).toBe('Not accepted: The site is closed');
+});
+
+test('gives the reason of a refusal without repeating that it was refused', () => {
+  const syncError = { code: 'attachmentsTooLarge', message: '', isRefusal: true };
+
+  expect(describeSyncErrorReason(syncError)).toBe('The photos are over 20 MB. Remove some.');
 });

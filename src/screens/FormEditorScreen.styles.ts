@@ -3,5 +3,5 @@ import { spacing } from '../config/theme';
 
 export const styles = StyleSheet.create({
   loading: { padding: spacing.lg },
-  submitButton: { flexGrow: 8 },
+  submitButton: { flexGrow: 3 },
 });

@@ -42,6 +42,11 @@ export function describeSyncError(error: SyncError): string {
   return describeError(error, { ...refusalText, ...SYNC_ERROR_TEXTS });
 }
 
+/** The text of `error` for use after a title that already says that the form was refused. */
+export function describeSyncErrorReason(error: SyncError): string {
+  return capitalize(describeSyncError(error).replace(/^Not accepted: /, ''));
+}
+
 export interface FormStatusLine {
   text: string;
   needsAttention: boolean;

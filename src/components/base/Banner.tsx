@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { radii, sizes, spacing, tones, type Tone } from '../../config/theme';
+import { MAX_BAR_FONT_SCALE, radii, sizes, spacing, tones, type Tone } from '../../config/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -37,6 +37,7 @@ export function Banner({
 }: BannerProps): React.JSX.Element {
   const { gutter } = useLayout();
   const { foreground, background } = tones[tone];
+  const maxFontSizeMultiplier = isInline ? undefined : MAX_BAR_FONT_SCALE;
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -48,14 +49,22 @@ export function Banner({
       ]}
     >
       <Icon name={icon} size={20} color={foreground} />
-      <AppText numberOfLines={numberOfLines} style={[styles.text, { color: foreground }]}>
+      <AppText
+        numberOfLines={numberOfLines}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={[styles.text, { color: foreground }]}
+      >
         {title !== undefined && <Text style={styles.title}>{title}</Text>}
         {title !== undefined && message !== undefined && ' '}
         {message}
       </AppText>
       {action && (
         <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="bodyStrong" style={[styles.actionLabel, { color: foreground }]}>
+          <AppText
+            variant="bodyStrong"
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
+            style={[styles.actionLabel, { color: foreground }]}
+          >
             {action.label}
           </AppText>
           {action.icon && <Icon name={action.icon} size={20} color={foreground} />}

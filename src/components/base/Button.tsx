@@ -1,6 +1,13 @@
 import { createContext, useContext } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, sizes, spacing, type ColorName } from '../../config/theme';
+import {
+  colors,
+  MAX_BAR_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  type ColorName,
+} from '../../config/theme';
 import { AppText } from './AppText';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
@@ -65,7 +72,12 @@ export function Button({
     >
       {isLoading && <ActivityIndicator size={20} color={colors[text]} aria-hidden />}
       {!isLoading && icon && <Icon name={icon} size={20} color={colors[text]} />}
-      <AppText variant="button" color={text} style={styles.label}>
+      <AppText
+        variant="button"
+        color={text}
+        maxFontSizeMultiplier={isStretched ? MAX_BAR_FONT_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {count > 0 && <CountBadge count={count} tone="warning" />}
@@ -88,6 +100,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   link: { minWidth: sizes.minTouchTarget, paddingHorizontal: spacing.xs },
-  stretched: { flexGrow: 1 },
+  stretched: { flexGrow: 1, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -1,5 +1,6 @@
 import { describeError, getErrorCode, type ErrorTexts } from '../../utils/describeError';
 import { EmptyState } from './EmptyState';
+import { useTrackOfflineState } from './OfflineStateTracker';
 
 interface ErrorStateProps {
   error: unknown;
@@ -9,6 +10,7 @@ interface ErrorStateProps {
 
 export function ErrorState({ error, errorTexts, onRetry }: ErrorStateProps): React.JSX.Element {
   const isOffline = getErrorCode(error) === 'offline';
+  useTrackOfflineState(isOffline);
   return (
     <EmptyState
       icon={isOffline ? 'cloud-off' : 'error-outline'}

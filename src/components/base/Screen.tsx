@@ -7,6 +7,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { Button, ButtonStretchContext, type ButtonProps } from './Button';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from './FloatingButton';
 import { IconButton } from './IconButton';
+import { OfflineStateTracker } from './OfflineStateTracker';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 /** The space that scrolling content leaves at its end, for the home bar and a floating button. */
@@ -16,7 +17,7 @@ export function useBottomClearance(): number {
   return useContext(BottomClearanceContext);
 }
 
-interface ScreenProps extends Omit<ScreenHeaderProps, 'leading'> {
+interface ScreenProps extends Omit<ScreenHeaderProps, 'leading' | 'isCompact'> {
   /** Shows a back button. Without it, the screen is a drawer screen and shows the menu button. */
   onBack?: () => void;
   /** The last header button on a tablet, and a floating button on a phone. */
@@ -69,6 +70,7 @@ export function Screen({
       <ScreenHeader
         {...headerProps}
         leading={leading}
+        isCompact={onBack !== undefined}
         actions={
           (actions || headerAction) && (
             <>
@@ -78,11 +80,13 @@ export function Screen({
           )
         }
       />
-      {banner}
-      <View role="main" style={styles.content}>
-        <BottomClearanceContext value={bottomClearance}>{children}</BottomClearanceContext>
-        {floatingAction && <FloatingButton {...floatingAction} />}
-      </View>
+      <OfflineStateTracker>
+        {banner}
+        <View role="main" style={styles.content}>
+          <BottomClearanceContext value={bottomClearance}>{children}</BottomClearanceContext>
+          {floatingAction && <FloatingButton {...floatingAction} />}
+        </View>
+      </OfflineStateTracker>
       {Boolean(footer) && (
         <View
           style={[

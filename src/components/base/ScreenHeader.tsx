@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing } from '../../config/theme';
+import { colors, MAX_BAR_FONT_SCALE, spacing } from '../../config/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { AppText } from './AppText';
 
@@ -10,6 +10,8 @@ export interface ScreenHeaderProps {
   /** Shown beside the title, such as a Badge. */
   titleAccessory?: React.ReactNode;
   leading?: React.ReactNode;
+  /** Uses a smaller title on a phone. */
+  isCompact?: boolean;
   actions?: React.ReactNode;
 }
 
@@ -18,6 +20,7 @@ export function ScreenHeader({
   subtitle,
   titleAccessory,
   leading,
+  isCompact = false,
   actions,
 }: ScreenHeaderProps): React.JSX.Element {
   const { isPhone, gutter } = useLayout();
@@ -29,11 +32,11 @@ export function ScreenHeader({
         <View style={styles.text}>
           <View style={styles.titleRow}>
             <AppText
-              variant={isPhone && subtitle ? 'heading' : 'screenTitle'}
+              variant={isPhone && isCompact ? 'heading' : 'screenTitle'}
               color="primary"
               role="heading"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               style={styles.title}
             >
               {title}
@@ -41,7 +44,12 @@ export function ScreenHeader({
             {titleAccessory}
           </View>
           {typeof subtitle === 'string' ? (
-            <AppText variant="caption" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+            <AppText
+              variant="caption"
+              color="muted"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {subtitle}
             </AppText>
           ) : (

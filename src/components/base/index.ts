@@ -22,6 +22,7 @@ export { ListCard } from './ListCard';
 export { Logo } from './Logo';
 export { ModalLayer } from './ModalLayer';
 export { NoMatches } from './NoMatches';
+export { useHasOfflineState } from './OfflineStateTracker';
 export { OptionPicker, type Option } from './OptionPicker';
 export { OptionRow } from './OptionRow';
 export { Pill } from './Pill';

@@ -1,9 +1,10 @@
 import { getSignedAt } from '@triplicate/form-engine';
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { useLayout } from '../../hooks/useLayout';
 import type { EditSession } from '../../services/editing/EditSession';
 import type { ConflictReason, FormNotice, FormSummary } from '../../services/forms/FormSummary';
-import { describeSyncError } from '../../utils/describeForm';
+import { describeSyncError, describeSyncErrorReason } from '../../utils/describeForm';
 import { formatCount, formatRelativeDateTime } from '../../utils/format';
 import { Banner, type BannerProps, Dialog } from '../base';
 
@@ -50,7 +51,7 @@ function describeNotice(notice: FormNotice): BannerProps {
 
 function describePendingForm({ pendingAction, syncError, canReopen }: FormSummary): BannerProps {
   if (syncError?.isRefusal) {
-    return { tone: 'danger', title: 'Not accepted.', message: describeSyncError(syncError) };
+    return { tone: 'danger', title: 'Not accepted.', message: describeSyncErrorReason(syncError) };
   }
   const recipient = pendingAction?.kind === 'handOver' ? ` to ${pendingAction.recipientName}` : '';
   const status =
@@ -78,10 +79,15 @@ export function EditorBanners({
   onReopen,
   onDismissNotice,
 }: EditorBannersProps): React.JSX.Element {
+  const { isPhone } = useLayout();
   const signedAt = useStore(session.store, state => getSignedAt(state.formState));
   const { state, notice, syncError, canReopen, rejection, sender } = summary;
   const isEditable = state !== 'pendingSync' && state !== 'submitted';
   const reopenLabel = syncError?.isRefusal ? 'Correct it' : 'Edit';
+  // Locked fields show a padlock, so on a phone their banner gives its room to any other.
+  const hasOtherBanner = Boolean(syncError?.isRefusal || notice || rejection || sender?.note);
+  const showsLock =
+    isEditable && session.template.lockedFieldIds.size > 0 && !(isPhone && hasOtherBanner);
   return (
     <>
       {state === 'submitted' && (
@@ -94,7 +100,7 @@ export function EditorBanners({
         />
       )}
       {isEditable && syncError?.isRefusal && (
-        <Banner tone="danger" title="Not synced." message={describeSyncError(syncError)} />
+        <Banner tone="danger" title="Not synced." message={describeSyncErrorReason(syncError)} />
       )}
       {notice && (
         <Banner
@@ -118,7 +124,7 @@ export function EditorBanners({
           message={sender.note}
         />
       ) : null}
-      {isEditable && signedAt !== null && session.template.lockedFieldIds.size > 0 && (
+      {showsLock && signedAt !== null && (
         <Banner
           tone="info"
           icon="lock"

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../config/theme';
+import { colors, MAX_BAR_FONT_SCALE, spacing } from '../../config/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { useSyncStatus } from '../../hooks/useWorkspaceState';
 import type { FormSummary } from '../../services/forms/FormSummary';
@@ -33,8 +33,8 @@ export function SaveStatus({ summary }: { summary: FormSummary }): React.JSX.Ele
       <AppText
         variant="caption"
         color="muted"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.5}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.text}
       >
         {joinDetails(
