@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { drawLogoPng } from '../../dev/demo/logo';
 import type { AppDriver } from './AppDriver';
 
 export async function chooseUserAction(
@@ -22,9 +23,8 @@ export async function chooseOption(page: Page, fieldName: RegExp, label: string)
   await picker.getByRole('radio', { name: label }).click();
 }
 
-/** Uploads a picture of the screen's heading, so that the test needs no image file. */
 export async function chooseLogo(app: AppDriver): Promise<void> {
-  const buffer = await app.page.getByRole('heading', { name: 'Organisation' }).screenshot();
+  const buffer = await drawLogoPng();
   const [fileChooser] = await Promise.all([
     app.page.waitForEvent('filechooser'),
     app.pressButton(/^(Upload|Replace) logo/),

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { spacing } from '../config/theme';
+import { colors, spacing } from '../config/theme';
 
 export const styles = StyleSheet.create({
   links: {
@@ -9,5 +9,14 @@ export const styles = StyleSheet.create({
     marginHorizontal: -spacing.xs,
     marginTop: -spacing.xs,
   },
-  serverLink: { alignSelf: 'center', marginTop: -spacing.lg },
+  server: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: -spacing.md,
+    paddingTop: spacing.xs,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  serverName: { flex: 1 },
 });

@@ -4,7 +4,8 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { ServerAddressField } from '../components/account/ServerAddressField';
 import { WelcomeLayout } from '../components/account/WelcomeLayout';
-import { Banner, Button, ControlledTextField } from '../components/base';
+import { AppText, Banner, Button, ControlledTextField, Icon } from '../components/base';
+import { colors } from '../config/theme';
 import { usePlatform } from '../hooks/usePlatform';
 import { useSession, useSessionState } from '../hooks/useSession';
 import type { ScreenProps } from '../navigation/types';
@@ -101,12 +102,18 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): React.JSX.E
         />
       </View>
       {serverAddress.isEditable && !isServerShown && (
-        <Button
-          label="Change server"
-          variant="link"
-          onPress={() => setIsServerShown(true)}
-          style={styles.serverLink}
-        />
+        <View style={styles.server}>
+          <Icon name="dns" size={18} color={colors.muted} />
+          <AppText color="muted" numberOfLines={1} style={styles.serverName}>
+            {signedOutState?.serverUrl?.replace(/^https?:\/\//, '')}
+          </AppText>
+          <Button
+            label="Change"
+            aria-label="Change server"
+            variant="link"
+            onPress={() => setIsServerShown(true)}
+          />
+        </View>
       )}
     </WelcomeLayout>
   );

@@ -16,6 +16,8 @@ export interface Option<Value = string> {
   label: string;
   description?: string;
   icon?: IconName;
+  /** Replaces `icon` in a picker, for example with an Avatar. */
+  leading?: React.ReactNode;
 }
 
 interface OptionPickerProps<Value> {

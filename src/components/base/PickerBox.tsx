@@ -45,5 +45,5 @@ export function PickerBox({
 }
 
 const styles = StyleSheet.create({
-  value: { flexGrow: 1, flexShrink: 1, marginVertical: spacing.xs },
+  value: { flexGrow: 1, flexShrink: 1, marginVertical: spacing.sm },
 });

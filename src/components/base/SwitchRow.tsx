@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  text: { flex: 1 },
+  text: { flex: 1, gap: 2, paddingVertical: spacing.xs },
   track: {
     width: 48,
     padding: 3,

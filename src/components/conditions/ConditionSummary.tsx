@@ -23,6 +23,11 @@ function formatConstant({ type, input }: ExpressionInput, value: string): string
   return formatFieldValue(input, type === 'list' ? [value] : value) || value;
 }
 
+/** Uses no-break spaces, so that a chip moves to the next line whole. */
+function toUnbrokenText(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 /** A condition in words, with its fields as chips. */
 export function ConditionSummary({
   template,
@@ -41,7 +46,7 @@ export function ConditionSummary({
           subject && (
             <Text key={index}>
               {index > 0 && ` ${group.joiner.toLowerCase()} `}
-              <Text style={styles.chip}>{`\u00a0${getInputLabel(subject)}\u00a0`}</Text>
+              <Text style={styles.chip}>{toUnbrokenText(` ${getInputLabel(subject)} `)}</Text>
               {` ${getOperatorLabel(operator, subject)}`}
               {!isUnaryOperator(operator) && (
                 <Text style={styles.value}>{` ${formatConstant(subject, value)}`}</Text>

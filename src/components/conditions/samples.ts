@@ -59,7 +59,10 @@ function describeSample(sample: Sample): string {
     return `${label} ${text === '' ? 'not ticked' : 'ticked'}`;
   }
   const valueText = formatFieldValue(subject.input, toSampleValue(sample)) || 'filled in';
-  return `${label} ${text === '' ? 'empty' : valueText}`;
+  const { summedTable } = subject;
+  const ownLabel = getInputLabel({ ...subject, summedTable: null });
+  const description = `${ownLabel} ${text === '' ? 'empty' : valueText}`;
+  return summedTable ? `${description} in ${summedTable.label}` : description;
 }
 
 function describeResult(value: ExpressionPreview['value']): string {

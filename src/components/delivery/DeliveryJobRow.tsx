@@ -33,6 +33,7 @@ export function DeliveryJobRow({
         <IconTile
           icon={job.targetKind ? TARGET_KINDS[job.targetKind].icon : 'archive'}
           tone={appearance.tone}
+          size={40}
         />
         <View style={styles.text}>
           <View style={styles.titleRow}>
@@ -76,7 +77,7 @@ export function DeliveryJobRow({
 
 const styles = StyleSheet.create({
   container: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   text: { flex: 1, gap: 2 },
   titleRow: {
     flexDirection: 'row',

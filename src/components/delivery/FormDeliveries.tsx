@@ -1,6 +1,8 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../../config/theme';
 import { useAccount } from '../../hooks/useWorkspaceState';
 import { useFormDeliveries } from '../../hooks/workflow/useDeliveries';
-import { joinDetails } from '../../utils/format';
+import { describeDestination } from '../../utils/workflow/describeDelivery';
 import { AppText, Card, QueryView } from '../base';
 import { DeliveryJobRow } from './DeliveryJobRow';
 import { ResendButton } from './ResendButton';
@@ -17,13 +19,14 @@ export function FormDeliveries({ formId }: { formId: string }): React.JSX.Elemen
             <AppText color="muted">Nothing has been sent for this form.</AppText>
           ) : (
             jobs.map(job => (
-              <DeliveryJobRow
-                key={job.id}
-                job={job}
-                title={job.targetName ?? 'Archive'}
-                subtitle={joinDetails(job.formatName, job.recipientAddress)}
-                actions={isAdmin && job.lastErrorCode !== null && <ResendButton job={job} />}
-              />
+              <View key={job.id} style={styles.row}>
+                <DeliveryJobRow
+                  job={job}
+                  title={job.targetName ?? 'Archive'}
+                  subtitle={job.recipientAddress ? describeDestination(job) : job.formatName}
+                  actions={isAdmin && job.lastErrorCode !== null && <ResendButton job={job} />}
+                />
+              </View>
             ))
           )
         }
@@ -31,3 +34,7 @@ export function FormDeliveries({ formId }: { formId: string }): React.JSX.Elemen
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.border },
+});

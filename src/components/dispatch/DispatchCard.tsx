@@ -81,7 +81,9 @@ function DispatchCardView(props: DispatchCardProps): React.JSX.Element {
   return (
     <Card isSelected={isSelected} style={styles.card}>
       {isDuplicate ? (
-        <IconTile icon="content-copy" tone="warning" size={40} />
+        <View style={styles.duplicateIcon}>
+          <IconTile icon="content-copy" tone="warning" size={40} />
+        </View>
       ) : (
         <Checkbox
           label={`Select ${heading}`}
@@ -135,6 +137,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.sm,
     paddingRight: spacing.xs,
   },
+  duplicateIcon: { paddingLeft: spacing.sm, paddingRight: spacing.xs },
   content: { flex: 1, gap: spacing.xs, paddingVertical: spacing.md, paddingLeft: spacing.xs },
   tabletContent: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   titleColumn: { flex: 5, gap: 2 },

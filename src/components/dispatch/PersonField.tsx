@@ -2,7 +2,7 @@ import { useDispatchOverview } from '../../hooks/office/useDispatchBoard';
 import { useAccount } from '../../hooks/useWorkspaceState';
 import { describeLastSync, describeWorkload } from '../../utils/describeDispatch';
 import { joinDetails } from '../../utils/format';
-import { SelectField, type Option } from '../base';
+import { Avatar, SelectField, type Option } from '../base';
 import type { FieldFrameProps } from '../base/FieldFrame';
 
 interface PersonFieldProps extends FieldFrameProps {
@@ -20,8 +20,14 @@ export function PersonField({ noneLabel, ...fieldProps }: PersonFieldProps): Rea
     people?.map(person => ({
       value: person.id,
       label: person.displayName,
+      leading: <Avatar name={person.displayName} />,
       description: joinDetails(describeWorkload(person), describeLastSync(person.lastSyncAt)),
-    })) ?? coworkers.map(coworker => ({ value: coworker.id, label: coworker.displayName }));
+    })) ??
+    coworkers.map(coworker => ({
+      value: coworker.id,
+      label: coworker.displayName,
+      leading: <Avatar name={coworker.displayName} />,
+    }));
   return (
     <SelectField
       placeholder="Choose a person"

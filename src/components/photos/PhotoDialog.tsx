@@ -86,11 +86,13 @@ export function PhotoDialog({
           {scale => <AnnotatedPhoto source={session} photo={photo} scale={scale} />}
         </FittedBox>
       </ZoomableView>
-      <PhotoPager
-        index={index}
-        photoCount={photos.length}
-        onChange={newIndex => setPhotoId(photos[newIndex].id)}
-      />
+      {photos.length > 1 && (
+        <PhotoPager
+          index={index}
+          photoCount={photos.length}
+          onChange={newIndex => setPhotoId(photos[newIndex].id)}
+        />
+      )}
       {step === 'annotating' && annotator}
       {step === 'removing' && (
         <ConfirmDialog

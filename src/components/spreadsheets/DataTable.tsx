@@ -1,5 +1,11 @@
 import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type NativeScrollEvent,
+} from 'react-native';
 import { colors, radii, spacing } from '../../config/theme';
 import { AppText, IconButton } from '../base';
 
@@ -29,6 +35,8 @@ export function DataTable({ label, columns, rows, totals }: DataTableProps): Rea
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
   const [visibleWidth, setVisibleWidth] = useState(Infinity);
+  const [isAtStart, setIsAtStart] = useState(true);
+  const [isAtEnd, setIsAtEnd] = useState(false);
   const totalsRow = totals?.some(total => total !== null)
     ? totals.map((total, index) => total ?? (index === 0 ? 'Total' : ''))
     : null;
@@ -69,6 +77,12 @@ export function DataTable({ label, columns, rows, totals }: DataTableProps): Rea
     );
   }
 
+  function trackScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    scrollOffset.current = contentOffset.x;
+    setIsAtStart(contentOffset.x < 1);
+    setIsAtEnd(contentSize.width - layoutMeasurement.width - contentOffset.x < 1);
+  }
+
   function scrollByPage(direction: -1 | 1): void {
     scrollViewRef.current?.scrollTo({
       x: scrollOffset.current + direction * visibleWidth * SCROLL_STEP_RATIO,
@@ -87,9 +101,15 @@ export function DataTable({ label, columns, rows, totals }: DataTableProps): Rea
           <IconButton
             icon="chevron-left"
             label="Previous columns"
+            disabled={isAtStart}
             onPress={() => scrollByPage(-1)}
           />
-          <IconButton icon="chevron-right" label="Next columns" onPress={() => scrollByPage(1)} />
+          <IconButton
+            icon="chevron-right"
+            label="Next columns"
+            disabled={isAtEnd}
+            onPress={() => scrollByPage(1)}
+          />
         </View>
       )}
       <ScrollView
@@ -97,7 +117,8 @@ export function DataTable({ label, columns, rows, totals }: DataTableProps): Rea
         horizontal
         tabIndex={0}
         scrollEventThrottle={16}
-        onScroll={event => (scrollOffset.current = event.nativeEvent.contentOffset.x)}
+        onScroll={event => trackScroll(event.nativeEvent)}
+        onContentSizeChange={() => setIsAtEnd(false)}
         onLayout={event => setVisibleWidth(event.nativeEvent.layout.width)}
         style={styles.frame}
         contentContainerStyle={styles.content}
@@ -117,7 +138,7 @@ export function DataTable({ label, columns, rows, totals }: DataTableProps): Rea
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 0, borderWidth: 1, borderColor: colors.border, borderRadius: radii.input },
-  scrollControls: { flexDirection: 'row', alignItems: 'center' },
+  scrollControls: { flexDirection: 'row', alignItems: 'center', marginTop: -spacing.sm },
   columnCount: { flex: 1 },
   content: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },

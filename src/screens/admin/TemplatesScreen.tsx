@@ -96,9 +96,7 @@ export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>): React
       title="Templates"
       subtitle="The blank forms that your team fills in"
       primaryAction={templatesQuery.data?.length !== 0 && newAction}
-      banner={
-        templatesQuery.data && <OfflineBanner message="Changing templates needs a connection." />
-      }
+      banner={<OfflineBanner message="Changing templates needs a connection." />}
     >
       <QueryView query={templatesQuery}>{renderList}</QueryView>
     </Screen>

@@ -101,7 +101,7 @@ export function UsersScreen(): React.JSX.Element {
           onPress: () => setIsInviting(true),
         }
       }
-      banner={members && <OfflineBanner message="Changing users needs a connection." />}
+      banner={<OfflineBanner message="Changing users needs a connection." />}
     >
       <QueryView query={usersQuery}>
         {users => (

@@ -12,5 +12,6 @@ export const styles = StyleSheet.create({
     paddingTop: 20,
     paddingBottom: spacing.sm,
   },
+  phoneTabs: { paddingTop: spacing.md },
   preview: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.xl },
 });

@@ -36,7 +36,7 @@ const TABS: Option<Tab>[] = [
 
 function ReviewTabs({ approval }: { approval: Approval }): React.JSX.Element {
   const { formId, previewFormats } = approval;
-  const { gutter } = useLayout();
+  const { isPhone, gutter } = useLayout();
   const [tab, setTab] = useState<Tab>('preview');
   const [formatId, setFormatId] = useState(previewFormats.at(0)?.id ?? null);
   const formView = useFormView(formId);
@@ -44,7 +44,7 @@ function ReviewTabs({ approval }: { approval: Approval }): React.JSX.Element {
   const padding = { paddingHorizontal: gutter };
   return (
     <View style={styles.fill}>
-      <View style={[styles.tabs, padding]}>
+      <View style={[styles.tabs, isPhone && styles.phoneTabs, padding]}>
         <PillGroup label="View" options={TABS} value={tab} onChange={setTab} />
         {formState && <SignatureBadge formState={formState} />}
       </View>

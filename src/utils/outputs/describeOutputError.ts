@@ -14,10 +14,17 @@ const OUTPUT_ERROR_TEXTS: ErrorTexts = {
   processingMemoryLimit: 'This is too large to prepare.',
 };
 
+/** Rewords Liquid's messages for an unknown name, and returns any other `reason` unchanged. */
+function describeLayoutReason(reason: string): string {
+  return reason
+    .replace(/^undefined filter: (.+)/, 'there is no filter called “$1”.')
+    .replace(/^tag "(.+)" not found/, 'there is no tag called “$1”.');
+}
+
 /** Adds the texts of output errors, including the line of a mistake in a custom layout. */
 export function getOutputErrorTexts(error: unknown): ErrorTexts {
   const { line, reason } = (error as { details?: Record<string, unknown> } | null)?.details ?? {};
-  const invalidOutputTemplate = `There is a mistake on line ${line} of the layout: ${reason}`;
+  const invalidOutputTemplate = `There is a mistake on line ${line} of the layout: ${describeLayoutReason(String(reason))}`;
   return { ...OUTPUT_ERROR_TEXTS, invalidOutputTemplate };
 }
 

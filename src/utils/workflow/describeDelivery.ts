@@ -58,7 +58,7 @@ export function describeProgress(job: DeliveryJob): string {
     const outcome = job.status === 'sent' ? 'Sent' : 'Stopped';
     return joinDetails(
       `${outcome} ${formatRelativeDateTime(job.finishedAt)}`,
-      formatCount(job.attempts, 'attempt'),
+      job.attempts > 1 && formatCount(job.attempts, 'attempt'),
     );
   }
   return job.lastErrorCode && job.nextAttemptAt
@@ -66,7 +66,7 @@ export function describeProgress(job: DeliveryJob): string {
         `Next try ${formatRelativeDateTime(job.nextAttemptAt)}`,
         `${job.attempts} of ${job.maxAttempts} attempts used`,
       )
-    : `Queued ${formatRelativeDateTime(job.createdAt)}`;
+    : `Waiting since ${formatRelativeDateTime(job.createdAt)}`;
 }
 
 export function describeAlerts(
