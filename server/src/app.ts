@@ -1,7 +1,7 @@
-import { cors } from 'hono/cors';
 import { createAuthentication } from './auth/authentication';
 import type { Dependencies } from './dependencies';
 import { createBaseApp } from './http/baseApp';
+import { allowAnyOrigin } from './http/cors';
 import type { App } from './http/route';
 import { registerApprovalRoutes } from './approvals/routes';
 import { registerAttachmentRoutes } from './attachments/routes';
@@ -25,8 +25,7 @@ import { registerWorkflowRoutes } from './workflows/routes';
 
 export function createApp(dependencies: Dependencies): App {
   const app = createBaseApp(dependencies.logger);
-  // Any origin may call the API: it uses bearer tokens and no cookies.
-  app.use(cors({ exposeHeaders: ['Content-Disposition', 'X-Request-Id'], maxAge: 7200 }));
+  app.use(allowAnyOrigin);
   app.use(createAuthentication(dependencies.db));
 
   registerApprovalRoutes(app, dependencies);

@@ -9,12 +9,12 @@ export function createRequestLog(logger: Logger): MiddlewareHandler<AppEnv> {
     await next();
     const { status } = context.res;
     const entry = {
-      requestId: context.var.requestId,
+      requestId: context.get('requestId'),
       method: context.req.method,
       path: context.req.path,
       status,
       durationMs: Math.round(performance.now() - startTime),
-      userId: context.var.sessionUser?.id,
+      userId: context.get('sessionUser')?.id,
     };
     if (status >= 500) {
       logger.error({ ...entry, err: context.error }, 'Request failed');

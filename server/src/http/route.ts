@@ -36,7 +36,7 @@ interface JsonContent<Schema> {
 
 function requireRole(roles: readonly Role[]): MiddlewareHandler<AppEnv> {
   return (context, next) => {
-    const user = context.var.sessionUser;
+    const user = context.get('sessionUser');
     if (!user) {
       throw new ApiError(401, 'unauthorized', 'The bearer token is missing, expired or revoked');
     }
@@ -84,10 +84,27 @@ export function defineRoute<const Declaration extends RouteDeclaration>(
   return createRoute(route) as unknown as ReturnType<typeof defineRoute<Declaration>>;
 }
 
+/**
+ * Hono's validator calls `safeParseAsync`, for which zod never uses its compiled parser, although
+ * that is six times as fast. A body schema therefore cannot have an asynchronous refinement.
+ */
+function compileOnFirstParse<Schema extends z.ZodType>(schema: Schema): Schema {
+  let compiledSchema: Schema | undefined;
+  return Object.assign(schema.clone(), {
+    async safeParseAsync(value: unknown) {
+      compiledSchema ??= z.compile(schema);
+      return compiledSchema.safeParse(value);
+    },
+  });
+}
+
 export function jsonBody<Schema extends z.ZodType>(
   schema: Schema,
 ): JsonContent<Schema> & { required: true } {
-  return { required: true, content: { 'application/json': { schema } } };
+  return {
+    required: true,
+    content: { 'application/json': { schema: compileOnFirstParse(schema) } },
+  };
 }
 
 export function jsonResponse<Schema extends z.ZodType>(
