@@ -56,18 +56,32 @@ export function definePreparedQuery<Query>(
 
 const getClientDatabase = memoizeByIdentity<PoolClient, Database>(createDatabase);
 
+export interface LazyTransaction {
+  /** Until `beginTransaction` is called, each statement commits by itself and keeps no lock. */
+  db: Database;
+  /** Call it before taking a lock, and before the first of several writes. It may be repeated. */
+  beginTransaction(): Promise<Transaction>;
+}
+
 async function attemptTransaction<Result>(
   pool: Pool,
-  runQueries: (transaction: Transaction) => Promise<Result>,
+  runQueries: (transaction: LazyTransaction) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
+  const db = getClientDatabase(client);
+  let pendingBegin: Promise<Transaction> | undefined;
   let isConnectionBroken = false;
   try {
-    await client.query('begin');
-    const result = await runQueries(getClientDatabase(client));
-    await client.query('commit');
+    const result = await runQueries({
+      db,
+      beginTransaction: () => (pendingBegin ??= client.query('begin').then(() => db)),
+    });
+    if (pendingBegin) {
+      await client.query('commit');
+    }
     return result;
   } catch (error) {
+    // Without a transaction it only warns, and still proves that the connection can be reused.
     await client.query('rollback').catch(() => {
       isConnectionBroken = true;
     });
@@ -77,13 +91,10 @@ async function attemptTransaction<Result>(
   }
 }
 
-/**
- * Like `db.transaction`, but keeps each connection's prepared queries. Do not nest it. If PostgreSQL
- * aborts it to resolve a deadlock, `runQueries` runs again, so it must change only the database.
- */
-export async function runInTransaction<Result>(
+/** Like `runInTransaction`, but work that needs only reads and one write saves two round trips. */
+export async function runInLazyTransaction<Result>(
   pool: Pool,
-  runQueries: (transaction: Transaction) => Promise<Result>,
+  runQueries: (transaction: LazyTransaction) => Promise<Result>,
 ): Promise<Result> {
   for (let attemptCount = 1; ; attemptCount++) {
     try {
@@ -94,4 +105,17 @@ export async function runInTransaction<Result>(
       }
     }
   }
+}
+
+/**
+ * Like `db.transaction`, but keeps each connection's prepared queries. Do not nest it. If PostgreSQL
+ * aborts it to resolve a deadlock, `runQueries` runs again, so it must change only the database.
+ */
+export function runInTransaction<Result>(
+  pool: Pool,
+  runQueries: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return runInLazyTransaction(pool, async ({ beginTransaction }) =>
+    runQueries(await beginTransaction()),
+  );
 }

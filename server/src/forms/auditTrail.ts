@@ -123,23 +123,45 @@ export function orderNewEntries(
     .filter(({ id }) => !seenIds.has(id) && seenIds.add(id));
 }
 
+/** Entries become arrays, which PostgreSQL parses twice as fast as objects. */
+export function serializeAuditBatches(batches: AuditBatch[]): string {
+  return JSON.stringify(
+    batches.map(({ formId, syncRev, entries }) => ({
+      formId,
+      syncRev,
+      entries: entries.map(entry => [
+        entry.id,
+        entry.kind,
+        entry.fieldId,
+        entry.at,
+        entry.lat,
+        entry.lon,
+        entry.accuracyM,
+        entry.oldValue,
+        entry.newValue,
+      ]),
+    })),
+  );
+}
+
 /**
- * Inserts `AuditBatch[]` from one JSON parameter: building a multi-row insert costs Node more than
- * PostgreSQL needs to run it.
+ * Inserts the result of `serializeAuditBatches`. It is one parameter, because building a multi-row
+ * insert costs Node more than PostgreSQL needs to run it.
  */
 export function buildAuditInsert(
   userId: string | Placeholder,
   batchesJson: string | Placeholder,
 ): SQL {
-  return sql`insert into ${auditEntries} (id, form_id, sync_rev, sequence, kind, field_id, user_id, at,
-      lat, lon, accuracy_m, old_value, new_value)
-    select entry.id, batch."formId", batch."syncRev", entry.ordinality, entry.kind, entry."fieldId",
-      ${userId}::uuid, entry.at, entry.lat, entry.lon, entry."accuracyM", entry."oldValue", entry."newValue"
+  return sql`insert into ${auditEntries} (form_id, sync_rev, sequence, user_id,
+      id, kind, field_id, at,
+      lat, lon, accuracy_m,
+      old_value, new_value)
+    select batch."formId", batch."syncRev", sequence, ${userId}::uuid,
+      (entry ->> 0)::uuid, entry ->> 1, entry ->> 2, (entry ->> 3)::timestamptz,
+      (entry ->> 4)::float8, (entry ->> 5)::float8, (entry ->> 6)::float8,
+      nullif(entry -> 7, 'null'), nullif(entry -> 8, 'null')
     from jsonb_to_recordset(${batchesJson}) as batch("formId" uuid, "syncRev" integer, entries jsonb),
-      rows from (jsonb_to_recordset(batch.entries) as (
-        id uuid, kind text, "fieldId" text, at timestamptz,
-        lat float8, lon float8, "accuracyM" float8, "oldValue" jsonb, "newValue" jsonb
-      )) with ordinality as entry`;
+      jsonb_array_elements(batch.entries) with ordinality as elements(entry, sequence)`;
 }
 
 export async function insertAuditEntries(
@@ -148,6 +170,6 @@ export async function insertAuditEntries(
   batches: AuditBatch[],
 ): Promise<void> {
   if (batches.some(batch => batch.entries.length > 0)) {
-    await db.execute(buildAuditInsert(userId, JSON.stringify(batches)));
+    await db.execute(buildAuditInsert(userId, serializeAuditBatches(batches)));
   }
 }

@@ -1,7 +1,12 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { definePreparedQuery, type Database, type Transaction } from '../database/connection';
 import { createPlaceholders } from '../database/placeholders';
-import { buildAuditInsert, type AuditBatch, type NewAuditEntry } from './auditTrail';
+import {
+  buildAuditInsert,
+  serializeAuditBatches,
+  type AuditBatch,
+  type NewAuditEntry,
+} from './auditTrail';
 import { buildEventInsert, serializeEvents } from './events';
 import { formOperations, formParticipants, forms, type FormRow, type NewFormEvent } from './tables';
 
@@ -77,18 +82,28 @@ const selectOperation = definePreparedQuery(db =>
 
 /** The revision that the operation produced, if it has been applied. */
 export async function findOperationRevision(
-  transaction: Transaction,
+  db: Database,
   operation: OperationKey,
 ): Promise<number | undefined> {
-  const [row] = await selectOperation(transaction).execute(operation);
+  const [row] = await selectOperation(db).execute(operation);
   return row?.syncRev;
 }
 
-const handlerColumns = { hasHandled: true, ...createPlaceholders(['submittedAt', 'templateId']) };
+const parameters = createPlaceholders([
+  'id',
+  'operationId',
+  'userId',
+  'syncRev',
+  'ownerId',
+  'isSubmit',
+  'submittedAt',
+  'templateId',
+]);
 
 interface Revision {
   form: WritableForm;
   isNew: boolean;
+  isSubmit: boolean;
   operation: OperationKey;
   entries: NewAuditEntry[];
   events: NewFormEvent[];
@@ -99,13 +114,13 @@ interface PreparedWrite {
 }
 
 /** One statement, because each round trip costs Node more than the rows cost PostgreSQL. */
-function prepareFormWrite(db: Database, name: string, formStatement: SQL): PreparedWrite {
-  const {
-    id: formId,
-    operationId,
-    userId,
-    syncRev,
-  } = createPlaceholders(['id', 'operationId', 'userId', 'syncRev']);
+function prepareFormWrite(
+  db: Database,
+  name: string,
+  formStatement: SQL,
+  handlerIds: SQL,
+): PreparedWrite {
+  const { id: formId, operationId, userId, syncRev, submittedAt, templateId } = parameters;
   const statements = {
     form: formStatement,
     entries: buildAuditInsert(sql.placeholder('userId'), sql.placeholder('batchesJson')),
@@ -120,59 +135,52 @@ function prepareFormWrite(db: Database, name: string, formStatement: SQL): Prepa
       ...Object.entries(statements).map(([alias, statement]) => db.$with(alias, {}).as(statement)),
     )
     .insert(formParticipants)
-    .values({ formId, userId, ...handlerColumns })
+    .select(
+      sql`select ${formId}::uuid, user_id, true, ${submittedAt}::timestamptz, ${templateId}::uuid
+          from (${handlerIds}) as handlers (user_id)`,
+    )
     .onConflictDoUpdate({
       target: [formParticipants.formId, formParticipants.userId],
-      set: handlerColumns,
+      set: {
+        hasHandled: true,
+        submittedAt: sql`excluded.submitted_at`,
+        templateId: sql`excluded.template_id`,
+      },
     })
     .prepare(name);
 }
 
 const writeNewForm = definePreparedQuery(db => {
   const columns = createPlaceholders([...CREATION_COLUMNS, ...MUTABLE_COLUMNS]);
-  return prepareFormWrite(db, 'write_new_form', db.insert(forms).values(columns).getSQL());
+  const insert = db.insert(forms).values(columns);
+  const handlerIds = sql`select ${parameters.userId}::uuid`;
+  return prepareFormWrite(db, 'write_new_form', insert.getSQL(), handlerIds);
 });
 
 const writeStoredForm = definePreparedQuery(db => {
+  const { id, userId, ownerId, isSubmit } = parameters;
   const update = db.update(forms).set(createPlaceholders(MUTABLE_COLUMNS)).where(isThisForm);
-  return prepareFormWrite(db, 'write_stored_form', update.getSQL());
+  const handlerIds = sql`select ${userId}::uuid
+    union select ${ownerId}::uuid where ${isSubmit}
+    union select user_id from ${formParticipants} where ${isSubmit} and form_id = ${id} and has_handled`;
+  return prepareFormWrite(db, 'write_stored_form', update.getSQL(), handlerIds);
 });
 
-/** Stores a form with its history, the operation for a repeat, and its user as a participant. */
+/**
+ * Stores a form with its history, the operation for a repeat, and its user as a handler. A submit
+ * lists the form in the archive of its owner and of everyone who has handled it.
+ */
 export async function storeRevision(
-  transaction: Transaction,
-  { form, isNew, operation, entries, events }: Revision,
+  db: Database,
+  { form, isNew, isSubmit, operation, entries, events }: Revision,
 ): Promise<void> {
   const batch: AuditBatch = { formId: form.id, syncRev: form.syncRev, entries };
-  await (isNew ? writeNewForm : writeStoredForm)(transaction).execute({
+  await (isNew ? writeNewForm : writeStoredForm)(db).execute({
     ...form,
+    isSubmit,
     operationId: operation.id,
     userId: operation.userId,
-    batchesJson: JSON.stringify([batch]),
+    batchesJson: serializeAuditBatches([batch]),
     eventsJson: serializeEvents(events),
   });
-}
-
-const upsertArchiveRows = definePreparedQuery(db => {
-  const { id, ownerId } = createPlaceholders(['id', 'ownerId']);
-  const { submittedAt, templateId } = handlerColumns;
-  return db
-    .insert(formParticipants)
-    .select(
-      sql`select ${id}::uuid, user_id, true, ${submittedAt}::timestamptz, ${templateId}::uuid
-          from (
-            select user_id from ${formParticipants} where form_id = ${id} and has_handled
-            union select ${ownerId}::uuid
-          ) as handlers`,
-    )
-    .onConflictDoUpdate({
-      target: [formParticipants.formId, formParticipants.userId],
-      set: handlerColumns,
-    })
-    .prepare('upsert_archive_rows');
-});
-
-/** Lists a submitted form in the archive of its owner and of everyone who has handled it. */
-export async function addToArchives(transaction: Transaction, form: WritableForm): Promise<void> {
-  await upsertArchiveRows(transaction).execute(form);
 }

@@ -11,7 +11,7 @@ import {
 import { min } from 'date-fns';
 import type { Pool } from 'pg';
 import { assertAttachmentsUploaded } from '../attachments/queries';
-import { runInTransaction, type Transaction } from '../database/connection';
+import { runInLazyTransaction, type LazyTransaction } from '../database/connection';
 import { isUniqueViolation } from '../database/errors';
 import { ApiError, UnprocessableError } from '../http/errors';
 import { getCompiledTemplate } from '../templates/compiledTemplates';
@@ -29,13 +29,7 @@ import {
 } from './auditTrail';
 import { isPossibleDuplicate, resolveSource } from './conflictCopies';
 import type { FormWrite, FormWriteResult } from './schemas';
-import {
-  addToArchives,
-  findOperationRevision,
-  lockForm,
-  storeRevision,
-  type WritableForm,
-} from './statements';
+import { findOperationRevision, lockForm, storeRevision, type WritableForm } from './statements';
 import { assertFormCurrent } from './syncConflicts';
 import type { FormRow, NewFormEvent } from './tables';
 import {
@@ -58,13 +52,15 @@ export interface WriteRequest {
   action: WriteAction;
 }
 
-/** A request together with its transaction and the locked row, which is missing for a new form. */
-interface Write extends WriteRequest {
-  transaction: Transaction;
+/** One attempt to apply a request. */
+interface Write extends WriteRequest, LazyTransaction {
+  /** The locked row, which is missing for a new form. */
   storedForm: FormRow | undefined;
+  /** Assumes that no part of the request is stored yet. A primary key refuses the write if one is. */
+  isOptimistic: boolean;
 }
 
-async function createBlankForm({ transaction, user, formId, body }: Write): Promise<WritableForm> {
+async function createBlankForm({ db, user, formId, body }: Write): Promise<WritableForm> {
   const now = new Date();
   return {
     id: formId,
@@ -73,7 +69,7 @@ async function createBlankForm({ transaction, user, formId, body }: Write): Prom
     templateVersion: body.templateVersion,
     ownerId: user.id,
     assigneeId: user.id,
-    ...(await resolveSource(transaction, user, body)),
+    ...(await resolveSource(db, user, body)),
     status: 'draft',
     values: {},
     syncRev: 0,
@@ -97,7 +93,7 @@ async function createBlankForm({ transaction, user, formId, body }: Write): Prom
 }
 
 async function getPinnedTemplate(
-  { transaction, body }: Write,
+  { db, body }: Write,
   form: WritableForm,
 ): Promise<CompiledTemplate> {
   if (form.templateId !== body.templateId || form.templateVersion !== body.templateVersion) {
@@ -106,18 +102,16 @@ async function getPinnedTemplate(
       `Form ${form.id} is pinned to template ${form.templateId} version ${form.templateVersion}`,
     );
   }
-  return getCompiledTemplate(transaction, form);
+  return getCompiledTemplate(db, form);
 }
 
 /** The device's new entries, then one for each change that they omit. */
 async function collectAuditEntries(
-  { transaction, formId, body, storedForm }: Write,
+  { db, formId, body, storedForm, isOptimistic }: Write,
   template: CompiledTemplate,
   values: FormValues,
 ): Promise<NewAuditEntry[]> {
-  const storedIds = storedForm
-    ? await findStoredEntryIds(transaction, formId, body.auditEntries)
-    : [];
+  const storedIds = isOptimistic ? [] : await findStoredEntryIds(db, formId, body.auditEntries);
   const entries = orderNewEntries(body.auditEntries, storedIds);
   for (const entry of entries) {
     assertValueFitsField(template, entry.fieldId, entry.oldValue);
@@ -130,7 +124,7 @@ async function collectAuditEntries(
 }
 
 async function applySubmit(
-  { transaction, user, storedForm }: Write,
+  { beginTransaction, user, storedForm }: Write,
   form: WritableForm,
   state: FormState,
 ): Promise<WritableForm> {
@@ -138,7 +132,8 @@ async function applySubmit(
   // A form that is new to the server has no copies, unless it is one.
   const mayHaveCopies = storedForm !== undefined || form.originalFormId !== null;
   const isReleased = form.duplicateStatus === 'released';
-  const isHeld = mayHaveCopies && !isReleased && (await isPossibleDuplicate(transaction, form));
+  const isHeld =
+    mayHaveCopies && !isReleased && (await isPossibleDuplicate(await beginTransaction(), form));
   return {
     ...form,
     status: getNextStatus(form.status, 'submit'),
@@ -159,12 +154,12 @@ async function applyAction(
   form: WritableForm,
   state: FormState,
 ): Promise<WritableForm> {
-  const { transaction, user, action } = write;
+  const { beginTransaction, user, action } = write;
   switch (action.kind) {
     case 'save':
       return form;
     case 'handOver':
-      await assertActiveRecipients(transaction, user.orgId, [action.recipientId]);
+      await assertActiveRecipients(await beginTransaction(), user.orgId, [action.recipientId]);
       return {
         ...form,
         status: getNextStatus(form.status, 'handOver'),
@@ -179,7 +174,7 @@ async function applyAction(
 
 /** The workflow steps that the action records, and the status that they lead to. */
 async function planTransition(
-  { transaction, user, formId, body, action }: Write,
+  { db, user, formId, body, action }: Write,
   form: WritableForm,
   state: FormState,
 ): Promise<Transition> {
@@ -199,19 +194,20 @@ async function planTransition(
   if (form.duplicateStatus === 'held') {
     return { changes, events: [submitEvent, { formId, kind: 'duplicateHeld' }] };
   }
-  const routing = await planRouting(transaction, form, state);
+  const routing = await planRouting(db, form, state);
   return { ...routing, events: [submitEvent, ...routing.events] };
 }
 
 async function applyWrite(write: Write): Promise<FormWriteResult> {
-  const { transaction, user, formId, body, action, storedForm } = write;
+  const { db, user, formId, body, action, storedForm } = write;
   const operation = { formId, id: body.operationId, userId: user.id };
   if (storedForm) {
-    const syncRev = await findOperationRevision(transaction, operation);
+    const mayBeRepeat = !write.isOptimistic || storedForm.syncRev !== body.syncRev;
+    const syncRev = mayBeRepeat ? await findOperationRevision(db, operation) : undefined;
     if (syncRev !== undefined) {
       return { id: formId, syncRev, status: storedForm.status };
     }
-    await assertFormCurrent(transaction, user, storedForm, body.syncRev);
+    await assertFormCurrent(db, user, storedForm, body.syncRev);
   }
 
   const previousForm = storedForm ?? (await createBlankForm(write));
@@ -231,7 +227,7 @@ async function applyWrite(write: Write): Promise<FormWriteResult> {
   };
   const form = await applyAction(write, editedForm, state);
   const references = getAttachmentReferences(template, values);
-  await assertAttachmentsUploaded(transaction, { orgId: user.orgId, formId }, references);
+  await assertAttachmentsUploaded(db, { orgId: user.orgId, formId }, references);
   const entries = [
     ...(await collectAuditEntries(write, template, values)),
     // Submit clears hidden values.
@@ -240,35 +236,38 @@ async function applyWrite(write: Write): Promise<FormWriteResult> {
 
   const { changes, events, createDependentRows } = await planTransition(write, form, state);
 
-  const isNew = !storedForm;
-  await storeRevision(transaction, {
+  if (createDependentRows) {
+    await write.beginTransaction();
+  }
+  await storeRevision(db, {
     form: { ...form, ...changes },
-    isNew,
+    isNew: !storedForm,
+    isSubmit: action.kind === 'submit',
     operation,
     entries,
     events,
   });
-  if (action.kind === 'submit' && !isNew) {
-    await addToArchives(transaction, form);
-  }
-  await createDependentRows?.(transaction);
+  await createDependentRows?.(db);
   return { id: formId, syncRev: form.syncRev, status: changes.status };
 }
 
-/** Applies a device's save, hand-over or submit exactly once, in one transaction. */
+/** Applies a device's save, hand-over or submit exactly once, and atomically. */
 export async function writeForm(pool: Pool, request: WriteRequest): Promise<FormWriteResult> {
-  const attemptWrite = (assumesNewForm: boolean): Promise<FormWriteResult> =>
-    runInTransaction(pool, async transaction => {
-      const storedForm = assumesNewForm ? undefined : await lockForm(transaction, request.formId);
-      return applyWrite({ ...request, transaction, storedForm });
+  const claimsNewForm = request.body.syncRev === 0;
+  const attemptWrite = (isOptimistic: boolean): Promise<FormWriteResult> =>
+    runInLazyTransaction(pool, async transaction => {
+      const storedForm =
+        isOptimistic && claimsNewForm
+          ? undefined
+          : await lockForm(await transaction.beginTransaction(), request.formId);
+      return applyWrite({ ...request, ...transaction, storedForm, isOptimistic });
     });
-  const assumesNewForm = request.body.syncRev === 0;
   try {
-    return await attemptWrite(assumesNewForm);
+    return await attemptWrite(true);
   } catch (error) {
-    // The form may exist after all: this request is a repeat, or a concurrent one inserted it.
-    // A repeat or a conflict then takes precedence over a refusal.
-    if (isUniqueViolation(error) || (assumesNewForm && error instanceof ApiError)) {
+    // The form, the operation or an audit entry may exist after all, from an earlier or concurrent
+    // request. A repeat or a conflict then takes precedence over a refusal.
+    if (isUniqueViolation(error) || (claimsNewForm && error instanceof ApiError)) {
       return attemptWrite(false);
     }
     throw error;

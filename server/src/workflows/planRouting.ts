@@ -1,7 +1,6 @@
 import { describeCondition, type FormState } from '@triplicate/form-engine';
-import { chooseApprover } from '../approvals/approvers';
-import { approvals } from '../approvals/tables';
-import type { Transaction } from '../database/connection';
+import { requestApproval } from '../approvals/requestApproval';
+import type { Database } from '../database/connection';
 import type { FormRow, NewFormEvent } from '../forms/tables';
 import { getNextStatus } from './formStateMachine';
 import { planDistribution, type DistributedForm } from './planDistribution';
@@ -12,43 +11,25 @@ import type { Transition } from './transition';
 
 type SubmittedForm = DistributedForm & Pick<FormRow, 'templateId' | 'submittedById'>;
 
-async function planApproval(
-  transaction: Transaction,
+function planApproval(
   form: SubmittedForm,
-  { route, reason }: RouteSelection<RouteRow>,
-  routeApproverId: string,
-): Promise<Transition> {
-  const approverId = await chooseApprover(transaction, {
-    orgId: form.orgId,
-    approverId: routeApproverId,
-    submitterId: form.submittedById,
-  });
+  selection: RouteSelection<RouteRow>,
+  approverId: string,
+): Transition {
   return {
-    changes: { status: getNextStatus(form.status, 'requestApproval'), routeId: route.id },
-    events: [{ formId: form.id, kind: 'approvalRequested', targetUserId: approverId }],
-    async createDependentRows() {
-      await transaction.insert(approvals).values({
-        orgId: form.orgId,
-        formId: form.id,
-        approverId,
-        routeId: route.id,
-        routeName: route.name,
-        condition: route.condition,
-        isConditionUndecided: reason === 'undecided',
-        outputFormatIds: route.outputFormatIds,
-        targetIds: route.targetIds,
-      });
-    },
+    changes: { status: getNextStatus(form.status, 'requestApproval'), routeId: selection.route.id },
+    events: [],
+    createDependentRows: transaction => requestApproval(transaction, form, selection, approverId),
   };
 }
 
-/** Decides whether a `submitted` form goes to approval or distribution. It writes nothing. */
+/** Decides whether a `submitted` form goes to approval or distribution, without a write or lock. */
 export async function planRouting(
-  transaction: Transaction,
+  db: Database,
   form: SubmittedForm,
   state: FormState,
 ): Promise<Transition> {
-  const selection = selectRoute(await listRoutes(transaction, form.templateId), state);
+  const selection = selectRoute(await listRoutes(db, form.templateId), state);
   if (!selection) {
     return planDistribution(form, null);
   }
@@ -65,7 +46,7 @@ export async function planRouting(
     },
   };
   const transition = route.approverId
-    ? await planApproval(transaction, form, selection, route.approverId)
+    ? planApproval(form, selection, route.approverId)
     : planDistribution(form, route);
   return { ...transition, events: [routedEvent, ...transition.events] };
 }

@@ -36,6 +36,28 @@ describe('a repeated operation', () => {
     expect(form.events.filter(event => event.kind === 'submitted')).toHaveLength(1);
   });
 
+  test('is applied once to a saved draft when it arrives several times at once', async () => {
+    const { id } = await saveForm(field, template, {});
+    const request = { ...buildRequest(), syncRev: 1 };
+
+    const responses = await Promise.all(
+      [1, 2, 3, 4].map(() => field.post(`/forms/${id}/submit`, request)),
+    );
+
+    expect(responses.map(response => response.body.syncRev)).toEqual([2, 2, 2, 2]);
+    expect((await getForm(field, id)).auditEntries).toHaveLength(1);
+  });
+
+  test('is not applied again even if it names the current revision', async () => {
+    const id = randomUUID();
+    const request = buildRequest();
+    await field.post(`/forms/${id}/save`, request);
+
+    const response = await field.post(`/forms/${id}/save`, { ...request, syncRev: 1 });
+
+    expect([response.status, response.body.syncRev]).toEqual([200, 1]);
+  });
+
   test('gets its own revision after the form has moved on', async () => {
     const id = randomUUID();
     const request = { ...buildRequest(), recipientId: coworker.id };
