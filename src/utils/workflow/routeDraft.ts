@@ -13,7 +13,7 @@ export interface RouteProblem {
 export function createRoute(existingRoutes: Route[]): Route {
   return {
     id: createUuid(),
-    name: existingRoutes.length === 0 ? 'All forms' : `Route ${existingRoutes.length + 1}`,
+    name: `Route ${existingRoutes.length + 1}`,
     condition: null,
     approverId: null,
     outputFormatIds: [],
