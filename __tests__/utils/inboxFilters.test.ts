@@ -1,4 +1,9 @@
-import { EMPTY_INBOX_FILTERS, filterInbox, sortInbox } from '../../src/utils/inboxFilters';
+import {
+  clearStaleFilters,
+  EMPTY_INBOX_FILTERS,
+  filterInbox,
+  sortInbox,
+} from '../../src/utils/inboxFilters';
 import { buildFormSummary } from '../support/buildFormSummary';
 
 const forms = [
@@ -32,4 +37,17 @@ test('sorts by due date, with undated forms last', () => {
   );
 
   expect(sorted.map(form => form.dueDate)).toEqual(['2027-03-01', '2027-03-02', null]);
+});
+
+test('clears the filter of a work order whose last form has left', () => {
+  const form = buildFormSummary({ workOrder: 'WO-2' });
+  const filters = { ...EMPTY_INBOX_FILTERS, templateId: form.templateId, workOrder: 'WO-1' };
+
+  expect(clearStaleFilters([form], filters)).toEqual({ ...filters, workOrder: null });
+});
+
+test('returns the same filters while each has a form', () => {
+  const filters = { ...EMPTY_INBOX_FILTERS, workOrder: 'WO-1' };
+
+  expect(clearStaleFilters([buildFormSummary({ workOrder: 'WO-1' })], filters)).toBe(filters);
 });

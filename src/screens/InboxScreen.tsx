@@ -24,7 +24,12 @@ import type { ScreenProps } from '../navigation/types';
 import type { FormSummary } from '../services/forms/FormSummary';
 import { getFormHeading } from '../utils/describeForm';
 import { formatRelativeDateTime } from '../utils/format';
-import { EMPTY_INBOX_FILTERS, filterInbox, sortInbox } from '../utils/inboxFilters';
+import {
+  clearStaleFilters,
+  EMPTY_INBOX_FILTERS,
+  filterInbox,
+  sortInbox,
+} from '../utils/inboxFilters';
 import { SetupChecklist } from './admin/SetupChecklist';
 import { styles } from './InboxScreen.styles';
 
@@ -36,6 +41,10 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): React.JSX.Ele
   const lastSyncAt = useSyncStatus(status => status.lastSyncAt);
   const isFirstSync = useSyncStatus(status => !status.lastSyncAt && !status.lastResult);
   const [filters, setFilters] = useState(EMPTY_INBOX_FILTERS);
+  const currentFilters = clearStaleFilters(forms, filters);
+  if (currentFilters !== filters) {
+    setFilters(currentFilters);
+  }
   const [formToDelete, setFormToDelete] = useState<FormSummary | null>(null);
   const visibleForms = useMemo(() => sortInbox(filterInbox(forms, filters)), [forms, filters]);
   const lastSyncText = lastSyncAt && `Last synced ${formatRelativeDateTime(lastSyncAt)}`;

@@ -36,6 +36,16 @@ export function filterInbox(
   );
 }
 
+/** Returns `filters` itself unless the last form of its template or work order has left `forms`. */
+export function clearStaleFilters(
+  forms: readonly FormSummary[],
+  filters: InboxFilters,
+): InboxFilters {
+  return (['templateId', 'workOrder'] as const)
+    .filter(key => filters[key] !== null && !forms.some(form => form[key] === filters[key]))
+    .reduce((result, key) => ({ ...result, [key]: null }), filters);
+}
+
 function getStateRank(form: FormSummary): number {
   return INBOX_STATES.findIndex(state => state === form.state);
 }
