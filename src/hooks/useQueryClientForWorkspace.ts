@@ -1,6 +1,9 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { Workspace } from '../services/workspace/Workspace';
+
+// With the default, a timer, the second tap of a double tap can arrive before `isPending` is rendered.
+notifyManager.setScheduler(notify => void Promise.resolve().then(notify));
 
 export function createQueryClient(): QueryClient {
   // A request is always tried: only our server's answer tells whether the app is online.

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import {
   EmptyState,
@@ -8,13 +7,12 @@ import {
   Screen,
   ScreenList,
   SearchField,
-  showToast,
 } from '../components/base';
 import { OfflineBanner } from '../components/status/OfflineBanner';
+import { useDraftStarter } from '../hooks/useDraftStarter';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { useAccount } from '../hooks/useWorkspaceState';
 import type { ScreenProps } from '../navigation/types';
-import { describeError } from '../utils/describeError';
 import { joinDetails } from '../utils/format';
 import { filterBySearch } from '../utils/search';
 
@@ -24,10 +22,10 @@ export function NewFormScreen({ navigation }: ScreenProps<'NewForm'>): React.JSX
   const workspace = useWorkspace();
   const { templates, user } = useAccount();
   const [query, setQuery] = useState('');
-  const createDraft = useMutation({
-    mutationFn: (templateId: string) => workspace.createDraft(templateId),
-    onSuccess: formId => navigation.replace('FormEditor', { formId }),
-    onError: error => showToast('danger', 'The form could not be started', describeError(error)),
+  const { startDraft } = useDraftStarter({
+    createDraft: workspace.createDraft,
+    openDraft: formId => navigation.replace('FormEditor', { formId }),
+    errorTitle: 'The form could not be started',
   });
 
   function renderEmptyList(): React.JSX.Element {
@@ -68,7 +66,7 @@ export function NewFormScreen({ navigation }: ScreenProps<'NewForm'>): React.JSX
             title={item.name}
             subtitle={item.description ?? undefined}
             leading={<IconTile icon="description" />}
-            onPress={() => !createDraft.isPending && createDraft.mutate(item.id)}
+            onPress={() => startDraft(item.id)}
           />
         )}
         ListHeaderComponent={

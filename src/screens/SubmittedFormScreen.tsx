@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 import {
@@ -8,7 +7,6 @@ import {
   QueryView,
   Screen,
   ScreenScroll,
-  showToast,
   type Option,
 } from '../components/base';
 import { FormDeliveries } from '../components/delivery/FormDeliveries';
@@ -16,11 +14,11 @@ import { FormView } from '../components/form/FormView';
 import { FormHistoryView } from '../components/history/FormHistoryView';
 import { OfflineBanner } from '../components/status/OfflineBanner';
 import { STATUS_APPEARANCES } from '../config/labels';
+import { useDraftStarter } from '../hooks/useDraftStarter';
 import { useFormView } from '../hooks/useFormView';
 import { useLayout } from '../hooks/useLayout';
 import { useWorkspace } from '../hooks/useWorkspace';
 import type { ScreenProps } from '../navigation/types';
-import { describeError } from '../utils/describeError';
 import { getFormHeading, getFormSubheading } from '../utils/describeForm';
 import { formatRelativeDateTime, joinDetails } from '../utils/format';
 import { FormOutputsCard } from './outputs/FormOutputsCard';
@@ -46,17 +44,17 @@ export function SubmittedFormScreen({
   const formView = useFormView(formId);
   const summary = formView.data?.summary;
   const [tab, setTab] = useState<Tab>('answers');
-  const createFollowUp = useMutation({
-    mutationFn: () => workspace.createFollowUp(formId),
-    onSuccess: draftId => navigation.navigate('FormEditor', { formId: draftId }),
-    onError: error => showToast('danger', 'No follow-up was created', describeError(error)),
+  const { startDraft, isStarting } = useDraftStarter({
+    createDraft: workspace.createFollowUp,
+    openDraft: draftId => navigation.navigate('FormEditor', { formId: draftId }),
+    errorTitle: 'No follow-up was created',
   });
   const followUpButton = summary && (
     <Button
       label="Create follow-up"
       icon="post-add"
-      isLoading={createFollowUp.isPending}
-      onPress={createFollowUp.mutate}
+      isLoading={isStarting}
+      onPress={() => startDraft(formId)}
     />
   );
 

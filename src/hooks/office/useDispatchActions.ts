@@ -68,8 +68,3 @@ export function useAssignDraft(formId: string): UseMutationResult<Results, Error
     return api.post('/dispatch/assign', { body: { formIds: [formId], ...assignment } });
   });
 }
-
-export function useCreateDraft(): UseMutationResult<string, Error, string> {
-  const workspace = useWorkspace();
-  return useMutation({ mutationFn: (templateId: string) => workspace.createDraft(templateId) });
-}

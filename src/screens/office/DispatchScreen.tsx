@@ -11,7 +11,6 @@ import {
   NoMatches,
   Screen,
   ScreenList,
-  showToast,
   Skeleton,
   type ButtonProps,
 } from '../../components/base';
@@ -24,12 +23,12 @@ import { DispatchFilterBar } from '../../components/dispatch/DispatchFilterBar';
 import { NewJobPicker } from '../../components/dispatch/NewJobPicker';
 import { PeopleStrip } from '../../components/dispatch/PeopleStrip';
 import { OfflineBanner } from '../../components/status/OfflineBanner';
-import { useCreateDraft } from '../../hooks/office/useDispatchActions';
 import { useDispatchBoard, type DispatchFilters } from '../../hooks/office/useDispatchBoard';
+import { useDraftStarter } from '../../hooks/useDraftStarter';
 import { useLayout } from '../../hooks/useLayout';
+import { useWorkspace } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/types';
 import type { Schemas } from '../../services/api/apiTypes';
-import { describeError } from '../../utils/describeError';
 import { formatCount } from '../../utils/format';
 import { toggleItem } from '../../utils/toggleItem';
 import { styles } from './DispatchScreen.styles';
@@ -45,7 +44,11 @@ export function DispatchScreen({ navigation }: ScreenProps<'Dispatch'>): React.J
   );
   const [isChoosingTemplate, setIsChoosingTemplate] = useState(false);
   const board = useDispatchBoard(filters);
-  const createDraft = useCreateDraft();
+  const { startDraft: startJob } = useDraftStarter({
+    createDraft: useWorkspace().createDraft,
+    openDraft: formId => navigation.navigate('AssignJob', { formId }),
+    errorTitle: 'The job could not be started',
+  });
 
   const forms = board.forms ?? [];
   const overview = board.overview.data;
@@ -77,13 +80,6 @@ export function DispatchScreen({ navigation }: ScreenProps<'Dispatch'>): React.J
   function changeFilters(changes: DispatchFilters): void {
     setFilters({ ...filters, ...changes });
     setSelectedIds([]);
-  }
-
-  function startJob(templateId: string): void {
-    createDraft.mutate(templateId, {
-      onSuccess: formId => navigation.navigate('AssignJob', { formId }),
-      onError: error => showToast('danger', 'The job could not be started', describeError(error)),
-    });
   }
 
   function renderListHeader(): React.JSX.Element | null {
