@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { defineTemplate, renderEditor } from '../support/editor';
-import { enterText, pressButton, renderApp } from '../support/renderApp';
+import { enterText, pressButton, renderApp, waitForSync } from '../support/renderApp';
 
 const DEFINITION = defineTemplate([{ id: 'site', label: 'Site', type: 'text' }], {
   titleFieldId: 'site',
@@ -48,4 +48,15 @@ test('restores the list when the filters are cleared', async () => {
   await pressButton('Clear filters');
 
   await waitFor(() => expect(screen.getByText('Pump house')).toBeOnTheScreen());
+});
+
+test('says that a form submitted in airplane mode waits for a connection', async () => {
+  const { device } = await renderDraft();
+  act(() => device.switches.setState({ isAirplaneMode: true }));
+  await pressButton('Submit');
+
+  await pressButton(/^Sync now/);
+  await waitForSync();
+
+  expect(screen.getByText('Sends when you are back online')).toBeOnTheScreen();
 });

@@ -54,7 +54,7 @@ export interface FormStatusLine {
 }
 
 function describeProblem({ syncError, notice, rejection, state }: FormSummary): string | null {
-  if (syncError) {
+  if (syncError && syncError.code !== 'offline') {
     return describeSyncError(syncError);
   }
   if (notice?.kind === 'conflictCopy') {
@@ -78,7 +78,7 @@ export function getFormStatusLine(form: FormSummary, isOffline: boolean): FormSt
     return { text: problem, needsAttention: true, showsProgress: false };
   }
   if (form.state === 'pendingSync') {
-    const text = describePendingAction(form, isOffline);
+    const text = describePendingAction(form, isOffline || form.syncError?.code === 'offline');
     return { text, needsAttention: false, showsProgress: false };
   }
   const isOverdue = form.dueDate !== null && form.dueDate < format(new Date(), 'yyyy-MM-dd');
