@@ -57,15 +57,15 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): React.J
     >
       <ScreenScroll isNarrow>
         <Card title="Account">
-          <View style={styles.account}>
-            <Avatar name={user.displayName} size={56} />
-            <View style={styles.accountText}>
-              <AppText variant="heading">{user.displayName}</AppText>
-              <AppText color="muted">{user.email}</AppText>
-              <Badge label={ROLE_LABELS[user.role]} tone="primary" />
+          <View style={styles.actionRow}>
+            <View style={[styles.subject, styles.account]}>
+              <Avatar name={user.displayName} size={56} />
+              <View style={styles.accountText}>
+                <AppText variant="heading">{user.displayName}</AppText>
+                <AppText color="muted">{user.email}</AppText>
+                <Badge label={ROLE_LABELS[user.role]} tone="primary" />
+              </View>
             </View>
-          </View>
-          <View style={styles.actions}>
             <Button
               label="Change password"
               variant="secondary"
@@ -78,7 +78,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): React.J
           <DetailRow label="Name" value={organisation.name} />
           <DetailRow label="Server" value={serverUrl} />
         </Card>
-        <Card title="Sync">
+        <Card>
+          <View style={styles.actionRow}>
+            <AppText variant="cardTitle" role="heading" style={styles.heading}>
+              Sync
+            </AppText>
+            <SyncButton />
+          </View>
           <DetailRow
             label="Last sync"
             value={lastSyncAt ? capitalize(formatRelativeDateTime(lastSyncAt)) : 'Not yet'}
@@ -87,34 +93,31 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): React.J
             label="Waiting to be sent"
             value={pendingCount > 0 ? formatCount(pendingCount, 'form') : 'Nothing'}
           />
-          <View style={styles.actions}>
-            <SyncButton />
-          </View>
         </Card>
-        <Card>
-          {pendingCount > 0 ? (
-            <Banner
-              tone="warning"
-              isInline
-              title={`You cannot sign out while ${formatCount(pendingCount, 'form is', 'forms are')} pending.`}
-              message="Sync first, so that no work is lost."
-            />
-          ) : (
-            <AppText color="muted">
-              Signing out removes your forms from this device. They stay in your account.
-            </AppText>
-          )}
-          <View style={styles.actions}>
-            <Button
-              label="Sign out"
-              variant="dangerOutline"
-              icon="logout"
-              isLoading={signOut.isPending}
-              onPress={() =>
-                unsavedTemplateNames.length > 0 ? setIsConfirmingSignOut(true) : signOut.mutate()
-              }
-            />
+        <Card style={styles.actionRow}>
+          <View style={styles.subject}>
+            {pendingCount > 0 ? (
+              <Banner
+                tone="warning"
+                isInline
+                title={`You cannot sign out while ${formatCount(pendingCount, 'form is', 'forms are')} pending.`}
+                message="Sync first, so that no work is lost."
+              />
+            ) : (
+              <AppText color="muted">
+                Signing out removes your forms from this device. They stay in your account.
+              </AppText>
+            )}
           </View>
+          <Button
+            label="Sign out"
+            variant="dangerOutline"
+            icon="logout"
+            isLoading={signOut.isPending}
+            onPress={() =>
+              unsavedTemplateNames.length > 0 ? setIsConfirmingSignOut(true) : signOut.mutate()
+            }
+          />
         </Card>
       </ScreenScroll>
       {isConfirmingSignOut && (

@@ -4,12 +4,12 @@ import { colors, radii, spacing } from '../../config/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { AppText, Logo } from '../base';
 
-/** The frame of the signed-out screens: the logo on navy, above a white panel. */
+/** The frame of the signed-out screens: the logo on navy, above or beside a white panel. */
 export function WelcomeLayout({
   title,
   children,
 }: React.PropsWithChildren<{ title: string }>): React.JSX.Element {
-  const { isPhone } = useLayout();
+  const { isPhone, hasPermanentDrawer: isWide } = useLayout();
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -20,11 +20,12 @@ export function WelcomeLayout({
         contentContainerStyle={[
           styles.content,
           !isPhone && styles.centered,
-          { paddingTop: insets.top },
+          isWide && styles.columns,
+          { paddingTop: insets.top + (isWide ? spacing.xxl : 0) },
         ]}
       >
-        <View style={[styles.brand, isPhone && styles.phoneBrand]}>
-          <Logo size={84} />
+        <View style={[styles.brand, isPhone && styles.phoneBrand, isWide && styles.wideBrand]}>
+          <Logo size={isWide ? 132 : 84} />
           <AppText variant="display" color="onPrimary">
             Triplicate
           </AppText>
@@ -52,8 +53,10 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.drawer },
   content: { flexGrow: 1 },
   centered: { alignItems: 'center', justifyContent: 'center', paddingBottom: spacing.xxl },
+  columns: { flexDirection: 'row', gap: spacing.xxl },
   brand: { alignItems: 'center', justifyContent: 'center', gap: 6, padding: spacing.xxl },
   phoneBrand: { flexGrow: 1 },
+  wideBrand: { width: 440 },
   tagline: { textAlign: 'center' },
   panel: {
     gap: spacing.lg,

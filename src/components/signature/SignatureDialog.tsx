@@ -2,7 +2,7 @@ import { getSigningBlockerIds, isLockingSignature, sanitizeText } from '@triplic
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { spacing } from '../../config/theme';
+import { colors, spacing } from '../../config/theme';
 import { Banner, Button, ConfirmDialog, TextField } from '../base';
 import { cropStrokes } from '../drawing/geometry';
 import { listProblemAddresses } from '../form/focusOrder';
@@ -61,6 +61,7 @@ function SigningModal({ fieldId, onClose }: SignatureDialogProps): React.JSX.Ele
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const isShort = isLandscape && height < MIN_HEIGHT_FOR_NAME_ABOVE_PAD;
+  const isRoomy = isLandscape && !isShort;
   const [strokes, setStrokes] = useState<number[][]>([]);
   const [signerName, setSignerName] = useState('');
   const [status, setStatus] = useState<'signing' | 'saving' | 'failed' | 'discarding'>('signing');
@@ -120,12 +121,18 @@ function SigningModal({ fieldId, onClose }: SignatureDialogProps): React.JSX.Ele
           message="This device may be full. Free some space and press Save again."
         />
       )}
-      <View style={[styles.body, isLandscape && styles.landscapeBody]}>
-        <View style={styles.summary}>
+      <View style={[styles.body, isLandscape && styles.landscapeBody, isRoomy && styles.roomyBody]}>
+        <View style={[styles.summary, isRoomy && styles.roomySummary]}>
           <SignedSummary field={field} />
           {isShort && nameRow}
         </View>
-        <View style={[styles.signing, isLandscape && styles.landscapeSigning]}>
+        <View
+          style={[
+            styles.signing,
+            isLandscape && styles.landscapeSigning,
+            isRoomy && styles.roomySigning,
+          ]}
+        >
           {!isShort && nameRow}
           <View style={styles.pad}>
             <SignaturePad
@@ -152,9 +159,17 @@ function SigningModal({ fieldId, onClose }: SignatureDialogProps): React.JSX.Ele
 const styles = StyleSheet.create({
   body: { flex: 1 },
   landscapeBody: { flexDirection: 'row' },
+  roomyBody: { borderTopWidth: 1, borderColor: colors.border },
   summary: { flex: 2 },
+  roomySummary: {
+    padding: spacing.sm,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
   signing: { flexShrink: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
   landscapeSigning: { flex: 3 },
+  roomySigning: { justifyContent: 'center', padding: spacing.xl, paddingTop: spacing.xl },
   nameRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   nameRowBelowSummary: { paddingLeft: spacing.lg, paddingVertical: spacing.sm },
   name: { flex: 1 },
