@@ -50,7 +50,7 @@ export const radii = { sheet: 6, input: 10, button: 12, card: 14, dialog: 20, pi
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
-export const sizes = { touchTarget: 48, minTouchTarget: 44, drawer: 256, content: 760 } as const;
+export const sizes = { touchTarget: 48, minTouchTarget: 44, drawer: 256, content: 820 } as const;
 
 /** Window widths, in points, from which each layout applies. */
 export const breakpoints = { tablet: 700, permanentDrawer: 1000 } as const;

@@ -6,6 +6,8 @@ export interface Layout {
   hasPermanentDrawer: boolean;
   /** Horizontal padding of a screen's content. */
   gutter: number;
+  /** Space between a screen's header and its content. */
+  topGutter: number;
 }
 
 /** Large system text needs more room, so it selects the layout of a narrower window. */
@@ -17,5 +19,6 @@ export function useLayout(): Layout {
     isPhone,
     hasPermanentDrawer: effectiveWidth >= breakpoints.permanentDrawer,
     gutter: isPhone ? spacing.lg : spacing.xl,
+    topGutter: isPhone ? spacing.md : 20,
   };
 }

@@ -62,7 +62,6 @@ export function SideNavigation({
   const { user, organisation } = useAccount();
   const insets = useSafeAreaInsets();
   const screens = getScreensForRole(user.role);
-  const adminScreens = getMenuScreens(screens, 'admin');
   const [workspaceRoute] = state.routes;
   const isOpen = useDrawerStatus() === 'open';
   // A closed drawer is only moved off the screen, so the keyboard could still reach it.
@@ -112,12 +111,12 @@ export function SideNavigation({
         </View>
       </View>
       {renderLinks(getMenuScreens(screens, 'work'))}
-      {adminScreens.length > 0 && (
+      {user.role === 'admin' && (
         <AppText variant="overline" color="onDrawerMuted" style={styles.groupTitle}>
           Admin
         </AppText>
       )}
-      {renderLinks(adminScreens)}
+      {renderLinks(getMenuScreens(screens, 'admin'))}
       <View style={styles.spacer} />
       {renderLinks(getMenuScreens(screens, 'footer'))}
       <View style={styles.user}>

@@ -63,7 +63,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): React.JSX.E
       <ControlledTextField
         control={control}
         name="email"
-        rules={{ validate: email => email.includes('@') || 'Enter your email address' }}
+        rules={{ validate: email => email.includes('@') || 'Enter your email address.' }}
         label="Email"
         placeholder="you@company.com"
         icon="mail-outline"
@@ -78,7 +78,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): React.JSX.E
       <ControlledTextField
         control={control}
         name="password"
-        rules={{ required: 'Enter your password' }}
+        rules={{ required: 'Enter your password.' }}
         label="Password"
         isPassword
         autoComplete="current-password"

@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
+import { MAX_SHEET_WIDTH } from '../components/form/FormView';
 import { spacing } from '../config/theme';
 
 export const styles = StyleSheet.create({
-  toolbar: {
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
-  },
+  content: { flex: 1, width: '100%', maxWidth: MAX_SHEET_WIDTH, alignSelf: 'center' },
+  toolbar: { paddingBottom: spacing.xs },
 });

@@ -10,7 +10,7 @@ import {
   type Option,
 } from '../components/base';
 import { FormDeliveries } from '../components/delivery/FormDeliveries';
-import { FormView } from '../components/form/FormView';
+import { FormAnswers } from '../components/form/FormAnswers';
 import { FormHistoryView } from '../components/history/FormHistoryView';
 import { OfflineBanner } from '../components/status/OfflineBanner';
 import { STATUS_APPEARANCES } from '../config/labels';
@@ -40,7 +40,7 @@ export function SubmittedFormScreen({
 }: ScreenProps<'SubmittedForm'>): React.JSX.Element {
   const { formId } = route.params;
   const workspace = useWorkspace();
-  const { isPhone, gutter } = useLayout();
+  const { isPhone, gutter, topGutter } = useLayout();
   const formView = useFormView(formId);
   const summary = formView.data?.summary;
   const [tab, setTab] = useState<Tab>('answers');
@@ -76,12 +76,12 @@ export function SubmittedFormScreen({
       banner={<OfflineBanner message="Documents need a connection." />}
     >
       <QueryView query={formView} errorTexts={ERROR_TEXTS}>
-        {({ session, summary: { templateName } }) => (
-          <>
-            <View style={[styles.toolbar, { paddingHorizontal: gutter }]}>
+        {() => (
+          <View style={styles.content}>
+            <View style={[styles.toolbar, { paddingHorizontal: gutter, paddingTop: topGutter }]}>
               <PillGroup label="View" options={TABS} value={tab} onChange={setTab} />
             </View>
-            {tab === 'answers' && <FormView session={session} title={templateName} />}
+            {tab === 'answers' && <FormAnswers formId={formId} />}
             {tab === 'documents' && (
               <ScreenScroll>
                 <FormOutputsCard formId={formId} />
@@ -89,7 +89,7 @@ export function SubmittedFormScreen({
               </ScreenScroll>
             )}
             {tab === 'history' && <FormHistoryView formId={formId} />}
-          </>
+          </View>
         )}
       </QueryView>
     </Screen>

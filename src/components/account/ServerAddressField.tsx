@@ -23,7 +23,7 @@ export function ServerAddressField<Values extends FieldValues>(
       autoCorrect={false}
       rules={{
         validate: text =>
-          parseServerUrl(text) !== null || 'Enter an address such as forms.company.com',
+          parseServerUrl(text) !== null || 'Enter an address such as forms.company.com.',
       }}
     />
   );

@@ -68,7 +68,9 @@ export function Dialog({
           <View
             style={[
               styles.panel,
-              isPhone ? [styles.sheet, { paddingBottom: insets.bottom }] : { maxWidth },
+              isPhone
+                ? [styles.sheet, { paddingBottom: insets.bottom }]
+                : { maxWidth, maxHeight: MAX_PANEL_HEIGHT },
             ]}
           >
             <View style={styles.header}>
@@ -100,6 +102,7 @@ export function Dialog({
 }
 
 const PADDING = 20;
+const MAX_PANEL_HEIGHT = 720;
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },

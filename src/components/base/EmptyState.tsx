@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.xl,
   },
-  text: { maxWidth: 320, textAlign: 'center' },
+  text: { maxWidth: 300, textAlign: 'center' },
   spaced: { marginTop: spacing.sm },
 });

@@ -19,7 +19,7 @@ export function QueryView<Data>({
   isInline = false,
   children,
 }: QueryViewProps<Data>): React.ReactNode {
-  const { gutter } = useLayout();
+  const { gutter, topGutter } = useLayout();
   if (query.data !== undefined) {
     return children(query.data);
   }
@@ -27,7 +27,7 @@ export function QueryView<Data>({
     return <ErrorState error={query.error} errorTexts={errorTexts} onRetry={query.refetch} />;
   }
   return (
-    <View style={!isInline && { padding: gutter }}>
+    <View style={!isInline && { padding: gutter, paddingTop: topGutter }}>
       <Skeleton rowCount={isInline ? 2 : 4} />
     </View>
   );

@@ -4,10 +4,10 @@ import { useLayout } from '../../hooks/useLayout';
 import { useBottomClearance } from './Screen';
 
 function useContentPadding(): ViewStyle {
-  const { isPhone, gutter } = useLayout();
+  const { gutter, topGutter } = useLayout();
   return {
     paddingHorizontal: gutter,
-    paddingTop: isPhone ? spacing.md : 20,
+    paddingTop: topGutter,
     paddingBottom: useBottomClearance(),
   };
 }

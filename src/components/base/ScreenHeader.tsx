@@ -30,7 +30,7 @@ export function ScreenHeader({
       <View style={[styles.row, isPhone && styles.phoneRow, { paddingHorizontal: gutter }]}>
         {leading}
         <View style={styles.text}>
-          <View style={styles.titleRow}>
+          <View style={[styles.titleRow, isPhone && styles.phoneTitleRow]}>
             <AppText
               variant={isPhone && isCompact ? 'heading' : 'screenTitle'}
               color="primary"
@@ -80,11 +80,11 @@ const styles = StyleSheet.create({
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   titleRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.md,
     rowGap: 2,
   },
+  phoneTitleRow: { flexWrap: 'wrap' },
   title: { flexShrink: 1, fontWeight: '800' },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   phoneActions: { gap: spacing.xs },

@@ -53,7 +53,7 @@ export function TextField({
           }}
           {...inputProps}
         />
-        {accessory}
+        {Boolean(accessory) && <View style={styles.accessory}>{accessory}</View>}
       </View>
     </FieldFrame>
   );
@@ -61,11 +61,13 @@ export function TextField({
 
 const styles = StyleSheet.create({
   boxWithAccessory: { paddingRight: 0 },
+  accessory: { marginVertical: -1 },
   input: {
     ...typography.value,
     flex: 1,
     minWidth: 0,
-    minHeight: sizes.touchTarget,
+    // With the box's border, the field is as high as a button or a select field.
+    minHeight: sizes.touchTarget - 2,
     padding: 0,
     color: colors.text,
     // The box shows the focus, so the input's own outline is removed.

@@ -31,6 +31,7 @@ export { ProgressBar } from './ProgressBar';
 export { QueryView } from './QueryView';
 export { Screen, useBottomClearance } from './Screen';
 export { ScreenList, ScreenScroll } from './ScreenContent';
+export { SearchBar } from './SearchBar';
 export { SearchField } from './SearchField';
 export { MultiSelectField, SelectField } from './SelectField';
 export { Skeleton } from './Skeleton';

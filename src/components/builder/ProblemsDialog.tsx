@@ -20,7 +20,7 @@ export function ProblemsDialog({
   return (
     <Dialog
       title={`${formatCount(problems.length, 'problem')} to fix`}
-      message="The template can be published once these are corrected. Choose one to go to it."
+      message="Choose a problem to go to it. The template can be published once none is left."
       maxWidth={560}
       onClose={onClose}
     >

@@ -39,6 +39,7 @@ export function ClauseList({
       {clauses.length === 0 && <AppText color="muted">{emptyText}</AppText>}
       {clauses.length > 1 && (
         <PillGroup
+          shape="box"
           label="Rules that must be true"
           options={JOINER_OPTIONS}
           value={group.joiner}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { useDeliveryLog } from '../../hooks/workflow/useDeliveries';
 import type { DeliveryJob } from '../../utils/workflow/describeDelivery';
 import { EmptyState, NoMatches, QueryView, ScreenList, SelectField, type Option } from '../base';
@@ -20,6 +21,7 @@ interface DeliveryLogProps {
 }
 
 export function DeliveryLog({ header, onOpenTarget }: DeliveryLogProps): React.JSX.Element {
+  const { isPhone } = useLayout();
   const [status, setStatus] = useState<DeliveryJob['status'] | null>(null);
   const log = useDeliveryLog(status);
   return (
@@ -36,7 +38,7 @@ export function DeliveryLog({ header, onOpenTarget }: DeliveryLogProps): React.J
             options={STATUS_OPTIONS}
             value={status}
             onChange={setStatus}
-            style={styles.filter}
+            style={isPhone ? styles.phoneFilter : styles.filter}
           />
         </View>
       }
@@ -64,9 +66,10 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
     gap: spacing.md,
   },
+  phoneFilter: { width: '100%' },
   filter: { minWidth: 220 },
 });

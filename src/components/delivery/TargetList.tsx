@@ -128,7 +128,7 @@ export function TargetList({ header, onOpen, onAdd }: TargetListProps): React.JS
                 icon="send"
                 title="No delivery targets yet"
                 message="Add the people, folders and systems that should receive your documents, then choose them in a workflow."
-                action={{ label: 'Add your first target', icon: 'add', onPress: onAdd }}
+                action={{ label: 'Add target', icon: 'add', onPress: onAdd }}
               />
             )}
           </QueryView>

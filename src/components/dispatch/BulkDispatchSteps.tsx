@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { colors, spacing } from '../../config/theme';
 import type { BulkDispatch } from '../../hooks/office/useBulkDispatch';
 import type { Schemas } from '../../services/api/apiTypes';
 import { describeRowProblem } from '../../utils/describeImport';
@@ -73,7 +75,9 @@ export function ColumnMatchStep({
           />
         </ColumnRow>
       ))}
-      <AppText variant="bodyStrong">For rows that do not say</AppText>
+      <AppText variant="bodyStrong" style={styles.defaultsHeading}>
+        For rows that do not say
+      </AppText>
       <FieldRow>
         <PersonField
           label="Default person"
@@ -174,3 +178,7 @@ export function JobReviewStep({ preview, dispatch }: StepProps): React.JSX.Eleme
     </StepCard>
   );
 }
+
+const styles = StyleSheet.create({
+  defaultsHeading: { paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.border },
+});

@@ -20,7 +20,7 @@ export function PeopleStrip({ people, selectedId, onSelect }: PeopleStripProps):
       data={[...people].sort((first, second) => second.openCount - first.openCount)}
       extraData={selectedId}
       keyExtractor={person => person.id}
-      style={{ marginHorizontal: -gutter }}
+      style={[styles.list, { marginHorizontal: -gutter }]}
       contentContainerStyle={[styles.strip, { paddingHorizontal: gutter }]}
       renderItem={({ item: person }) => (
         <Touchable
@@ -48,9 +48,10 @@ export function PeopleStrip({ people, selectedId, onSelect }: PeopleStripProps):
 }
 
 const styles = StyleSheet.create({
+  list: { marginTop: -spacing.xs },
   strip: { gap: 10, paddingVertical: spacing.xs },
   card: {
-    minWidth: 190,
+    minWidth: 176,
     maxWidth: 280,
     flexDirection: 'row',
     alignItems: 'center',

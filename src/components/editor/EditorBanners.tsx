@@ -135,8 +135,8 @@ export function EditorBanners({
   );
 }
 
-/** A message of this length fits the collapsed banner on a phone. */
-const SHORT_MESSAGE_LENGTH = 90;
+/** The number of characters that fits the collapsed banner. */
+const SHORT_TEXT_LENGTHS = { phone: 110, tablet: 240 };
 
 interface MessageBannerProps extends Pick<BannerProps, 'tone' | 'icon'> {
   title: string;
@@ -146,7 +146,9 @@ interface MessageBannerProps extends Pick<BannerProps, 'tone' | 'icon'> {
 /** Quotes an approver's comment or a sender's note. */
 function MessageBanner({ tone, icon, title, message }: MessageBannerProps): React.JSX.Element {
   const [isOpen, setIsOpen] = useState(false);
-  const isLong = message.length > SHORT_MESSAGE_LENGTH || message.includes('\n');
+  const { isPhone } = useLayout();
+  const shortLength = SHORT_TEXT_LENGTHS[isPhone ? 'phone' : 'tablet'];
+  const isLong = title.length + message.length > shortLength || message.includes('\n');
   return (
     <>
       <Banner

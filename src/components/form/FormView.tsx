@@ -17,7 +17,7 @@ import { SECTION_INDEX_WIDTH, SectionIndex } from './SectionIndex';
 const MIN_GRID_WIDTH = 640;
 const MIN_SIDE_INDEX_WIDTH = 1000;
 const MIN_TABLE_COLUMN_WIDTH = 110;
-const MAX_SHEET_WIDTH = 1080;
+export const MAX_SHEET_WIDTH = 1080;
 const MIN_INDEX_STRIP_WINDOW_HEIGHT = 600;
 
 export interface FormViewHandle extends Pick<FormListHandle, 'scrollToSection'> {

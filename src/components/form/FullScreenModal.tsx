@@ -1,7 +1,7 @@
 import { KeyboardAvoidingView, StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing } from '../../config/theme';
+import { colors, MAX_BAR_FONT_SCALE, spacing } from '../../config/theme';
 import { AppText, IconButton, ModalLayer } from '../base';
 
 interface FullScreenModalProps {
@@ -47,7 +47,7 @@ export function FullScreenModal({
                 color={isDark ? 'onPrimary' : 'primary'}
                 role="heading"
                 numberOfLines={2}
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 style={styles.fill}
               >
                 {title}

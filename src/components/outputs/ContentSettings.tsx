@@ -15,6 +15,7 @@ export function PageSettings(): React.JSX.Element {
     <Card title="Page">
       <FieldFrame label="Paper size">
         <PillGroup
+          shape="box"
           label="Paper size"
           options={PAGE_SIZE_OPTIONS}
           value={field.value}

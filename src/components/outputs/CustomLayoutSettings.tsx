@@ -52,6 +52,7 @@ export function CustomLayoutSettings({ definition }: CustomLayoutSettingsProps):
     <Card title="File">
       <FieldFrame label="File type">
         <PillGroup
+          shape="box"
           label="File type"
           options={FILE_TYPE_OPTIONS}
           value={fileType}

@@ -32,6 +32,11 @@ interface PageDesignerProps {
   onDrawField: (type: FieldType, rect: PageRect) => void;
 }
 
+/** The box of a checkbox or an option list lies over printed marks, which a label would obscure. */
+function isLabelShown({ type }: Field, boxHeight: number): boolean {
+  return type !== 'checkbox' && type !== 'option' && boxHeight >= MIN_LABELLED_BOX_HEIGHT;
+}
+
 function PageCanvas({
   page,
   section,
@@ -49,6 +54,9 @@ function PageCanvas({
   const [drawnRect, setDrawnRect] = useState<PageRect | null>(null);
   const scale = (availableWidth * zoom) / page.width;
   const selectedField = section.fields.find(field => field.id === selectedFieldId);
+  const selectionHint = selectedField
+    ? 'Drag the box or its corner.'
+    : 'Select a field to move it.';
 
   function renderBox(field: Field): React.ReactNode {
     const isInvalid = invalidFieldIds.has(field.id);
@@ -60,7 +68,7 @@ function PageCanvas({
           onPress={() => onSelectField(field.id)}
           style={[styles.box, isInvalid && styles.invalidBox, getRectStyle(field.pageRect, scale)]}
         >
-          {field.pageRect.height * scale >= MIN_LABELLED_BOX_HEIGHT && (
+          {isLabelShown(field, field.pageRect.height * scale) && (
             <AppText color="focus" allowFontScaling={false} numberOfLines={1} style={styles.label}>
               {field.label}
             </AppText>
@@ -84,7 +92,7 @@ function PageCanvas({
           onPress={() => setIsDrawing(!isDrawing)}
         />
         <AppText variant="caption" color="muted" style={styles.hint}>
-          {isDrawing ? 'Drag over the box on the page.' : 'Select a field to move it.'}
+          {isDrawing ? 'Drag over the box on the page.' : selectionHint}
         </AppText>
         <IconButton
           icon="zoom-out"

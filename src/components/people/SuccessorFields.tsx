@@ -53,7 +53,7 @@ export function ApproverField<Values extends Successors>({
   const { field, fieldState } = useController({
     control,
     name: 'approverId' as FieldPath<Values>,
-    rules: { required: 'Choose a manager to take over' },
+    rules: { required: 'Choose a manager to take over.' },
     shouldUnregister: true,
   });
   const managers = candidates.filter(user => user.role === 'manager');

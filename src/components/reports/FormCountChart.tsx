@@ -9,6 +9,7 @@ import { AppText } from '../base';
 type Chart = Schemas['ReportChart'];
 
 const PLOT_HEIGHT = 112;
+const MIN_BAR_HEIGHT = 4;
 const LABEL_WIDTH = 80;
 
 const LABEL_STYLES: Record<Chart['unit'], Intl.DateTimeFormatOptions> = {
@@ -56,14 +57,18 @@ export function FormCountChart({ chart: { unit, buckets } }: { chart: Chart }): 
                   {formCount}
                 </AppText>
               )}
-              {formCount > 0 && (
-                <View
-                  style={[
-                    styles.bar,
-                    { height: Math.max(2, (PLOT_HEIGHT * formCount) / maxCount) },
-                  ]}
-                />
-              )}
+              <View
+                style={[
+                  styles.bar,
+                  formCount === 0 && styles.emptyBar,
+                  {
+                    height: Math.max(
+                      MIN_BAR_HEIGHT,
+                      (PLOT_HEIGHT * formCount) / Math.max(1, maxCount),
+                    ),
+                  },
+                ]}
+              />
             </View>
             {index % labelInterval === Math.floor(labelInterval / 2) && (
               <AppText
@@ -102,5 +107,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 4,
     backgroundColor: colors.primary,
   },
+  emptyBar: { backgroundColor: colors.border },
   label: { width: LABEL_WIDTH, textAlign: 'center' },
 });

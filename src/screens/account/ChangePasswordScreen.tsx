@@ -59,7 +59,7 @@ export function ChangePasswordScreen({
           <ControlledTextField
             control={control}
             name="currentPassword"
-            rules={{ required: 'Enter your current password' }}
+            rules={{ required: 'Enter your current password.' }}
             label="Current password"
             isPassword
             autoComplete="current-password"

@@ -28,7 +28,7 @@ export function SetPasswordForm({
       <ControlledTextField
         control={control}
         name="code"
-        rules={{ validate: code => code.trim() !== '' || 'Enter your code' }}
+        rules={{ validate: code => code.trim() !== '' || 'Enter your code.' }}
         label="Code"
         placeholder="XXXX-XXXX-XXXX"
         icon="key"

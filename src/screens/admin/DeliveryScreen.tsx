@@ -6,6 +6,7 @@ import { TargetKindSheet } from '../../components/delivery/TargetKindSheet';
 import { TargetList } from '../../components/delivery/TargetList';
 import { OfflineBanner } from '../../components/status/OfflineBanner';
 import { useDeliveryAlerts, useResendAlerts } from '../../hooks/workflow/useDeliveries';
+import { useDeliveryTargets } from '../../hooks/workflow/useDeliveryTargets';
 import type { ScreenProps } from '../../navigation/types';
 import { describeError } from '../../utils/describeError';
 import { formatCount } from '../../utils/format';
@@ -14,6 +15,7 @@ type Tab = 'targets' | 'log' | 'alerts';
 
 export function DeliveryScreen({ navigation }: ScreenProps<'Delivery'>): React.JSX.Element {
   const alertCount = useDeliveryAlerts().data?.totalCount ?? 0;
+  const hasTargets = Boolean(useDeliveryTargets().data?.items.length);
   const [tab, setTab] = useState<Tab>(alertCount > 0 ? 'alerts' : 'targets');
   const [isChoosingKind, setIsChoosingKind] = useState(false);
   const resending = useResendAlerts();
@@ -31,7 +33,11 @@ export function DeliveryScreen({ navigation }: ScreenProps<'Delivery'>): React.J
   }
 
   const primaryActions: Record<Tab, ButtonProps | false> = {
-    targets: { label: 'Add target', icon: 'add', onPress: () => setIsChoosingKind(true) },
+    targets: hasTargets && {
+      label: 'Add target',
+      icon: 'add',
+      onPress: () => setIsChoosingKind(true),
+    },
     log: false,
     alerts: alertCount > 1 && {
       label: 'Resend all',

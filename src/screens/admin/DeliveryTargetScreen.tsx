@@ -16,6 +16,7 @@ import { EmailTargetFields } from '../../components/delivery/EmailTargetFields';
 import { FtpTargetFields, WebhookTargetFields } from '../../components/delivery/ServerTargetFields';
 import { TestResultBanner } from '../../components/delivery/TestResultBanner';
 import { OfflineBanner } from '../../components/status/OfflineBanner';
+import { useLayout } from '../../hooks/useLayout';
 import { UnsavedChangesGuard } from '../../components/status/UnsavedChangesGuard';
 import {
   useConnectTarget,
@@ -45,6 +46,7 @@ function TargetForm({ kind, initialTarget, templateId }: TargetFormProps): React
   const testing = useTestTarget();
   const connecting = useConnectTarget();
   const { data: targets } = useDeliveryTargets(connecting.isSuccess);
+  const { isPhone } = useLayout();
   const [isFinished, setIsFinished] = useState(false);
   const target = targets?.items.find(({ id }) => id === editor.targetId);
   const storedSecretNames = target?.storedSecretNames ?? [];
@@ -67,6 +69,24 @@ function TargetForm({ kind, initialTarget, templateId }: TargetFormProps): React
     }
   }
 
+  const buttons = (
+    <>
+      <Button
+        label="Send test"
+        icon="science"
+        variant="secondary"
+        isLoading={testing.isPending}
+        disabled={editor.isSaving}
+        onPress={() => runAfterSave(testing.mutate)}
+      />
+      <Button
+        label="Save"
+        isLoading={editor.isSaving}
+        onPress={() => runAfterSave(() => setIsFinished(true))}
+      />
+    </>
+  );
+
   return (
     <Screen
       title={target?.name ?? 'New target'}
@@ -82,23 +102,8 @@ function TargetForm({ kind, initialTarget, templateId }: TargetFormProps): React
         </>
       }
       isFooterStretched
-      footer={
-        <>
-          <Button
-            label="Send test"
-            icon="science"
-            variant="secondary"
-            isLoading={testing.isPending}
-            disabled={editor.isSaving}
-            onPress={() => runAfterSave(testing.mutate)}
-          />
-          <Button
-            label="Save"
-            isLoading={editor.isSaving}
-            onPress={() => runAfterSave(() => setIsFinished(true))}
-          />
-        </>
-      }
+      actions={!isPhone && buttons}
+      footer={isPhone && buttons}
     >
       <ScreenScroll isNarrow>
         <Card>

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import {
   EmptyState,
   NoMatches,
@@ -7,7 +6,7 @@ import {
   QueryView,
   Screen,
   ScreenList,
-  SearchField,
+  SearchBar,
   type ButtonProps,
 } from '../../components/base';
 import { OfflineBanner } from '../../components/status/OfflineBanner';
@@ -17,7 +16,6 @@ import type { ScreenProps } from '../../navigation/types';
 import type { Schemas } from '../../services/api/apiTypes';
 import { joinDetails } from '../../utils/format';
 import { filterBySearch } from '../../utils/search';
-import { styles } from './TemplatesScreen.styles';
 
 type TemplateListItem = Schemas['TemplateListItem'];
 
@@ -71,20 +69,14 @@ export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>): React
           />
         )}
         ListHeaderComponent={
-          <View style={styles.filters}>
-            <SearchField
-              placeholder="Search templates"
-              value={query}
-              onChangeText={setQuery}
-              style={styles.search}
-            />
+          <SearchBar placeholder="Search templates" value={query} onChangeText={setQuery}>
             <PillGroup
               label="Status"
               options={STATUS_OPTIONS}
               value={status}
               onChange={setStatus}
             />
-          </View>
+          </SearchBar>
         }
         ListEmptyComponent={<NoMatches subject="templates" onClear={clearFilters} />}
       />

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import {
   EmptyState,
   NoMatches,
@@ -7,7 +6,7 @@ import {
   QueryView,
   Screen,
   ScreenList,
-  SearchField,
+  SearchBar,
   showToast,
 } from '../../components/base';
 import { UserCard, type UserAction } from '../../components/people/UserCard';
@@ -23,7 +22,6 @@ import { AccountCodeDialog } from './users/AccountCodeDialog';
 import { DeactivateUserDialog } from './users/DeactivateUserDialog';
 import { EditUserDialog } from './users/EditUserDialog';
 import { InviteUserDialog } from './users/InviteUserDialog';
-import { styles } from './UsersScreen.styles';
 
 type ManagedUser = Schemas['ManagedUser'];
 type StatusFilter = ManagedUser['status'] | 'all';
@@ -117,19 +115,18 @@ export function UsersScreen(): React.JSX.Element {
             )}
             ListHeaderComponent={
               users.length > 1 ? (
-                <View style={styles.filters}>
-                  <SearchField
-                    placeholder="Search name, email or role"
-                    value={query}
-                    onChangeText={setQuery}
-                  />
+                <SearchBar
+                  placeholder="Search name, email or role"
+                  value={query}
+                  onChangeText={setQuery}
+                >
                   <PillGroup
                     label="Status"
                     options={STATUS_FILTERS}
                     value={status}
                     onChange={setStatus}
                   />
-                </View>
+                </SearchBar>
               ) : null
             }
             ListEmptyComponent={<NoMatches subject="users" onClear={clearFilters} />}

@@ -9,9 +9,7 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
-    paddingTop: 20,
     paddingBottom: spacing.sm,
   },
-  phoneTabs: { paddingTop: spacing.md },
   preview: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.xl },
 });

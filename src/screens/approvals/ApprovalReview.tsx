@@ -36,7 +36,7 @@ const TABS: Option<Tab>[] = [
 
 function ReviewTabs({ approval }: { approval: Approval }): React.JSX.Element {
   const { formId, previewFormats } = approval;
-  const { isPhone, gutter } = useLayout();
+  const { gutter, topGutter } = useLayout();
   const [tab, setTab] = useState<Tab>('preview');
   const [formatId, setFormatId] = useState(previewFormats.at(0)?.id ?? null);
   const formView = useFormView(formId);
@@ -44,7 +44,7 @@ function ReviewTabs({ approval }: { approval: Approval }): React.JSX.Element {
   const padding = { paddingHorizontal: gutter };
   return (
     <View style={styles.fill}>
-      <View style={[styles.tabs, isPhone && styles.phoneTabs, padding]}>
+      <View style={[styles.tabs, padding, { paddingTop: topGutter }]}>
         <PillGroup label="View" options={TABS} value={tab} onChange={setTab} />
         {formState && <SignatureBadge formState={formState} />}
       </View>

@@ -44,11 +44,11 @@ export function FormatPreviewPane({
   const [chosenFormId, setChosenFormId] = useState<string | null>(null);
   const formId = recentForms.find(form => form.id === chosenFormId)?.id ?? null;
 
-  const { request, firstError } = useMemo(() => {
+  const { request, hasErrors } = useMemo(() => {
     // The name is not printed, so typing it renders nothing.
     const previewDraft = { ...draft, name: 'Preview' };
     return {
-      firstError: findDraftErrors(previewDraft).at(0),
+      hasErrors: findDraftErrors(previewDraft).length > 0,
       request: {
         format: toFormatInput(previewDraft),
         formatId,
@@ -90,11 +90,11 @@ export function FormatPreviewPane({
             />
           </View>
         )}
-        {firstError ? (
+        {hasErrors ? (
           <EmptyState
             icon="preview"
             title="Finish the settings to see a preview"
-            message={firstError.message}
+            message="A setting is missing or not valid. Save marks it in red."
           />
         ) : (
           <LivePreview request={request} />

@@ -33,7 +33,7 @@ export function ColumnInspector({ table, column }: ColumnInspectorProps): React.
     <InspectorFrame
       icon={icon}
       title={getInputName(column)}
-      subtitle={`${typeLabel} column of ${getInputName(table)}`}
+      subtitle={`${typeLabel} column`}
       back={{ label: 'Back to the table', onPress: () => selectItem(tableSelection) }}
       actions={
         <DeleteButton

@@ -13,6 +13,10 @@ import { InspectorFrame } from './InspectorFrame';
 export const MAX_TEMPLATE_NAME_LENGTH = 200;
 const MAX_DESCRIPTION_LENGTH = 1000;
 
+function describeFieldCount(count: number): string {
+  return count === 0 ? 'No fields' : formatCount(count, 'field');
+}
+
 export function TemplateInspector({ record }: { record: Schemas['Template'] }): React.JSX.Element {
   const { draft, template, editDraft, editDefinition } = useBuilder(state => state);
   const { definition } = draft;
@@ -64,7 +68,7 @@ export function TemplateInspector({ record }: { record: Schemas['Template'] }): 
       )}
       <Disclosure
         title="Locked by signing"
-        summary={formatCount(template.lockedFieldIds.size, 'field')}
+        summary={describeFieldCount(template.lockedFieldIds.size)}
       >
         <MultiSelectField
           label="Locked fields"
@@ -86,7 +90,7 @@ export function TemplateInspector({ record }: { record: Schemas['Template'] }): 
           onPress={() => editDefinition(lockAllFields)}
         />
       </Disclosure>
-      <Disclosure title="Follow-up form" summary={`${formatCount(mappedCount, 'field')} copied`}>
+      <Disclosure title="Follow-up form" summary={`${describeFieldCount(mappedCount)} copied`}>
         <FollowUpSettings templateId={record.id} />
       </Disclosure>
       {record.versions.length > 0 && (

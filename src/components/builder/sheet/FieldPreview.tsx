@@ -1,11 +1,12 @@
 import { hasValue, type Field } from '@triplicate/form-engine';
 import { StyleSheet, View } from 'react-native';
 import { FIELD_TYPE_APPEARANCES } from '../../../config/fieldTypes';
-import { colors, radii, spacing } from '../../../config/theme';
+import { colors, radii, spacing, tones } from '../../../config/theme';
 import { useLayout } from '../../../hooks/useLayout';
 import { getInputName } from '../../../utils/templateEdits/selection';
 import { AppText } from '../../base';
 import { ruleStyles } from '../../sheet/GridRow';
+import { useBuilder } from '../BuilderContext';
 import { describeInputType } from '../describeField';
 
 const MAX_SHOWN_OPTION_COUNT = 4;
@@ -13,6 +14,9 @@ const MAX_SHOWN_OPTION_COUNT = 4;
 /** Stands in for a field's input on the builder's sheet. */
 export function FieldPreview({ field }: { field: Field }): React.JSX.Element {
   const { hasPermanentDrawer: isWide } = useLayout();
+  const selectedColumnId = useBuilder(({ selection }) =>
+    selection?.kind === 'field' && selection.fieldId === field.id ? selection.columnId : undefined,
+  );
   const options = field.type === 'option' && !field.lookup ? (field.options ?? []) : [];
   if (field.type === 'table' && field.columns?.length) {
     return (
@@ -20,7 +24,12 @@ export function FieldPreview({ field }: { field: Field }): React.JSX.Element {
         {field.columns.map((column, index) => (
           <View
             key={column.id}
-            style={[styles.column, { flex: column.width ?? 1 }, index > 0 && ruleStyles.left]}
+            style={[
+              styles.column,
+              { flex: column.width ?? 1 },
+              index > 0 && ruleStyles.left,
+              column.id === selectedColumnId && styles.selectedColumn,
+            ]}
           >
             <AppText variant="label" color="label" numberOfLines={1}>
               {getInputName(column)}
@@ -81,4 +90,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceMuted,
   },
   column: { minWidth: 0, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  selectedColumn: { backgroundColor: tones.info.background },
 });

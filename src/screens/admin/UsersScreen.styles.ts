@@ -1,6 +1,0 @@
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../config/theme';
-
-export const styles = StyleSheet.create({
-  filters: { gap: spacing.md },
-});
