@@ -81,6 +81,8 @@ scene('filling a service report', async ({ app, page, demo, capture }) => {
   await app.pressButton('Back');
 
   await app.pressButton('Submit');
+  await expect(page.getByText('Sends when you are back online')).toBeVisible();
+  await capture('pending-sync-inbox');
   await editor.openForm('Jetty Road Hotel');
   await capture('pending-sync');
 });

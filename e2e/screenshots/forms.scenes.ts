@@ -43,7 +43,7 @@ scene('empty organisation', async ({ app, page, organisation, capture }) => {
   await capture('submitted-empty');
   await app.suspendRequests('/forms');
   await page.reload();
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await expect(page.getByRole('main').getByRole('progressbar')).toBeVisible();
   await capture('submitted-loading');
   await app.failRequests('/forms');
   await page.reload();
@@ -74,4 +74,7 @@ scene('settings', async ({ app, page, demo, capture }) => {
   await app.signIn(demo.users.admin, 'settings');
   await expect(page.getByText('Last sync', { exact: true })).toBeVisible();
   await capture('settings');
+  await app.goOffline();
+  await expect(page.getByText('Offline.').last()).toBeVisible();
+  await capture('settings-offline');
 });

@@ -8,7 +8,7 @@ const FONT_SCALE = 2;
 /**
  * Scales the text that is in the page now, because the browser has no system font scale. Icons and
  * decorative text keep their size, as on a device. `allowFontScaling` and `maxFontSizeMultiplier`
- * are not in the DOM, so headers and the product name come out larger than on a device.
+ * are not in the DOM, so fixed bars and the product name come out larger than on a device.
  */
 function scaleFonts(page: Page): Promise<void> {
   return page.evaluate(fontScale => {
