@@ -3,24 +3,58 @@ import { createRequire } from 'node:module';
 
 import { create as parseFont, type Font } from 'fontkit';
 
-/** Package name and file name prefix of each family, in fallback order. */
-const FONT_FAMILIES = [
-  { packageName: 'noto-sans', fileName: 'NotoSans', hasBold: true },
-  { packageName: 'noto-sans-arabic', fileName: 'NotoSansArabic', hasBold: true },
-  { packageName: 'noto-sans-hebrew', fileName: 'NotoSansHebrew', hasBold: true },
+interface FontFamily {
+  packageName: string;
+  fileName: string;
+  hasBold: boolean;
+}
+
+/** Unicode scripts with a family of their own, which is read only for text in that script. */
+const SCRIPT_NAMES = [
+  'Arabic',
+  'Armenian',
+  'Bengali',
+  'Devanagari',
+  'Ethiopic',
+  'Georgian',
+  'Gujarati',
+  'Gurmukhi',
+  'Hebrew',
+  'Kannada',
+  'Khmer',
+  'Lao',
+  'Malayalam',
+  'Myanmar',
+  'Oriya',
+  'Sinhala',
+  'Tamil',
+  'Telugu',
+  'Thai',
+];
+
+const SCRIPT_FAMILIES = SCRIPT_NAMES.map(name => ({
+  packageName: `noto-sans-${name.toLowerCase()}`,
+  fileName: `NotoSans${name}`,
+  hasBold: true,
+  scriptPattern: new RegExp(`\\p{Script=${name}}`, 'u'),
+  punctuationPattern: new RegExp(`\\p{Script_Extensions=${name}}`, 'u'),
+}));
+
+const DEFAULT_FAMILY = { packageName: 'noto-sans', fileName: 'NotoSans', hasBold: true };
+
+/** In fallback order. */
+const FALLBACK_FAMILIES: FontFamily[] = [
+  // For the baht sign, which belongs to no script.
   { packageName: 'noto-sans-thai', fileName: 'NotoSansThai', hasBold: true },
-  { packageName: 'noto-sans-devanagari', fileName: 'NotoSansDevanagari', hasBold: true },
   { packageName: 'noto-emoji', fileName: 'NotoEmoji', hasBold: false },
   { packageName: 'noto-sans-symbols-2', fileName: 'NotoSansSymbols2', hasBold: false },
   { packageName: 'noto-sans-sc', fileName: 'NotoSansSC', hasBold: true },
   { packageName: 'noto-sans-kr', fileName: 'NotoSansKR', hasBold: true },
-] as const;
-
-type FontFamily = (typeof FONT_FAMILIES)[number];
+];
 
 const resolveModule = createRequire(import.meta.url).resolve;
 
-/** Parsing a font costs more than drawing a page, so the documents of one thread share fonts. */
+/** Parsing a font costs more than drawing a page, so the documents of one process share fonts. */
 const fontsByPath = new Map<string, Font>();
 
 function loadFont({ packageName, fileName, hasBold }: FontFamily, isBold: boolean): Font {
@@ -35,7 +69,7 @@ function loadFont({ packageName, fileName, hasBold }: FontFamily, isBold: boolea
 }
 
 export function getDefaultFont(isBold: boolean): Font {
-  return loadFont(FONT_FAMILIES[0], isBold);
+  return loadFont(DEFAULT_FAMILY, isBold);
 }
 
 function hasGlyphs(font: Font, text: string): boolean {
@@ -45,10 +79,13 @@ function hasGlyphs(font: Font, text: string): boolean {
 /** Returns the first font that covers `grapheme`, or the default font if none does. */
 export function selectFont(grapheme: string, isBold: boolean): Font {
   const visibleText = grapheme.replace(/\p{Default_Ignorable_Code_Point}/gu, '');
-  // Noto Sans has Devanagari glyphs too, but the dedicated family has the complete shaping rules.
-  const families = /\p{Script=Devanagari}/u.test(visibleText)
-    ? FONT_FAMILIES.slice(1)
-    : FONT_FAMILIES;
+  // Noto Sans has some of these scripts too, but only their own families have all shaping rules.
+  const families = [
+    ...SCRIPT_FAMILIES.filter(({ scriptPattern }) => scriptPattern.test(visibleText)),
+    DEFAULT_FAMILY,
+    ...SCRIPT_FAMILIES.filter(({ punctuationPattern }) => punctuationPattern.test(visibleText)),
+    ...FALLBACK_FAMILIES,
+  ];
   const family = families.find(candidate => hasGlyphs(loadFont(candidate, isBold), visibleText));
-  return loadFont(family ?? FONT_FAMILIES[0], isBold);
+  return loadFont(family ?? DEFAULT_FAMILY, isBold);
 }

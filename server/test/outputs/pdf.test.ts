@@ -27,16 +27,18 @@ const renderNote = (note: string) => renderFile(buildForm([{ id: 'note' }], { no
 describe('text', () => {
   const MIXED_TEXT = 'It’s Łódź — Жук 東京 مرحبا 2027';
 
-  test.each([MIXED_TEXT, '✓ 😀 ❤️ 안녕 こんにちは สวัสดี नमस्ते שלום Việt ₹ ≤'])(
-    'has a glyph for every character of %s',
-    text => {
-      const glyphIds = getVisualRuns(text, false, false).flatMap(run =>
-        run.font.layout(run.text).glyphs.map(glyph => glyph.id),
-      );
+  test.each([
+    MIXED_TEXT,
+    '✓ 😀 ❤️ 안녕 こんにちは สวัสดี नमस्ते שלום Việt ₹ ≤',
+    'স্বাক্ষর ৳৫। கையொப்பம் సంతకం ಸಹಿ ഒപ്പ് સહી ਦਸਤਖ਼ਤ ସ୍ୱାକ୍ଷର ශ්‍රී',
+    'ហត្ថលេខា ລາຍເຊັນ လက်မှတ် ፊርማ። ტუმბო ₾ Պոմպը։ ֏ ฿ ₪ ، ؟ ـ',
+  ])('has a glyph for every character of %s', text => {
+    const glyphIds = getVisualRuns(text, false, false).flatMap(run =>
+      run.font.layout(run.text).glyphs.map(glyph => glyph.id),
+    );
 
-      expect(glyphIds).not.toContain(0);
-    },
-  );
+    expect(glyphIds).not.toContain(0);
+  });
 
   test('draws a number that follows an Arabic word to the left of it', () => {
     const runTexts = getVisualRuns(MIXED_TEXT, false, false).map(run => run.text);
