@@ -1,6 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
 import { createWorkerPool } from '../src/workers/WorkerPool';
 import { buildOutputForm, buildRenderRequest } from './outputs/renderFixtures';
+import { EXPANDING_PDFS } from './support/expandingPdfs';
 import { buildDefinition } from './support/fixtures';
 
 const workerPool = createWorkerPool();
@@ -34,4 +35,21 @@ test('runs further tasks after a timeout', async () => {
   const [file] = await renderLayout('done');
 
   expect(Buffer.from(file.content).toString()).toBe('done');
+});
+
+test('counts the time in the queue towards a timeout', async () => {
+  const slowTasks = Array.from({ length: 4 }, () => renderLayout(ENDLESS_LAYOUT, 500));
+
+  const results = await Promise.allSettled([...slowTasks, renderLayout('queued', 50)]);
+
+  expect(results.at(-1)).toMatchObject({ reason: { code: 'processingTimeout' } });
+});
+
+test('finishes a task beside one that exceeds its memory limit', async () => {
+  const expandingTask = workerPool.run('importDocument', EXPANDING_PDFS.LZW(), { maxMemoryMb: 64 });
+
+  expect(await Promise.allSettled([expandingTask, renderLayout('done')])).toMatchObject([
+    { reason: { code: 'processingMemoryLimit' } },
+    { status: 'fulfilled' },
+  ]);
 });

@@ -164,7 +164,7 @@ function readRow(
   };
 }
 
-/** Converts each row of a spreadsheet into a job or into problems. Runs in a worker thread. */
+/** Converts each row of a spreadsheet into a job or into problems. Runs in a worker process. */
 export async function readJobs(input: ReadJobsInput): Promise<JobSheet> {
   const table = await readSpreadsheet(input.source);
   const template = compileTemplate(input.definition);

@@ -1,8 +1,7 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
-import { UnprocessableError } from '../http/errors';
+import { checkImageSize } from './imageLimit';
 
-const MAX_PIXEL_COUNT = 120_000_000;
 const MAX_IMAGE_EDGE = 3000;
 /** The long edge of A4, in points. */
 const PAGE_LONG_EDGE = 842;
@@ -10,10 +9,7 @@ const PAGE_LONG_EDGE = 842;
 /** Returns a one-page PDF of the upright photo or scan. */
 export async function convertImageToPdf(imageBytes: Buffer): Promise<PDFDocument> {
   const { width, height } = await sharp(imageBytes, { limitInputPixels: false }).metadata();
-  if (width * height > MAX_PIXEL_COUNT) {
-    const message = `The image of ${width} × ${height} exceeds ${MAX_PIXEL_COUNT} pixels`;
-    throw new UnprocessableError('documentTooComplex', message);
-  }
+  checkImageSize(width, height);
   const jpegBytes = await sharp(imageBytes)
     .autoOrient()
     .resize(MAX_IMAGE_EDGE, MAX_IMAGE_EDGE, { fit: 'inside', withoutEnlargement: true })

@@ -4,9 +4,9 @@ import { ApiError, UnprocessableError } from '../http/errors';
 import { renderPageImages } from '../pdf/pageImages';
 import { getVisibleBox } from '../pdf/visibleBox';
 import { readAnnotations, type PageAnnotation } from './annotations';
-import { checkInflatedSize } from './checkInflatedSize';
 import { convertImageToPdf } from './convertImageToPdf';
 import { flattenPage } from './flattenPage';
+import { checkEmbeddedImageSizes } from './imageLimit';
 import { toPageRect } from './pageGeometry';
 import { countOmissions, readFields } from './readFields';
 import type { ImportedPage, Omissions } from './schemas';
@@ -24,7 +24,6 @@ export interface DocumentImport {
 }
 
 async function loadPdf(bytes: Buffer): Promise<PDFDocument> {
-  checkInflatedSize(bytes);
   const document = await PDFDocument.load(bytes, { ignoreEncryption: true, updateMetadata: false });
   if (document.isEncrypted) {
     throw new UnprocessableError('documentEncrypted', 'The PDF is encrypted');
@@ -40,6 +39,7 @@ async function loadPdf(bytes: Buffer): Promise<PDFDocument> {
   if (pageCount === 0 || !bytes.includes('%%EOF')) {
     throw new Error('The PDF is truncated or has no pages');
   }
+  checkEmbeddedImageSizes(document);
   return document;
 }
 
@@ -94,7 +94,7 @@ async function convertDocument(bytes: Buffer): Promise<DocumentImport> {
   return { pdfBytes, pageImages: images.map(image => image.content), pages, omissions };
 }
 
-/** Converts a PDF, photo or scan into blank pages and their fields. Runs on a worker thread. */
+/** Converts a PDF, photo or scan into blank pages and their fields. Runs in a worker process. */
 export async function importDocument(bytes: Uint8Array): Promise<DocumentImport> {
   try {
     return await convertDocument(Buffer.from(bytes));

@@ -16,7 +16,8 @@ import { ADMIN_ROLES, ALL_ROLES } from '../users/roles';
 import { findPageImage, storeDocument } from './queries';
 import { importedDocumentSchema } from './schemas';
 
-const IMPORT_TIMEOUT_MS = 60_000;
+/** The memory is enough for colour A4 scans at 600 dpi. */
+const IMPORT_TASK_OPTIONS = { timeoutMs: 60_000, maxMemoryMb: 640 };
 
 export function registerDocumentRoutes(app: App, { db, workerPool }: Dependencies): void {
   app.openapi(
@@ -36,9 +37,7 @@ export function registerDocumentRoutes(app: App, { db, workerPool }: Dependencie
     async context => {
       const { fileName } = context.req.valid('query');
       const bytes = new Uint8Array(await context.req.arrayBuffer());
-      const result = await workerPool.run('importDocument', bytes, {
-        timeoutMs: IMPORT_TIMEOUT_MS,
-      });
+      const result = await workerPool.run('importDocument', bytes, IMPORT_TASK_OPTIONS);
       const id = randomUUID();
       await storeDocument(db, { id, orgId: context.var.user.orgId, fileName }, result);
       return context.json({ id, pages: result.pages, omissions: result.omissions }, 201);

@@ -22,7 +22,7 @@ export interface LookupImportInput {
 export interface LookupImportPlan {
   preview: Omit<LookupImportPreview, 'missingColumns'>;
   columns: LookupColumn[];
-  /** Serialised here so that the API thread never parses a large list. */
+  /** Serialised here so that the API process never parses a large list. */
   rowsJson: string;
   contentHash: string;
 }
@@ -54,7 +54,7 @@ function detectColumnType(rows: DataRow[], columnIndex: number): LookupColumn['t
     : 'text';
 }
 
-/** Converts a spreadsheet into the columns and rows of a lookup list. Runs in a worker thread. */
+/** Converts a spreadsheet into the columns and rows of a lookup list. Runs in a worker process. */
 export async function planLookupImport({
   source,
   settings,

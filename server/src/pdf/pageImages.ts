@@ -1,6 +1,8 @@
 import { PDFiumLibrary } from '@hyzyla/pdfium';
 import sharp from 'sharp';
 
+import { UnprocessableError } from '../http/errors';
+
 export interface PageImageRequest {
   pdfBytes: Uint8Array;
   format: 'png' | 'jpeg';
@@ -24,8 +26,7 @@ export interface PageImages {
 
 let libraryPromise: Promise<PDFiumLibrary> | undefined;
 
-/** Rasterises pages as displayed, that is, cropped and rotated. */
-export async function renderPageImages({
+async function renderPages({
   pdfBytes,
   format,
   longEdge,
@@ -56,5 +57,19 @@ export async function renderPageImages({
     return { pageCount, images };
   } finally {
     document.destroy();
+  }
+}
+
+/** Rasterises pages as displayed, that is, cropped and rotated. */
+export async function renderPageImages(request: PageImageRequest): Promise<PageImages> {
+  try {
+    return await renderPages(request);
+  } catch (error) {
+    if (error instanceof Error && error.name === 'RuntimeError') {
+      // PDFium aborts when an allocation fails, and that instance cannot be used again.
+      libraryPromise = undefined;
+      throw new UnprocessableError('processingMemoryLimit', `PDFium failed: ${error.message}`);
+    }
+    throw error;
   }
 }

@@ -35,7 +35,7 @@ function getTotalRows(totals: (string | null)[]): string[][] {
     : [totals.map((total, index) => total ?? (index === firstTotalIndex - 1 ? 'Total' : ''))];
 }
 
-/** Runs in a worker thread. */
+/** Runs in a worker process. */
 export function renderReportPdf(input: ReportPdfInput): Promise<Buffer> {
   const { title, organisation, statuses, summary } = input;
   const flow = new PageFlow({

@@ -124,7 +124,7 @@ function getUniqueHeaders(headerRow: DataRow, columnIndexes: number[]): string[]
   });
 }
 
-/** Reads one table from a CSV or XLSX file. CPU-bound: call it in a worker thread. */
+/** Reads one table from a CSV or XLSX file. CPU-bound: call it in a worker process. */
 export async function readSpreadsheet(source: SpreadsheetSource): Promise<SpreadsheetTable> {
   const sheets = (await readSheets(source.bytes))
     .map(sheet => ({ name: sheet.name, rows: getNonEmptyRows(sheet) }))

@@ -1,5 +1,5 @@
 // The worker's entry point under tsx and vitest; the build bundles worker.ts instead. Bundling
-// here as well starts a thread in a third of the time that a TypeScript loader hook needs.
+// here as well starts a worker in a third of the time that a TypeScript loader hook needs.
 import { randomUUID } from 'node:crypto';
 import { readFile, rm } from 'node:fs/promises';
 import { fileURLToPath, URL } from 'node:url';
@@ -17,6 +17,4 @@ await build({
   format: 'esm',
   external: Object.keys(dependencies).filter(name => name !== '@triplicate/form-engine'),
 });
-const { default: runTask } = await import(bundleUrl.href).finally(() => rm(bundleUrl));
-
-export default runTask;
+await import(bundleUrl.href).finally(() => rm(bundleUrl));

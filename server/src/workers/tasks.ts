@@ -1,5 +1,5 @@
 // The functions that `WorkerPool.run` can call. Each takes one argument, and both the argument
-// and the result must survive structured cloning: a Buffer arrives as a Uint8Array.
+// and the result must survive structured cloning.
 export { renderOutput } from '../outputs/rendering/renderOutput';
 export { previewFiles, renderPreview } from '../outputs/rendering/renderPreview';
 export { planLookupImport } from '../lookups/planLookupImport';

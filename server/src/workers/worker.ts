@@ -1,9 +1,10 @@
+// The entry point of a worker process.
 import { ApiError } from '../http/errors';
-import type { TaskRequest, TaskResponse } from './protocol';
+import { MEGABYTE, type TaskRequest, type TaskResponse, type TaskResult } from './protocol';
 import * as tasks from './tasks';
+import { startWatchdog } from './watchdog';
 
-/** The entry point of a worker thread. */
-export default async function runTask({ name, input }: TaskRequest): Promise<TaskResponse> {
+async function runTask({ name, input }: TaskRequest): Promise<TaskResult> {
   try {
     const task = tasks[name] as (input: unknown) => unknown;
     return { output: await task(input) };
@@ -12,6 +13,19 @@ export default async function runTask({ name, input }: TaskRequest): Promise<Tas
       const { status, code, message, details } = error;
       return { apiError: { status, code, message, details } };
     }
-    throw error;
+    return { error };
   }
 }
+
+const watchdog = startWatchdog();
+
+// A terminal or service manager signals the whole process group; the server finishes its tasks first.
+for (const signal of ['SIGINT', 'SIGTERM']) {
+  process.on(signal, () => undefined);
+}
+
+process.on('message', async (request: TaskRequest) => {
+  watchdog.setMemoryAllowance(request.maxMemoryMb * MEGABYTE);
+  const result = await runTask(request);
+  process.send?.({ result, memoryByteCount: process.memoryUsage.rss() } satisfies TaskResponse);
+});

@@ -50,7 +50,7 @@ test('raises one alert, without retries, for a broken format that has a target',
 
 test('retries a rendering that failed for a cause outside the format', async () => {
   const runTask = vi.spyOn(server.dependencies.workerPool, 'run');
-  runTask.mockRejectedValue(new Error('Terminating worker thread'));
+  runTask.mockRejectedValue(new Error('Terminating worker process'));
   const { formId, listOutputs } = await distributeWithoutTarget({ kind: 'xml' });
   runTask.mockRestore();
 

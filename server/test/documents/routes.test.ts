@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { EXPANDING_PDFS } from '../support/expandingPdfs';
 import { createGridPdf } from '../support/paperForms';
 import { getSuccessBody } from '../support/testClient';
 import { createTestServer } from '../support/testServer';
@@ -25,8 +26,25 @@ test('returns 404 to another organisation', async () => {
   expect((await otherOrg.admin.get(`/documents/${id}/pages/0`)).status).toBe(404);
 });
 
-test('returns the cause of a refusal from the worker thread', async () => {
+test('returns the cause of a refusal from the worker process', async () => {
   const response = await org.admin.post('/documents?fileName=notes.txt', Buffer.from('notes'));
 
   expect(response).toMatchObject({ status: 422, body: { code: 'documentUnsupported' } });
+});
+
+test.each(Object.entries(EXPANDING_PDFS))(
+  'refuses a PDF that expands through %s',
+  async (_name, createPdf) => {
+    const response = await org.admin.post('/documents?fileName=large.pdf', createPdf());
+
+    expect(response).toMatchObject({ status: 422, body: { code: 'processingMemoryLimit' } });
+  },
+);
+
+test('imports another PDF after one has exceeded the memory limit', async () => {
+  await org.admin.post('/documents?fileName=large.pdf', EXPANDING_PDFS.LZW());
+
+  expect(
+    (await org.admin.post('/documents?fileName=next.pdf', await createGridPdf(1, 1))).status,
+  ).toBe(201);
 });

@@ -43,7 +43,7 @@ export interface OutputForm {
   auditEntries: OutputAuditEntry[];
 }
 
-/** Everything that a renderer reads. It is plain data, so it can be sent to a worker thread. */
+/** Everything that a renderer reads. It is plain data, so it can be sent to a worker process. */
 export interface RenderRequest {
   format: FormatDefinition;
   organisation: OutputOrganisation;
