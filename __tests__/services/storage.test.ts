@@ -79,6 +79,53 @@ describe('after the process is killed', () => {
   });
 });
 
+describe('further keystrokes in a field', () => {
+  async function startTyping() {
+    const { tablet } = await createSyncFixture();
+    const formId = await tablet.createForm({ notes: 'Side gate' });
+    const editor = await tablet.openEditor(formId);
+    async function typeCustomer(text: string | null): Promise<void> {
+      editor.setValue('customer', text);
+      await jest.advanceTimersByTimeAsync(0);
+    }
+    await typeCustomer('P');
+    return { tablet, formId, editor, typeCustomer };
+  }
+
+  test('write only the changed value', async () => {
+    const { tablet, typeCustomer } = await startTyping();
+    const setMany = jest.spyOn(tablet.standIn.adapters.keyValueStorage, 'setMany');
+    await typeCustomer('Pu');
+    expect(setMany.mock.calls.flatMap(([entries]) => Object.values(entries))).toEqual([
+      '[["customer","Pu"]]',
+    ]);
+  });
+
+  test('survive a kill, and are audited', async () => {
+    const { tablet, formId, typeCustomer } = await startTyping();
+    await typeCustomer('Pu');
+    await tablet.restart();
+    expect(await tablet.readValues(formId)).toEqual({ notes: 'Side gate', customer: 'Pu' });
+    expect((await tablet.readAuditEntries(formId)).at(-1)).toMatchObject({ newValue: 'Pu' });
+  });
+
+  test('leave a cleared field empty after a kill', async () => {
+    const { tablet, formId, typeCustomer } = await startTyping();
+    await typeCustomer(null);
+    await tablet.restart();
+    expect(await tablet.readValues(formId)).toEqual({ notes: 'Side gate' });
+  });
+
+  test('do not override a later edit after a kill', async () => {
+    const { tablet, formId, editor, typeCustomer } = await startTyping();
+    await typeCustomer('Pu');
+    editor.commitEdits();
+    await typeCustomer('Valve');
+    await tablet.restart();
+    expect(await tablet.readValues(formId)).toEqual({ notes: 'Side gate', customer: 'Valve' });
+  });
+});
+
 describe('on a full disk', () => {
   async function typeOnFullDisk() {
     const fixture = await createSyncFixture();

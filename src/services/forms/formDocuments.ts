@@ -2,6 +2,7 @@ import type { AuditEntryInput } from '../api/apiTypes';
 import type { DocumentStore } from '../storage/DocumentStore';
 import { Partition, PARTITIONS_PREFIX } from '../storage/Partition';
 import { isUnsynced, type LocalForm } from './LocalForm';
+import { applyValueEdits, findValueEdits, type ValueEdits } from './valueEdits';
 
 const AUDIT_CHUNK_SIZE = 50;
 
@@ -18,6 +19,9 @@ function getChunk(entries: AuditEntryInput[], chunkIndex: number): AuditEntryInp
 
 /** Reads and writes the forms of one partition. */
 export class FormDocuments {
+  /** The form that was last written whole. Further keystrokes in it write only their values. */
+  private lastWrittenForm: LocalForm | null = null;
+
   constructor(
     private readonly documents: DocumentStore,
     private readonly partition: Partition,
@@ -33,13 +37,24 @@ export class FormDocuments {
       ),
     );
     const chunks = await this.documents.readDocuments<AuditEntryInput[]>(chunkKeys);
-    return storedForms.map(({ auditChunkCount, ...form }) => ({
+    const valueEdits = await this.documents.readDocuments<ValueEdits>(
+      storedForms.map(({ id }) => this.partition.getValueEditsKey(id)),
+    );
+    return storedForms.map(({ auditChunkCount, ...form }, formIndex) => ({
       ...form,
+      ...(valueEdits[formIndex] && { values: applyValueEdits(form.values, valueEdits[formIndex]) }),
       auditEntries: chunks.splice(0, auditChunkCount).flatMap(chunk => chunk ?? []),
     }));
   }
 
   writeForm(form: LocalForm, previous: LocalForm | undefined): void {
+    const valueEdits = this.lastWrittenForm && findValueEdits(this.lastWrittenForm, form);
+    if (valueEdits) {
+      this.documents.writeDocument(this.partition.getValueEditsKey(form.id), valueEdits);
+      return;
+    }
+    this.lastWrittenForm = form;
+    this.removeValueEdits(form.id);
     const { auditEntries, ...fields } = form;
     const document: FormDocument = { ...fields, auditChunkCount: countChunks(auditEntries) };
     this.documents.writeDocument(this.partition.getFormKey(form.id), document);
@@ -47,9 +62,18 @@ export class FormDocuments {
   }
 
   removeForm(form: LocalForm): void {
+    this.lastWrittenForm = null;
+    this.removeValueEdits(form.id);
     this.documents.writeDocument(this.partition.getFormKey(form.id), null);
     this.documents.writeDocument(this.partition.getHistoryKey(form.id), null);
     this.writeChangedChunks(form.id, form.auditEntries, []);
+  }
+
+  private removeValueEdits(formId: string): void {
+    const key = this.partition.getValueEditsKey(formId);
+    if (this.documents.hasKey(key)) {
+      this.documents.writeDocument(key, null);
+    }
   }
 
   private writeChangedChunks(

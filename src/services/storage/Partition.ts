@@ -40,6 +40,10 @@ export class Partition {
     return `${this.formKeyPrefix}${formId}`;
   }
 
+  getValueEditsKey(formId: string): string {
+    return `${this.root}/edits/${formId}`;
+  }
+
   getAuditChunkKey(formId: string, chunkIndex: number): string {
     return `${this.root}/audit/${formId}/${chunkIndex}`;
   }
