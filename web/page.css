@@ -28,8 +28,17 @@ body {
   background: #1a237e url('/icon.svg') center / 144px no-repeat;
 }
 
-/* The form's scroller. Block layout halves the layout time of a keystroke. */
+/* The form's scroller, as a layout root: a keystroke lays out none of its ancestors. */
 div[role='document'] {
+  position: absolute;
+  inset: 0;
+  contain: strict;
+}
+
+/* Its content and list cells are plain stacks, for which block layout is cheaper than flex. */
+div[role='document'],
+div[role='document'] > div,
+div[role='document'] > div > div {
   display: block;
 }
 
