@@ -1,13 +1,19 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import * as formInputModule from '../../../src/components/fields/useFormInput';
+import * as inputValueModule from '../../../src/components/fields/useInputValue';
 import { VIEWPORTS } from '../../../e2e/support/viewports';
 import { defineTemplate, drawStroke, openSignaturePad, renderEditor } from '../../support/editor';
 import { enterText, pressButton, setWindowSize } from '../../support/renderApp';
 
-/** Every box calls `useFormInput` once per render. Returns a reader of the rendered field ids. */
-function recordRenders() {
-  const spy = jest.spyOn(formInputModule, 'useFormInput');
+const inputHookModules = { useInputStatus: formInputModule, useInputValue: inputValueModule };
+
+/**
+ * Returns a reader of the rendered field ids. A box calls `useInputStatus` once per render, and the
+ * part of it that shows the value calls `useInputValue`.
+ */
+function recordRenders(hookName: 'useInputStatus' | 'useInputValue') {
+  const spy = jest.spyOn(inputHookModules[hookName], hookName);
   return () => spy.mock.calls.map(([{ fieldId }]) => fieldId).sort();
 }
 
@@ -35,11 +41,21 @@ function defineLargeTemplate() {
 test('renders only the edited field and its three dependents, once each', async () => {
   await renderEditor(defineLargeTemplate());
   fireEvent.changeText(screen.getByLabelText('Input 0'), '1');
-  const getRenderedIds = recordRenders();
+  const getRenderedIds = recordRenders('useInputValue');
 
   fireEvent.changeText(screen.getByLabelText('Input 0'), '12');
 
   expect(getRenderedIds()).toEqual(['input0', 'result0', 'result1', 'result2']);
+});
+
+test('renders no label or frame on a keystroke that changes only values', async () => {
+  await renderEditor(defineLargeTemplate());
+  fireEvent.changeText(screen.getByLabelText('Input 0'), '1');
+  const getRenderedIds = recordRenders('useInputStatus');
+
+  fireEvent.changeText(screen.getByLabelText('Input 0'), '12');
+
+  expect(getRenderedIds()).toEqual([]);
 });
 
 test('mounts only the first fields of a long form', async () => {
@@ -51,7 +67,7 @@ test('mounts only the first fields of a long form', async () => {
 test('renders no field while a signature is drawn', async () => {
   await renderEditor(defineTemplate([{ id: 'customer', label: 'Customer', type: 'signature' }]));
   await openSignaturePad('Customer');
-  const getRenderedIds = recordRenders();
+  const getRenderedIds = recordRenders('useInputStatus');
 
   drawStroke('signature-pad', [
     [10, 10],

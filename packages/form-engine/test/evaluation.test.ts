@@ -4,6 +4,7 @@ import {
   evaluateForm,
   getChangedFields,
   getFieldState,
+  getFieldsWithNewState,
   getFieldValue,
   getFormValues,
   getInvalidFieldIds,
@@ -22,6 +23,14 @@ import {
   createTemplate,
   repairTemplate,
 } from './builders';
+
+test('lists the fields with a new state, also across chunks of the state list', () => {
+  const inputs = Array.from({ length: 200 }, (_, index) => createField(`input${index}`, 'number'));
+  const template = createTemplate([...inputs, createFormula('double', 'input70 * 2')]);
+  const before = evaluateForm(template, {});
+  const after = applyFieldChange(template, before, 'input70', '4');
+  expect(getFieldsWithNewState(before, after).map(({ id }) => id)).toEqual(['input70', 'double']);
+});
 
 describe('visibility', () => {
   const shownState = evaluateForm(repairTemplate, { labour: '100', damage: 'yes', repair: '400' });

@@ -7,15 +7,54 @@ import { CheckboxInput } from './CheckboxInput';
 import { LocationInput } from './LocationInput';
 import { OptionInput } from './OptionInput';
 import { PhotoInput } from './PhotoInput';
-import { ReadOnlyInput } from './ReadOnlyInput';
+import { LockedInput, ReadOnlyInput } from './ReadOnlyInput';
 import { SignatureInput } from './SignatureInput';
 import { DateInput, TimestampInput } from './TapInputs';
 import { TypedInput } from './TypedInput';
-import { type FormInputProps, useFormInput } from './useFormInput';
+import {
+  type FormInput,
+  type FormInputProps,
+  type InputStatus,
+  useFormInput,
+  useInputStatus,
+} from './useFormInput';
+
+/** A box that is tapped rather than typed in. All of it renders when its value changes. */
+type TapControl = React.ComponentType<{ input: FormInput }>;
+
+function isEditable({ access, definition }: InputStatus): boolean {
+  return access === 'editable' && isEnteredByUser(definition);
+}
+
+function findTapControl(input: InputStatus): TapControl | null {
+  switch (input.definition.type) {
+    case 'checkbox':
+      return CheckboxInput;
+    case 'photo':
+      return PhotoInput;
+    case 'signature':
+      return SignatureInput;
+    case 'gps':
+      return LocationInput;
+  }
+  if (!isEditable(input)) {
+    return input.access === 'locked' ? LockedInput : null;
+  }
+  switch (input.definition.type) {
+    case 'date':
+      return DateInput;
+    case 'timestamp':
+      return TimestampInput;
+    case 'option':
+      return OptionInput;
+    default:
+      return null;
+  }
+}
 
 /** The box of one field or table cell. A table's own box is `TableFooter`. */
 export const InputBox = memo(function InputBoxBase(props: FormInputProps): React.ReactNode {
-  const input = useFormInput(props);
+  const input = useInputStatus(props);
   if (!input) {
     return null;
   }
@@ -27,30 +66,22 @@ export const InputBox = memo(function InputBoxBase(props: FormInputProps): React
       </RuledBox>
     );
   }
-  switch (definition.type) {
-    case 'checkbox':
-      return <CheckboxInput input={input} />;
-    case 'photo':
-      return <PhotoInput input={input} />;
-    case 'signature':
-      return <SignatureInput input={input} />;
-    case 'gps':
-      return <LocationInput input={input} />;
+  const Control = findTapControl(input);
+  if (Control) {
+    return <TapControlBox status={input} Control={Control} />;
   }
-  if (input.access !== 'editable' || !isEnteredByUser(definition)) {
-    return <ReadOnlyInput input={input} />;
-  }
-  switch (definition.type) {
-    case 'date':
-      return <DateInput input={input} />;
-    case 'timestamp':
-      return <TimestampInput input={input} />;
-    case 'option':
-      return <OptionInput input={input} />;
-    default:
-      return <TypedInput input={input} />;
-  }
+  return isEditable(input) ? <TypedInput input={input} /> : <ReadOnlyInput input={input} />;
 });
+
+function TapControlBox({
+  status,
+  Control,
+}: {
+  status: InputStatus;
+  Control: TapControl;
+}): React.JSX.Element {
+  return <Control input={useFormInput(status)} />;
+}
 
 const styles = StyleSheet.create({
   staticBox: { minHeight: 0, justifyContent: 'center', paddingVertical: 10 },

@@ -6,10 +6,10 @@ import { isEnteredByUser } from '../form/inputs';
 import { type BoxAppearance, BoxLabel, RuledBox } from '../sheet/RuledBox';
 import { WARNING_TEXTS } from './describeInputIssue';
 import { useFocusRequest } from './useFocusRequest';
-import type { FormInput } from './useFormInput';
+import type { InputStatus } from './useFormInput';
 
 interface InputFrameProps {
-  input: FormInput;
+  input: InputStatus;
   /** Replaces the field's label; null omits it. */
   label?: string | null;
   /** Makes the whole box one control. Its children must not be controls. */
@@ -22,7 +22,7 @@ interface InputFrameProps {
   showsMissing?: boolean;
 }
 
-export function getBoxAppearance(input: FormInput): BoxAppearance {
+export function getBoxAppearance(input: InputStatus): BoxAppearance {
   if (input.isMarkedMissing || input.issueText) {
     return 'error';
   }
@@ -33,7 +33,7 @@ export function getBoxAppearance(input: FormInput): BoxAppearance {
 }
 
 function getMessages(
-  { definition, access, warning, issueText, isMarkedMissing }: FormInput,
+  { definition, access, warning, issueText, isMarkedMissing }: InputStatus,
   showsMissing = false,
 ): Record<'errorText' | 'warningText' | 'helpText', string | null> {
   return {

@@ -1,7 +1,7 @@
 import type { TimestampTrigger } from '@triplicate/form-engine';
 import type { TouchableProps } from '../base/Touchable';
 import { InputFrame } from './InputFrame';
-import type { FormInput } from './useFormInput';
+import type { FormInput, InputStatus } from './useFormInput';
 import { ValueText } from './ValueText';
 
 const EMPTY_MARK = '–';
@@ -22,16 +22,25 @@ export function getLockControl(input: FormInput): TouchableProps | undefined {
   };
 }
 
-function getPlaceholder({ definition, access }: FormInput): string {
+function getPlaceholder({ definition, access }: InputStatus): string {
   const trigger = definition.type === 'timestamp' && definition.timestampTrigger;
   return (access === 'editable' && trigger && PENDING_TIMESTAMP_TEXTS[trigger]) || EMPTY_MARK;
 }
 
-/** A value that is calculated, set automatically, locked, or in a read-only form. */
-export function ReadOnlyInput({ input }: { input: FormInput }): React.JSX.Element {
+interface ReadOnlyInputProps {
+  input: InputStatus;
+  control?: TouchableProps;
+}
+
+/** A value that is calculated, set automatically, or in a read-only form. */
+export function ReadOnlyInput({ input, control }: ReadOnlyInputProps): React.JSX.Element {
   return (
-    <InputFrame input={input} control={getLockControl(input)} showsMissing>
+    <InputFrame input={input} control={control} showsMissing>
       <ValueText input={input} placeholder={getPlaceholder(input)} />
     </InputFrame>
   );
+}
+
+export function LockedInput({ input }: { input: FormInput }): React.JSX.Element {
+  return <ReadOnlyInput input={input} control={getLockControl(input)} />;
 }

@@ -4,19 +4,33 @@ import { colors, typography } from '../../config/theme';
 import { AppText } from '../base';
 import { RevealContext } from '../form/FormViewContext';
 import { InputFrame } from './InputFrame';
-import type { FormInput } from './useFormInput';
+import type { InputStatus } from './useFormInput';
 import { useTextEntry } from './useTextEntry';
 
 const LINE_HEIGHT = 22;
 
-/** A text or number input. */
-export function TypedInput({ input }: { input: FormInput }): React.JSX.Element {
+/** A text or number input. A keystroke renders its `TextBox`, not the frame. */
+export function TypedInput({ input }: { input: InputStatus }): React.JSX.Element {
   const textInputRef = useRef<TextInput>(null);
+  return (
+    <InputFrame input={input} textInputRef={textInputRef} showsMissing={input.isEmpty}>
+      <TextBox input={input} ref={textInputRef} />
+    </InputFrame>
+  );
+}
+
+function TextBox({
+  input,
+  ref,
+}: {
+  input: InputStatus;
+  ref: React.Ref<TextInput>;
+}): React.JSX.Element {
   const entryProps = useTextEntry(input);
   const isRightAligned = input.isGridCell && input.definition.type === 'number';
   const textInput = (
     <TextInput
-      ref={textInputRef}
+      ref={ref}
       placeholder={input.isMarkedMissing ? 'Required' : undefined}
       placeholderTextColor={colors.danger}
       style={[
@@ -27,16 +41,12 @@ export function TypedInput({ input }: { input: FormInput }): React.JSX.Element {
       {...entryProps}
     />
   );
-  return (
-    <InputFrame input={input} textInputRef={textInputRef} showsMissing={!entryProps.value}>
-      {entryProps.multiline ? (
-        <GrowingBox text={entryProps.value ?? ''} isFocused={input.isFocused}>
-          {textInput}
-        </GrowingBox>
-      ) : (
-        textInput
-      )}
-    </InputFrame>
+  return entryProps.multiline ? (
+    <GrowingBox text={entryProps.value ?? ''} isFocused={input.isFocused}>
+      {textInput}
+    </GrowingBox>
+  ) : (
+    textInput
   );
 }
 

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { AppText, Icon, type IconName } from '../base';
 import { useFormViewContext } from '../form/FormViewContext';
-import type { FormInput } from './useFormInput';
+import { type FormInput, type InputStatus, useFormInput } from './useFormInput';
 
 interface ValueTextProps {
-  input: FormInput;
+  input: InputStatus;
   /** Shown while there is no value. */
   placeholder: string;
   /** Hints at what a tap opens. */
@@ -18,21 +18,29 @@ export function getDisplayText(input: FormInput, placeholder: string): string {
 }
 
 export function ValueText({ input, placeholder, icon }: ValueTextProps): React.JSX.Element {
+  return (
+    <View style={[styles.row, !input.isGridCell && styles.labelled]}>
+      <CurrentValue input={input} placeholder={placeholder} />
+      {icon && <Icon name={icon} size={20} />}
+    </View>
+  );
+}
+
+/** The only part of a calculated field that renders when its result changes. */
+function CurrentValue({ input: status, placeholder }: ValueTextProps): React.JSX.Element {
   const { session } = useFormViewContext();
+  const input = useFormInput(status);
   const { fieldId, columnId } = input.address;
   const isRightAligned = input.isGridCell && isNumericField(session.template, fieldId, columnId);
   const placeholderColor = input.isMarkedMissing ? 'danger' : 'muted';
   return (
-    <View style={[styles.row, !input.isGridCell && styles.labelled]}>
-      <AppText
-        variant="value"
-        color={input.text ? 'text' : placeholderColor}
-        style={[styles.text, isRightAligned && styles.rightAligned]}
-      >
-        {getDisplayText(input, placeholder)}
-      </AppText>
-      {icon && <Icon name={icon} size={20} />}
-    </View>
+    <AppText
+      variant="value"
+      color={input.text ? 'text' : placeholderColor}
+      style={[styles.text, isRightAligned && styles.rightAligned]}
+    >
+      {getDisplayText(input, placeholder)}
+    </AppText>
   );
 }
 

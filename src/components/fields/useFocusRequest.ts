@@ -1,14 +1,14 @@
 import { useContext, useEffect, useRef } from 'react';
 import { AccessibilityInfo, Keyboard, type TextInput, type View } from 'react-native';
 import { RevealContext, useFormViewContext } from '../form/FormViewContext';
-import type { FormInput } from './useFormInput';
+import type { InputStatus } from './useFormInput';
 
 /**
  * Gives an input the focus when Next or the alert asks for it, and scrolls it into view. Returns
  * the ref for its box. An input without a text box closes the keyboard and shows the focus ring.
  */
 export function useFocusRequest(
-  { key, label, address: { fieldId }, isFocused, isFocusRequested }: FormInput,
+  { key, label, address: { fieldId }, isFocused, isFocusRequested }: InputStatus,
   textInputRef?: React.RefObject<TextInput | null>,
 ): React.RefObject<View | null> {
   const { session, viewStore } = useFormViewContext();

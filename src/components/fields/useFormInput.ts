@@ -1,7 +1,8 @@
 import { type FieldValue, getFieldState } from '@triplicate/form-engine';
 import { Keyboard } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { useFormViewContext, useSessionSelector, useViewSelector } from '../form/FormViewContext';
+import type { EditSessionState } from '../../services/editing/EditSession';
+import { useFormViewContext, useScopedSelector, useViewSelector } from '../form/FormViewContext';
 import { type FormDialog, getInputKey, type InputAddress } from '../form/formViewStore';
 import {
   commitInputValue,
@@ -12,7 +13,9 @@ import {
   type InputDefinition,
   type InputState,
 } from '../form/inputs';
+import { getInputScope } from '../form/scopedStores';
 import { describeInputIssue } from './describeInputIssue';
+import { useInputValue } from './useInputValue';
 
 export interface FormInputProps extends InputAddress {
   /** Counted from 1, for a cell's accessibility label. */
@@ -21,16 +24,15 @@ export interface FormInputProps extends InputAddress {
   isGridCell?: boolean;
 }
 
-/** Everything that a control needs to show and edit one field or table cell. */
-export interface FormInput extends InputState {
+/** Everything about one field or table cell except its value, so most keystrokes leave it as is. */
+export interface InputStatus extends Omit<InputState, 'value'> {
   address: InputAddress;
   key: string;
   definition: InputDefinition;
   /** Unique within the form, for screen readers. */
   label: string;
-  /** The value as people read it. */
-  text: string;
   access: InputAccess;
+  isEmpty: boolean;
   isRequired: boolean;
   isGridCell: boolean;
   isFocused: boolean;
@@ -43,19 +45,46 @@ export interface FormInput extends InputState {
   openDialog: (dialog: FormDialog) => void;
 }
 
-/** Subscribes to one input only, so that an edit elsewhere does not render it. */
-export function useFormInput({
+/** Everything that a control needs to show and edit one field or table cell. */
+export interface FormInput extends InputStatus {
+  value: FieldValue | null;
+  /** The value as people read it. */
+  text: string;
+}
+
+type StoredStatus = Omit<InputState, 'value'> &
+  Pick<InputStatus, 'access' | 'isEmpty'> & {
+    isFieldRequired: boolean;
+  };
+
+function selectStoredStatus(state: EditSessionState, address: InputAddress): StoredStatus | null {
+  const inputState = getInputState(state.formState, address);
+  if (!inputState) {
+    return null;
+  }
+  const { value, issue, warning, options, isMissing } = inputState;
+  return {
+    issue,
+    warning,
+    options,
+    isMissing,
+    isEmpty: value === null,
+    isFieldRequired: getFieldState(state.formState, address.fieldId).isRequired,
+    access: getInputAccess(state, address.fieldId),
+  };
+}
+
+/** Subscribes to the status of one input. Returns null for a cell whose row has been removed. */
+export function useInputStatus({
   rowNumber,
   isGridCell = false,
   ...address
-}: FormInputProps): FormInput | null {
-  const { session, viewStore, formatValue } = useFormViewContext();
+}: FormInputProps): InputStatus | null {
+  const { session, viewStore } = useFormViewContext();
   const key = getInputKey(address);
-  const [inputState, access] = useSessionSelector(
-    useShallow(
-      state =>
-        [getInputState(state.formState, address), getInputAccess(state, address.fieldId)] as const,
-    ),
+  const storedStatus = useScopedSelector(
+    getInputScope(address),
+    useShallow(state => selectStoredStatus(state, address)),
   );
   const view = useViewSelector(
     useShallow(state => ({
@@ -66,15 +95,14 @@ export function useFormInput({
         state.requestedAddress !== null && getInputKey(state.requestedAddress) === key,
     })),
   );
-  if (!inputState) {
+  if (!storedStatus) {
     return null;
   }
 
-  const { value, issue, warning, options, isMissing } = inputState;
+  const { isFieldRequired, ...status } = storedStatus;
+  const { issue, isMissing } = status;
   const definition = getInputDefinition(session, address);
   const isCell = address.rowId !== undefined;
-  // The column total carries the currency symbol, as on a printed invoice.
-  const displayDefinition = isGridCell ? omitCurrencySymbol(definition) : definition;
 
   function endTyping(): void {
     Keyboard.dismiss();
@@ -82,21 +110,13 @@ export function useFormInput({
   }
 
   return {
-    value,
-    issue,
-    warning,
-    options,
-    isMissing,
+    ...status,
     address,
     key,
     definition,
-    access,
     isGridCell,
     label: isCell ? `${definition.label}, row ${rowNumber}` : definition.label,
-    text: formatValue(displayDefinition, value),
-    isRequired: isCell
-      ? definition.required === true
-      : getFieldState(session.store.getState().formState, address.fieldId).isRequired,
+    isRequired: isCell ? definition.required === true : isFieldRequired,
     isFocused: view.isFocused,
     isFocusRequested: view.isFocusRequested,
     isMarkedMissing: isMissing && view.isChecked && !view.isTyping,
@@ -111,6 +131,16 @@ export function useFormInput({
       viewStore.setState({ dialog });
     },
   };
+}
+
+/** Adds the value to `status`. The calling component renders on each change of that value. */
+export function useFormInput(status: InputStatus): FormInput {
+  const { formatValue } = useFormViewContext();
+  const value = useInputValue(status.address);
+  const { definition, isGridCell } = status;
+  // The column total carries the currency symbol, as on a printed invoice.
+  const displayDefinition = isGridCell ? omitCurrencySymbol(definition) : definition;
+  return { ...status, value, text: formatValue(displayDefinition, value) };
 }
 
 export function omitCurrencySymbol(definition: InputDefinition): InputDefinition {

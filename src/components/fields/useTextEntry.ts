@@ -12,8 +12,9 @@ import { decimalSeparator } from '../../utils/format';
 import { findAdjacentAddress } from '../form/focusOrder';
 import { type FormViewContextValue, useFormViewContext } from '../form/FormViewContext';
 import { recordBlur, requestFocus } from '../form/formViewStore';
-import { type InputDefinition, setInputValue } from '../form/inputs';
-import type { FormInput } from './useFormInput';
+import { type InputDefinition, isMultiline, setInputValue } from '../form/inputs';
+import type { InputStatus } from './useFormInput';
+import { useInputValue } from './useInputValue';
 
 const MAX_NUMBER_TEXT_LENGTH = 100;
 
@@ -45,7 +46,7 @@ function getKeyboardProps(definition: InputDefinition): TextInputProps {
 }
 
 /** Has no thousands separators or symbols, so that editing it parses back to the same number. */
-function getEditableText({ definition, value }: FormInput): string {
+function getEditableText(definition: InputDefinition, value: FieldValue | null): string {
   if (isInvalidNumberInput(value)) {
     return value.invalidText;
   }
@@ -78,14 +79,14 @@ export function moveFocus(
 }
 
 /** Returns the props of the text box of a text or number input. Each keystroke is stored. */
-export function useTextEntry(input: FormInput): TextInputProps {
+export function useTextEntry(input: InputStatus): TextInputProps {
   const context = useFormViewContext();
   const { session, viewStore } = context;
   const { definition, key } = input;
+  const storedValue = useInputValue(input.address);
   // "12," stays on screen as typed although "12" is stored, unless a sync replaces the value.
   const [draft, setDraft] = useState<{ text: string; value: FieldValue | null } | null>(null);
-  const isDraftCurrent = draft !== null && areValuesEqual(draft.value, input.value);
-  const isMultiline = 'multiline' in definition && definition.multiline === true;
+  const isDraftCurrent = draft !== null && areValuesEqual(draft.value, storedValue);
 
   function changeText(typedText: string): void {
     const text = sanitizeText(typedText);
@@ -113,12 +114,12 @@ export function useTextEntry(input: FormInput): TextInputProps {
 
   return {
     ...getKeyboardProps(definition),
-    ...(isMultiline ? { multiline: true } : singleLineProps),
+    ...(isMultiline(definition) ? { multiline: true } : singleLineProps),
     'aria-label': input.label,
     // The answers are about a customer, so the device owner's own details are no use.
     autoComplete: 'off',
     disableFullscreenUI: true,
-    value: isDraftCurrent ? draft.text : getEditableText(input),
+    value: isDraftCurrent ? draft.text : getEditableText(definition, storedValue),
     onChangeText: changeText,
     onFocus: () => viewStore.setState({ focusedKey: key }),
     onBlur: finishEntry,

@@ -13,7 +13,7 @@ import { TableFooter } from '../tables/TableFooter';
 import { TableGridRow } from '../tables/TableGridRow';
 import { TableHeader } from '../tables/TableHeader';
 import type { FormItem } from './formItems';
-import { useFormViewContext, useSessionSelector } from './FormViewContext';
+import { useFormViewContext, useScopedSelector } from './FormViewContext';
 import { getInputAccess } from './inputs';
 
 const SECTION_ENTERING = FadeInDown.duration(200);
@@ -25,7 +25,7 @@ function renderGridField({ id }: Field): React.JSX.Element {
 }
 
 function SectionBand({ section, number }: { section: Section; number: number }): React.JSX.Element {
-  const hasLockedField = useSessionSelector(state =>
+  const hasLockedField = useScopedSelector('structure', state =>
     section.fields.some(field => getInputAccess(state, field.id) === 'locked'),
   );
   return (
@@ -76,7 +76,9 @@ function SectionTransition({
   const [isAppearing] = useState(
     () => viewStore.getState().listedKeys?.includes(sectionId) === false,
   );
-  const isVisible = useSessionSelector(state => isSectionVisible(state.formState, sectionId));
+  const isVisible = useScopedSelector('structure', state =>
+    isSectionVisible(state.formState, sectionId),
+  );
   return (
     <Animated.View
       entering={isAppearing ? SECTION_ENTERING : undefined}

@@ -23,6 +23,7 @@ import { FormItemView } from './FormItemView';
 import {
   RevealContext,
   useFormViewContext,
+  useScopedSelector,
   useSessionSelector,
   useViewSelector,
 } from './FormViewContext';
@@ -64,7 +65,10 @@ export const FormList = memo(function FormListBase({
   const bottomClearance = Math.max(useBottomClearance(), spacing.lg);
   // One render behind, so that a hidden section is given its exit animation before it is removed.
   const structureKeys = useDeferredValue(
-    useSessionSelector(useShallow(state => getStructureKeys(state.formState))),
+    useScopedSelector(
+      'structure',
+      useShallow(state => getStructureKeys(state.formState)),
+    ),
   );
   useEffect(() => viewStore.setState({ listedKeys: structureKeys }), [structureKeys, viewStore]);
   const items = useMemo(

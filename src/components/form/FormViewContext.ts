@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { ValueFormatter } from '../../hooks/editor/useValueFormatter';
 import type { EditSession, EditSessionState } from '../../services/editing/EditSession';
 import type { FormViewState, FormViewStore } from './formViewStore';
+import { getScopedStore, type Scope } from './scopedStores';
 
 /** Stable while the form is open. Components subscribe to the two stores for what changes. */
 export interface FormViewContextValue {
@@ -25,10 +26,19 @@ export function useFormViewContext(): FormViewContextValue {
   return context;
 }
 
+/** Runs `select` on every keystroke. Whatever is mounted many times uses `useScopedSelector`. */
 export function useSessionSelector<Selection>(
   select: (state: EditSessionState) => Selection,
 ): Selection {
   return useStore(useFormViewContext().session.store, select);
+}
+
+/** `select` must read nothing outside `scope`. */
+export function useScopedSelector<Selection>(
+  scope: Scope,
+  select: (state: EditSessionState) => Selection,
+): Selection {
+  return useStore(getScopedStore(useFormViewContext().session, scope), select);
 }
 
 export function useViewSelector<Selection>(select: (state: FormViewState) => Selection): Selection {

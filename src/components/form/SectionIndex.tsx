@@ -5,7 +5,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { colors, radii, shadows, sizes, spacing } from '../../config/theme';
 import { AppText, Icon, type IconName, ProgressBar, Touchable } from '../base';
 import { listVisibleSections } from './formItems';
-import { useSessionSelector, useViewSelector } from './FormViewContext';
+import { useScopedSelector, useSessionSelector, useViewSelector } from './FormViewContext';
+import { getSectionScope } from './scopedStores';
 
 export const SECTION_INDEX_WIDTH = 254;
 const INITIAL_LINK_COUNT = 14;
@@ -40,7 +41,10 @@ export const SectionIndex = memo(function SectionIndexBase({
   isHorizontal,
   onSelect,
 }: SectionIndexProps): React.JSX.Element {
-  const sections = useSessionSelector(useShallow(state => listVisibleSections(state.formState)));
+  const sections = useScopedSelector(
+    'structure',
+    useShallow(state => listVisibleSections(state.formState)),
+  );
   return (
     <View
       role="navigation"
@@ -63,9 +67,8 @@ export const SectionIndex = memo(function SectionIndexBase({
 });
 
 function FormProgress(): React.ReactNode {
-  const { completedCount, requiredCount } = useSessionSelector(
-    useShallow(state => getProgress(state.formState)),
-  );
+  const completedCount = useSessionSelector(state => getProgress(state.formState).completedCount);
+  const requiredCount = useSessionSelector(state => getProgress(state.formState).requiredCount);
   const text = `${completedCount} of ${requiredCount} required fields done`;
   return (
     requiredCount > 0 && (
@@ -83,7 +86,9 @@ const SectionLink = memo(function SectionLinkBase({
   section,
   onSelect,
 }: Pick<SectionIndexProps, 'onSelect'> & { section: Section }): React.JSX.Element {
-  const status = useSessionSelector(state => getSectionStatus(state.formState, section));
+  const status = useScopedSelector(getSectionScope(section.id), state =>
+    getSectionStatus(state.formState, section),
+  );
   const isActive = useViewSelector(state => state.activeSectionId === section.id);
   const hasCheckedAnswers = useViewSelector(state => state.hasCheckedAnswers);
   const { icon, color, text } =

@@ -96,6 +96,10 @@ export function isMultiSelect(definition: InputDefinition): boolean {
   return 'multiple' in definition && definition.multiple === true;
 }
 
+export function isMultiline(definition: InputDefinition): boolean {
+  return 'multiline' in definition && definition.multiline === true;
+}
+
 /** Returns the value after a tap on an option. A second tap deselects it. */
 export function toggleOption(
   definition: InputDefinition,

@@ -10,7 +10,12 @@ import { getBoxAppearance } from '../fields/InputFrame';
 import { getLockControl } from '../fields/ReadOnlyInput';
 import { useDateEntry } from '../fields/TapInputs';
 import { useFocusRequest } from '../fields/useFocusRequest';
-import { type FormInput, useFormInput } from '../fields/useFormInput';
+import {
+  type FormInput,
+  type InputStatus,
+  useFormInput,
+  useInputStatus,
+} from '../fields/useFormInput';
 import { useTextEntry } from '../fields/useTextEntry';
 import { useFormViewContext } from '../form/FormViewContext';
 import { getSelectedValues, isEnteredByUser, isMultiSelect, toggleOption } from '../form/inputs';
@@ -33,7 +38,7 @@ export const PageInput = memo(function PageInputBase({
   rect,
   scale,
 }: PageInputProps): React.JSX.Element {
-  const input = useFormInput({ fieldId }) as FormInput;
+  const input = useFormInput(useInputStatus({ fieldId }) as InputStatus);
   const textInputRef = useRef<TextInput>(null);
   const boxRef = useFocusRequest(input, textInputRef);
   const { definition, access } = input;

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../config/theme';
 import { AppText, IconButton, Pill } from '../base';
 import { InputMessages } from '../fields/InputFrame';
-import { type FormInput, useFormInput } from '../fields/useFormInput';
+import { type InputStatus, useInputStatus } from '../fields/useFormInput';
 import { useViewSelector } from '../form/FormViewContext';
 import { isCellKey } from '../form/formViewStore';
 import { MAX_ZOOM, MIN_ZOOM } from './pageGeometry';
@@ -73,7 +73,7 @@ export function FocusedFieldBar(): React.ReactNode {
 }
 
 function FieldMessages({ fieldId }: { fieldId: string }): React.JSX.Element {
-  const input = useFormInput({ fieldId }) as FormInput;
+  const input = useInputStatus({ fieldId }) as InputStatus;
   return (
     <View style={styles.fieldBar}>
       <AppText variant="bodyStrong" numberOfLines={2}>

@@ -40,14 +40,19 @@ export function BoxLabel({
   hasError,
   isLocked,
 }: BoxLabelProps): React.JSX.Element {
-  return (
+  const labelText = (
+    <AppText variant="label" color={hasError ? 'danger' : 'muted'} style={styles.label}>
+      {label}
+      {isRequired && <RequiredMark />}
+    </AppText>
+  );
+  return isLocked ? (
     <View style={styles.labelRow}>
-      <AppText variant="label" color={hasError ? 'danger' : 'muted'} style={styles.label}>
-        {label}
-        {isRequired && <RequiredMark />}
-      </AppText>
-      {isLocked && <Icon name="lock" size={14} color={colors.muted} />}
+      {labelText}
+      <Icon name="lock" size={14} color={colors.muted} />
     </View>
+  ) : (
+    labelText
   );
 }
 

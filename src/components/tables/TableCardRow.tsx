@@ -5,8 +5,9 @@ import { colors, spacing } from '../../config/theme';
 import { AppText, Button, Icon, Touchable } from '../base';
 import { WARNING_TEXTS } from '../fields/describeInputIssue';
 import { InputBox } from '../fields/InputBox';
-import { useFormViewContext, useSessionSelector, useViewSelector } from '../form/FormViewContext';
+import { useFormViewContext, useScopedSelector, useViewSelector } from '../form/FormViewContext';
 import { getInputAccess, requireField } from '../form/inputs';
+import { getInputScope } from '../form/scopedStores';
 import { RuledRow, ruleStyles } from '../sheet/GridRow';
 import { RuledBox } from '../sheet/RuledBox';
 import { RowSummaryView } from './RowSummaryView';
@@ -16,7 +17,8 @@ import type { TableRowProps } from './TableGridRow';
 
 /** A table row on a narrow screen: a summary that opens into its inputs. */
 export function TableCardRow(props: TableRowProps): React.JSX.Element {
-  const isEditable = useSessionSelector(
+  const isEditable = useScopedSelector(
+    'structure',
     state => getInputAccess(state, props.fieldId) === 'editable',
   );
   const isExpanded = useViewSelector(state => state.expandedRowId === props.rowId);
@@ -25,7 +27,8 @@ export function TableCardRow(props: TableRowProps): React.JSX.Element {
 
 function CollapsedCard({ fieldId, rowId, rowNumber }: TableRowProps): React.ReactNode {
   const { session, viewStore, formatValue } = useFormViewContext();
-  const { row, cells, access } = useSessionSelector(
+  const { row, cells, access } = useScopedSelector(
+    getInputScope({ fieldId, rowId }),
     useShallow(state => {
       const { rows, value } = getFieldState(state.formState, fieldId);
       const rowIndex = rows.findIndex(({ id }) => id === rowId);

@@ -4,9 +4,15 @@ import { colors, sizes, spacing } from '../../config/theme';
 import { AppText, Icon } from '../base';
 import { InputFrame } from '../fields/InputFrame';
 import { getLockControl } from '../fields/ReadOnlyInput';
-import { type FormInput, useFormInput } from '../fields/useFormInput';
-import { useFormViewContext, useSessionSelector } from '../form/FormViewContext';
+import {
+  type FormInput,
+  type InputStatus,
+  useFormInput,
+  useInputStatus,
+} from '../fields/useFormInput';
+import { useFormViewContext, useScopedSelector } from '../form/FormViewContext';
 import { requireField } from '../form/inputs';
+import { getInputScope } from '../form/scopedStores';
 import { RuledRow } from '../sheet/GridRow';
 import { RowActionColumn, TableColumns } from './TableColumns';
 import { addTableRow } from './tableEdits';
@@ -19,7 +25,7 @@ interface TableFooterProps {
 /** The Add row button and the column totals. */
 export function TableFooter({ fieldId, hasCards }: TableFooterProps): React.JSX.Element {
   const { session } = useFormViewContext();
-  const input = useFormInput({ fieldId }) as FormInput;
+  const input = useFormInput(useInputStatus({ fieldId }) as InputStatus);
   const isEditable = input.access === 'editable';
   const { columns = [] } = requireField(session, fieldId);
   const totalledColumns = columns.filter(column => column.showTotal);
@@ -68,7 +74,7 @@ export function TableFooter({ fieldId, hasCards }: TableFooterProps): React.JSX.
 function AddRowBox({ input, rowCount }: { input: FormInput; rowCount: number }): React.JSX.Element {
   const context = useFormViewContext();
   // Missing and invalid cells are marked where they are.
-  const tableInput: FormInput = {
+  const tableInput: InputStatus = {
     ...input,
     isGridCell: true,
     isMarkedMissing: input.isMarkedMissing && input.isRequired && rowCount <= 1,
@@ -110,7 +116,9 @@ function ColumnTotal({
   column: TableColumn;
 }): React.JSX.Element {
   const { formatValue } = useFormViewContext();
-  const total = useSessionSelector(state => getColumnTotal(state.formState, fieldId, column.id));
+  const total = useScopedSelector(getInputScope({ fieldId }), state =>
+    getColumnTotal(state.formState, fieldId, column.id),
+  );
   return (
     <AppText variant="cardTitle" style={styles.totalValue}>
       {formatValue({ ...column, type: 'number' }, total)}

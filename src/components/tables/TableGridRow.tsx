@@ -1,6 +1,6 @@
 import { IconButton } from '../base';
 import { InputBox } from '../fields/InputBox';
-import { useFormViewContext, useSessionSelector } from '../form/FormViewContext';
+import { useFormViewContext, useScopedSelector } from '../form/FormViewContext';
 import { getInputAccess, requireField } from '../form/inputs';
 import { RuledRow } from '../sheet/GridRow';
 import { RowActionColumn, TableColumns } from './TableColumns';
@@ -14,7 +14,10 @@ export interface TableRowProps {
 
 export function TableGridRow({ fieldId, rowId, rowNumber }: TableRowProps): React.JSX.Element {
   const context = useFormViewContext();
-  const isEditable = useSessionSelector(state => getInputAccess(state, fieldId) === 'editable');
+  const isEditable = useScopedSelector(
+    'structure',
+    state => getInputAccess(state, fieldId) === 'editable',
+  );
   return (
     <RuledRow>
       <TableColumns

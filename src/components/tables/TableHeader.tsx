@@ -2,8 +2,9 @@ import { getFieldState, isNumericField } from '@triplicate/form-engine';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { AppText } from '../base';
-import { useFormViewContext, useSessionSelector } from '../form/FormViewContext';
+import { useFormViewContext, useScopedSelector } from '../form/FormViewContext';
 import { getInputAccess, requireField } from '../form/inputs';
+import { getInputScope } from '../form/scopedStores';
 import { RuledRow } from '../sheet/GridRow';
 import { BoxLabel, RequiredMark } from '../sheet/RuledBox';
 import { RowActionColumn, TableColumns } from './TableColumns';
@@ -22,8 +23,9 @@ export function TableHeader({
 }: TableHeaderProps): React.JSX.Element {
   const { session } = useFormViewContext();
   const field = requireField(session, fieldId);
-  const access = useSessionSelector(state => getInputAccess(state, fieldId));
-  const isRequired = useSessionSelector(
+  const access = useScopedSelector('structure', state => getInputAccess(state, fieldId));
+  const isRequired = useScopedSelector(
+    getInputScope({ fieldId }),
     state => !state.isReadOnly && getFieldState(state.formState, fieldId).isRequired,
   );
   return (

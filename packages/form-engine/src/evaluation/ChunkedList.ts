@@ -24,4 +24,20 @@ export class ChunkedList<T> {
     }
     chunk[index % CHUNK_SIZE] = item;
   }
+
+  /** Compares items by identity with those of a list of the same length. Skips shared chunks. */
+  listChangedIndexes(previous: ChunkedList<T>): number[] {
+    const changedIndexes: number[] = [];
+    this.chunks.forEach((chunk, chunkIndex) => {
+      const previousChunk = previous.chunks[chunkIndex];
+      if (chunk !== previousChunk) {
+        chunk.forEach((item, itemIndex) => {
+          if (item !== previousChunk?.[itemIndex]) {
+            changedIndexes.push(chunkIndex * CHUNK_SIZE + itemIndex);
+          }
+        });
+      }
+    });
+    return changedIndexes;
+  }
 }

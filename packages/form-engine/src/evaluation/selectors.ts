@@ -1,7 +1,7 @@
 import type Big from 'big.js';
 import { addNumbers } from '../expressions/arithmetic';
 import { findInputNode, getFieldNode, type FieldNode } from '../template/graph';
-import type { FieldValue, FormValues } from '../types';
+import type { Field, FieldValue, FormValues } from '../types';
 import { countFractionDigits, DEFAULT_CALCULATED_DECIMALS } from '../values/numbers';
 import { areValuesEqual, getOwnValue } from '../values/records';
 import type { FieldState, FormState } from './FormState';
@@ -132,6 +132,13 @@ export function getChangedFields(before: FormState, after: FormState): FieldChan
     }
   }
   return changes;
+}
+
+/** The fields whose `FieldState` is another object in `after`, in template order. */
+export function getFieldsWithNewState(before: FormState, after: FormState): Field[] {
+  return after.fieldStates
+    .listChangedIndexes(before.fieldStates)
+    .map(fieldIndex => after.template.fields[fieldIndex] as Field);
 }
 
 export function diffFormValues(before: FormValues, after: FormValues): FieldChange[] {
