@@ -20,19 +20,27 @@ export function createCellFormatter({
     timeStyle: 'short',
     timeZone: 'UTC',
   });
-  const numberFormat = new Intl.NumberFormat(locale, {
-    maximumFractionDigits: MAX_FRACTION_DIGITS,
-  });
+  const numberFormats: Intl.NumberFormat[] = [];
   const currencyFormat = new Intl.NumberFormat(locale, {
     style: 'currency',
     currency,
     maximumFractionDigits: MAX_FRACTION_DIGITS,
   });
 
+  /** Keeps trailing zeros, so that a number reads as it does on the form. */
+  function getNumberFormat(cell: string): Intl.NumberFormat {
+    const digitCount = Math.min(cell.split('.')[1]?.length ?? 0, MAX_FRACTION_DIGITS);
+    numberFormats[digitCount] ??= new Intl.NumberFormat(locale, {
+      minimumFractionDigits: digitCount,
+      maximumFractionDigits: digitCount,
+    });
+    return numberFormats[digitCount];
+  }
+
   return (cell, { type, isCurrency }) => {
     if (type === 'number' && isDecimalString(cell)) {
       // A numeric string is formatted exactly, without conversion to a double.
-      return (isCurrency ? currencyFormat : numberFormat).format(cell as `${number}`);
+      return (isCurrency ? currencyFormat : getNumberFormat(cell)).format(cell as `${number}`);
     }
     // The cell is already in local time, so it is formatted as if it were UTC.
     const date =
