@@ -36,13 +36,16 @@ export function suggestInvoiceMapping(definition: TemplateDefinition): Partial<I
   const findTextField = (labelPattern: RegExp): Field | undefined =>
     textFields.find(field => labelPattern.test(field.label) && field.textFormat !== 'email');
   const titleField = textFields.find(field => field.id === definition.titleFieldId);
-  const totals = fields.filter(field => field.type === 'calculated' && field.isCurrency);
+  const calculatedFields = fields.filter(field => field.type === 'calculated');
+  const totalField =
+    calculatedFields.filter(field => field.isCurrency).at(-1) ??
+    calculatedFields.find(field => /^(grand )?total$/i.test(field.label));
   return {
     lines: fields
       .filter(field => field.columns?.some(column => column.isCurrency))
       .map(suggestTableLine),
     customerNameFieldId: (findTextField(/^(customer|client)( name)?$/i) ?? titleField)?.id ?? '',
     customerAddressFieldId: findTextField(/address/i)?.id ?? '',
-    totalFieldId: totals.at(-1)?.id ?? '',
+    totalFieldId: totalField?.id ?? '',
   };
 }
