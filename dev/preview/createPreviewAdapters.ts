@@ -2,6 +2,7 @@ import axios from 'axios';
 import type { Connectivity, PlatformAdapters } from '../../src/platform/PlatformAdapters';
 import { createBrowserAdapters } from '../../web/adapters/createBrowserAdapters';
 import { encodePhoto } from '../../web/adapters/encodePhoto';
+import { openBrowserStorage } from '../../web/adapters/storage';
 import { createStandInCamera } from '../standIns/camera';
 import { createStandInConnectivity, createStandInHttpAdapter } from '../standIns/connectivity';
 import { createStandInLocation } from '../standIns/location';
@@ -30,7 +31,7 @@ function combineConnectivity(links: Connectivity[]): Connectivity {
 
 /** The browser's storage and pickers, with a tablet's sensors simulated. */
 export function createPreviewAdapters(switches: SwitchStore): PlatformAdapters {
-  const browserAdapters = createBrowserAdapters();
+  const browserAdapters = createBrowserAdapters(openBrowserStorage());
   const { keyValueStorage, files } = browserAdapters;
   let photoCount = 0;
 

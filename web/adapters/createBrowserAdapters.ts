@@ -1,6 +1,5 @@
 import type {
   Connectivity,
-  InstanceLock,
   Notifications,
   PlatformAdapters,
 } from '../../src/platform/PlatformAdapters';
@@ -8,15 +7,7 @@ import { browserCamera } from './camera';
 import { createBrowserDatePicker } from './datePicker';
 import { browserDocuments } from './documents';
 import { browserLocation } from './location';
-import {
-  createBrowserFileStorage,
-  createBrowserKeyValueStorage,
-  createBrowserTokenStorage,
-} from './storage';
-
-const INSTANCE_LOCK_NAME = 'triplicate-instance';
-/** On a reload the previous page releases its lock a moment after the new page starts. */
-const LOCK_BLOCKED_DELAY_MS = 500;
+import type { BrowserStorage } from './storage';
 
 const connectivity: Connectivity = {
   subscribe(onChange) {
@@ -40,38 +31,15 @@ const notifications: Notifications = {
   },
 };
 
-function createInstanceLock(): InstanceLock {
-  let acquisition: Promise<void> | undefined;
+export function createBrowserAdapters(storage: BrowserStorage): PlatformAdapters {
   return {
-    acquireLock(onBlocked) {
-      acquisition ??= new Promise(resolve => {
-        const blockedTimer = setTimeout(onBlocked, LOCK_BLOCKED_DELAY_MS);
-        void navigator.locks.request(INSTANCE_LOCK_NAME, () => {
-          clearTimeout(blockedTimer);
-          resolve();
-          // Never settles, so the lock is held until the page closes.
-          return new Promise(() => {});
-        });
-      });
-      return acquisition;
-    },
-  };
-}
-
-export function createBrowserAdapters(): PlatformAdapters {
-  // Asks the browser not to evict unsent forms when the disk runs low.
-  void navigator.storage.persist();
-  return {
-    keyValueStorage: createBrowserKeyValueStorage(),
-    tokenStorage: createBrowserTokenStorage(),
-    files: createBrowserFileStorage(),
+    ...storage,
     camera: browserCamera,
     location: browserLocation,
     connectivity,
     notifications,
     datePicker: createBrowserDatePicker(),
     documents: browserDocuments,
-    instanceLock: createInstanceLock(),
     serverAddress: { defaultUrl: window.location.origin, isEditable: false },
   };
 }

@@ -2,27 +2,39 @@ import * as database from 'idb-keyval';
 import type {
   FileStorage,
   KeyValueStorage,
+  PlatformAdapters,
   TokenStorage,
 } from '../../src/platform/PlatformAdapters';
+import { requestInstanceLock } from './instanceLock';
 import { takePickedFile } from './pickedFiles';
+import { readValues } from './readValues';
 
 const TOKEN_KEY = 'token';
 
-export function createBrowserKeyValueStorage(): KeyValueStorage {
-  const store = database.createStore('triplicate-values', 'values');
+export type BrowserStorage = Pick<
+  PlatformAdapters,
+  'keyValueStorage' | 'tokenStorage' | 'files' | 'instanceLock'
+>;
+
+function openStore(databaseName: string, storeName: string): database.UseStore {
+  const store = database.createStore(databaseName, storeName);
+  // The first transaction opens the database. After a failure the next one retries and reports it.
+  store('readonly', () => undefined).catch(() => undefined);
+  return store;
+}
+
+function createBrowserKeyValueStorage(): KeyValueStorage {
+  const store = openStore('triplicate-values', 'values');
   return {
-    async getMany(keys) {
-      const values = await database.getMany<string | undefined>(keys, store);
-      return Object.fromEntries(keys.map((key, index) => [key, values[index] ?? null]));
-    },
+    getMany: keys => store('readonly', objectStore => readValues(objectStore, keys)),
     setMany: entries => database.setMany(Object.entries(entries), store),
     removeMany: keys => database.delMany(keys, store),
     getAllKeys: () => database.keys<string>(store),
   };
 }
 
-export function createBrowserTokenStorage(): TokenStorage {
-  const store = database.createStore('triplicate-session', 'session');
+function createBrowserTokenStorage(): TokenStorage {
+  const store = openStore('triplicate-session', 'session');
   return {
     getToken: async () => (await database.get<string>(TOKEN_KEY, store)) ?? null,
     setToken: token => database.set(TOKEN_KEY, token, store),
@@ -30,8 +42,8 @@ export function createBrowserTokenStorage(): TokenStorage {
   };
 }
 
-export function createBrowserFileStorage(): FileStorage {
-  const store = database.createStore('triplicate-files', 'files');
+function createBrowserFileStorage(): FileStorage {
+  const store = openStore('triplicate-files', 'files');
   const displayUris = new Map<string, string>();
 
   async function readBytes(path: string): Promise<Uint8Array<ArrayBuffer>> {
@@ -72,5 +84,17 @@ export function createBrowserFileStorage(): FileStorage {
       await database.delMany(paths, store);
       paths.forEach(revokeDisplayUri);
     },
+  };
+}
+
+/** Starts to open the databases and to acquire the lock, which the browser does in the background. */
+export function openBrowserStorage(): BrowserStorage {
+  // Asks the browser not to evict unsent forms when the disk runs low.
+  void navigator.storage.persist();
+  return {
+    instanceLock: requestInstanceLock(),
+    keyValueStorage: createBrowserKeyValueStorage(),
+    tokenStorage: createBrowserTokenStorage(),
+    files: createBrowserFileStorage(),
   };
 }
