@@ -26,6 +26,7 @@ const ICONS: Icon[] = [
     margin: 9,
     cornerRadius: 0,
   },
+  { filePath: 'web/public/icon.png', size: 288, margin: 8, cornerRadius: 0.2 },
   { filePath: 'web/public/apple-touch-icon.png', size: 180, margin: 9, cornerRadius: 0 },
   { filePath: 'web/public/icon-maskable.png', size: 512, margin: 12, cornerRadius: 0 },
   ...[2, 3].map(scale => ({

@@ -9,8 +9,14 @@
     <meta name="theme-color" content="#1a237e" />
     <meta name="description" content="Business forms that work offline." />
     <title>Triplicate</title>
-    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="icon" href="/icon.png" type="image/png" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <link
+      rel="preload"
+      href="../node_modules/@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf"
+      as="font"
+      crossorigin
+    />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

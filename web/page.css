@@ -23,9 +23,9 @@ body {
   min-height: 0;
 }
 
-/* The launch screen, shown until the app has rendered. */
+/* The launch screen, shown until the app has rendered. An SVG would block the main thread. */
 #root:empty {
-  background: #1a237e url('/icon.svg') center / 144px no-repeat;
+  background: #1a237e url('/icon.png') center / 144px no-repeat;
 }
 
 /* The form's scroller, as a layout root: a keystroke lays out none of its ancestors. */
