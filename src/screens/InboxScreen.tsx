@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   AppText,
   ConfirmDialog,
@@ -33,9 +33,14 @@ import {
 import { SetupChecklist } from './admin/SetupChecklist';
 import { styles } from './InboxScreen.styles';
 
+// Estimates, with which the first render mounts only the rows that are visible.
+const LIST_TOP_OFFSET = 220;
+const ROW_HEIGHT = 86;
+
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): React.JSX.Element {
   const workspace = useWorkspace();
   const { isPhone } = useLayout();
+  const { height } = useWindowDimensions();
   const forms = useForms(state => state.inbox);
   const isOffline = useSyncStatus(status => status.isOffline);
   const lastSyncAt = useSyncStatus(status => status.lastSyncAt);
@@ -103,6 +108,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): React.JSX.Ele
     >
       <ScreenList
         data={visibleForms}
+        initialNumToRender={Math.max(1, Math.ceil((height - LIST_TOP_OFFSET) / ROW_HEIGHT))}
         keyExtractor={form => form.id}
         renderItem={({ item }) => (
           <InboxCard
