@@ -199,6 +199,24 @@ describe.each(servers)('the $name server', ({ url, templateId, addFieldUser }) =
     });
   });
 
+  test.each([
+    ['muller', true],
+    ['MÜLLER  &', true],
+    ['ller & s', true],
+    ['sö', true],
+    ['12', true],
+    ['&', true],
+    ['東', true],
+    ['er', false],
+    ['sohne muller', false],
+    ['%', false],
+  ])('searches the archive for "%s" with the result %s', async (search, isFound) => {
+    const id = randomUUID();
+    await submit(id, buildWrite({ values: { customer: 'Müller & Söhne (12) 東京' } }));
+    const { forms } = await ann.api.get('/forms', { query: { search } });
+    expect(forms.some(form => form.id === id)).toBe(isFound);
+  });
+
   test('gives a handed-over form to its recipient, with the note and a step', async () => {
     const id = randomUUID();
     await handOver(id, bob.id);

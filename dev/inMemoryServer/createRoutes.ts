@@ -3,6 +3,7 @@ import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import type { ApiResponse } from '../../src/services/api/ApiClient';
 import type { Catalog, FormDetail, LoginResponse, Schemas } from '../../src/services/api/apiTypes';
+import { matchesArchiveSearch } from '../../src/utils/archiveFilters';
 import { applyOperation, type FormOperation } from './formWrites';
 import {
   isOpen,
@@ -100,15 +101,13 @@ function addFormRoutes(app: MemoryApp, database: MemoryDatabase): void {
     return Response.json({ forms: forms.map(toFormDetail) } satisfies Schemas['FormBatch']);
   });
 
-  // The archive has one page here, filtered only by template and work order.
+  // The archive has one page here, filtered only by template and text.
   app.get('/forms', context => {
     const { templateId, search = '' } = context.req.query();
     const forms = database
       .listSubmittedForms(context.var.user)
       .filter(form => !templateId || form.templateId === templateId)
-      .filter(form =>
-        [form.title, form.workOrder].join('\n').toLowerCase().includes(search.toLowerCase()),
-      )
+      .filter(form => matchesArchiveSearch(form, search))
       .map(form => ({
         ...toFormDetail(form),
         templateName: database.getTemplate(form.templateId, form.templateVersion).name,

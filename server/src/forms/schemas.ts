@@ -135,7 +135,7 @@ export const archiveQuerySchema = z.object({
     .max(200)
     .optional()
     .describe(
-      'Part of the title or work order, ignoring case; one or two ASCII letters or digits must start a word',
+      'Part of the title or work order, ignoring case and accents; one or two ASCII letters or digits must start a word',
     ),
   scope: z.enum(['all', 'mine']).default('all').describe('`mine`: forms that the user handled'),
   cursor: z.string().max(200).optional(),

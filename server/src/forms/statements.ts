@@ -98,6 +98,9 @@ const parameters = createPlaceholders([
   'isSubmit',
   'submittedAt',
   'templateId',
+  'orgId',
+  'title',
+  'workOrder',
 ]);
 
 interface Revision {
@@ -120,7 +123,9 @@ function prepareFormWrite(
   formStatement: SQL,
   handlerIds: SQL,
 ): PreparedWrite {
-  const { id: formId, operationId, userId, syncRev, submittedAt, templateId } = parameters;
+  const { id: formId, operationId, userId, syncRev, submittedAt, templateId, orgId } = parameters;
+  const searchText = sql`case when ${parameters.isSubmit}
+    then get_search_text(${parameters.title}, ${parameters.workOrder}) end`;
   const statements = {
     form: formStatement,
     entries: buildAuditInsert(sql.placeholder('userId'), sql.placeholder('batchesJson')),
@@ -136,7 +141,8 @@ function prepareFormWrite(
     )
     .insert(formParticipants)
     .select(
-      sql`select ${formId}::uuid, user_id, true, ${submittedAt}::timestamptz, ${templateId}::uuid
+      sql`select ${formId}::uuid, user_id, true, ${submittedAt}::timestamptz, ${templateId}::uuid,
+            ${orgId}::uuid, ${searchText}
           from (${handlerIds}) as handlers (user_id)`,
     )
     .onConflictDoUpdate({
@@ -145,6 +151,8 @@ function prepareFormWrite(
         hasHandled: true,
         submittedAt: sql`excluded.submitted_at`,
         templateId: sql`excluded.template_id`,
+        orgId: sql`excluded.org_id`,
+        searchText: sql`excluded.search_text`,
       },
     })
     .prepare(name);

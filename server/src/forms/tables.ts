@@ -129,6 +129,9 @@ export const formParticipants = pgTable(
     /** These two are copied from the form if `hasHandled`, to index the user's archive. */
     submittedAt: instant(),
     templateId: uuid(),
+    /** These two are set by a submit, for the index `form_participants_by_search_key`. */
+    orgId: uuid(),
+    searchText: text(),
   },
   table => [
     primaryKey({ columns: [table.formId, table.userId] }),

@@ -64,6 +64,9 @@ test.each([
   ['10', ['Bo 100%', 'Ada']],
   ['da', []],
   ['%', ['Bo 100%']],
+  ['_', []],
+  ['ada wo-1041', ['Ada']],
+  ['draft', []],
 ])('searches titles and work orders for %s', async (search, titles) => {
   expect(await listTitles(office, { search })).toEqual(titles);
 });
