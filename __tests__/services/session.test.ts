@@ -1,3 +1,4 @@
+import { STORAGE_FORMAT_VERSION } from '../../src/services/storage/Partition';
 import { createSyncFixture } from '../support/sync/createSyncFixture';
 
 async function expireSessionWithUnsentForms() {
@@ -24,7 +25,7 @@ describe('restoring', () => {
 
   test('leaves the storage of a newer app untouched', async () => {
     const { tablet } = await createSyncFixture();
-    tablet.standIn.memory.entries.set('formatVersion', '2');
+    tablet.standIn.memory.entries.set('formatVersion', String(STORAGE_FORMAT_VERSION + 1));
     await tablet.restart();
     expect(tablet.session.store.getState()).toEqual({ status: 'failed', reason: 'appOutdated' });
   });

@@ -136,7 +136,13 @@ class DeviceSessionService implements SessionService {
       ]);
       if (formatVersion !== null && formatVersion > STORAGE_FORMAT_VERSION) {
         this.store.setState({ status: 'failed', reason: 'appOutdated' }, true);
-      } else if (session?.user && token) {
+        return;
+      }
+      if (formatVersion !== null && formatVersion < STORAGE_FORMAT_VERSION) {
+        // Writes are stored in order, so no document of the new format can precede this one.
+        documents.writeDocument(FORMAT_VERSION_KEY, STORAGE_FORMAT_VERSION);
+      }
+      if (session?.user && token) {
         await this.activateSession(session.serverUrl, session.user.id, token);
       } else {
         await this.restoreSignedOutState();

@@ -1,7 +1,10 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 
-/** Raise it with every incompatible change of a stored document, and migrate on restore. */
-export const STORAGE_FORMAT_VERSION = 1;
+/**
+ * Raise it with every change that an older app would misread, and migrate on restore. Version 2
+ * only adds the `edits` documents, so version 1 needs no conversion.
+ */
+export const STORAGE_FORMAT_VERSION = 2;
 
 export const FORMAT_VERSION_KEY = 'formatVersion';
 export const SESSION_KEY = 'session';
