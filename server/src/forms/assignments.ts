@@ -47,7 +47,7 @@ interface AssignmentChange {
 
 /**
  * Creates pre-filled forms that their assignees own, and returns the ids of those that did not
- * exist yet. Pass at most 2,000 jobs per call, which is what one statement's parameters allow.
+ * exist yet.
  */
 export async function createAssignedForms(
   transaction: Transaction,
@@ -66,7 +66,6 @@ export async function createAssignedForms(
     orgId,
     jobs.map(job => job.assigneeId),
   );
-  const assignedAt = new Date();
   const rows = jobs.map(job => {
     const state = evaluateClientValues(template, job.values);
     const [attachment] = getAttachmentReferences(template, job.values);
@@ -78,27 +77,25 @@ export async function createAssignedForms(
     }
     return {
       id: job.id,
-      orgId,
-      templateId,
-      templateVersion,
-      ownerId: job.assigneeId,
       assigneeId: job.assigneeId,
-      status: 'assigned' as const,
       values: getFormValues(state),
       ...summarizeForm(state),
       dueDate: job.dueDate,
-      note: job.note ?? null,
-      sentById: actor.id,
-      assignedById: actor.id,
-      assignedAt,
+      // jsonb refuses a lone surrogate.
+      note: job.note?.toWellFormed() ?? null,
     };
   });
 
-  const insertedRows = await transaction
-    .insert(forms)
-    .values(rows)
-    .onConflictDoNothing()
-    .returning({ id: forms.id });
+  // One JSON parameter, because drizzle needs longer to build a multi-row insert than it takes to run.
+  const { rows: insertedRows } = await transaction.execute<{ id: string }>(sql`
+    insert into ${forms} (id, org_id, template_id, template_version, owner_id, assignee_id, status,
+      "values", title, work_order, signed_at, due_date, note, sent_by_id, assigned_by_id, assigned_at)
+    select id, ${orgId}, ${templateId}, ${templateVersion}, "assigneeId", "assigneeId", 'assigned',
+      "values", title, "workOrder", "signedAt", "dueDate", note, ${actor.id}, ${actor.id}, ${new Date()}
+    from jsonb_to_recordset(${JSON.stringify(rows)}) as job(id uuid, "assigneeId" uuid, "values" jsonb,
+      title text, "workOrder" text, "signedAt" timestamptz, "dueDate" date, note text)
+    on conflict do nothing
+    returning id`);
   const insertedIds = new Set(insertedRows.map(row => row.id));
   // `delete` keeps only the first of several jobs that share an id, as the insert did.
   const newRows = rows.filter(row => insertedIds.delete(row.id));
