@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
+import { defineBatchedLookup } from '../database/batchedLookup';
 import { definePreparedQuery, type Database } from '../database/connection';
 import type { Role } from '../users/roles';
 import { users } from '../users/tables';
@@ -30,7 +31,7 @@ export async function createSession(db: Database, userId: string): Promise<strin
   return token;
 }
 
-const selectSessionUser = definePreparedQuery(db =>
+const selectSessionUsers = definePreparedQuery(db =>
   db
     .select({
       id: users.id,
@@ -44,16 +45,21 @@ const selectSessionUser = definePreparedQuery(db =>
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
       and(
-        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`,
         gt(sessions.expiresAt, sql`now()`),
         users.active,
       ),
     )
-    .prepare('select_session_user'),
+    .prepare('select_session_users'),
+);
+
+const lookUpSessionUsers = defineBatchedLookup(
+  (db, tokenHashes) => selectSessionUsers(db).execute({ tokenHashes }),
+  user => user.tokenHash,
 );
 
 export async function findSessionUser(db: Database, token: string): Promise<SessionUser | null> {
-  const [user] = await selectSessionUser(db).execute({ tokenHash: hashToken(token) });
+  const [user] = await lookUpSessionUsers(db, hashToken(token));
   return user ?? null;
 }
 

@@ -32,7 +32,7 @@ export function createDatabase(client: Pool | PoolClient): Database {
   return drizzle({ client, casing: 'snake_case' });
 }
 
-function memoizeByIdentity<Key extends object, Value>(
+export function memoizeByIdentity<Key extends object, Value>(
   createValue: (key: Key) => Value,
 ): (key: Key) => Value {
   const values = new WeakMap<Key, Value>();

@@ -5,6 +5,7 @@ import type { Dependencies } from '../dependencies';
 import { errorSchema } from '../http/errors';
 import { defineRoute, idParamsSchema, jsonBody, jsonResponse, type App } from '../http/route';
 import { ALL_ROLES } from '../users/roles';
+import { listRoutes } from '../workflows/routeQueries';
 import { getVisibleForm } from './access';
 import { searchArchive } from './archive';
 import { deleteDraft } from './deleteForm';
@@ -53,11 +54,14 @@ export function registerFormRoutes(app: App, { db, pool }: Dependencies): void {
         request: { params: idParamsSchema, body: jsonBody(formWriteSchema) },
       }),
       async context => {
+        const body = context.req.valid('json');
         const result = await writeForm(pool, {
           user: context.var.user,
           formId: context.req.valid('param').id,
-          body: context.req.valid('json'),
-          action: { kind },
+          body,
+          // The write refuses a `templateId` that is not the form's.
+          action:
+            kind === 'save' ? { kind } : { kind, routes: await listRoutes(db, body.templateId) },
         });
         return context.json(result, 200);
       },

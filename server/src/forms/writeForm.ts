@@ -18,6 +18,7 @@ import { getCompiledTemplate } from '../templates/compiledTemplates';
 import { assertActiveRecipients } from '../users/queries';
 import { getNextStatus } from '../workflows/formStateMachine';
 import { planRouting } from '../workflows/planRouting';
+import type { RouteRow } from '../workflows/tables';
 import type { Transition } from '../workflows/transition';
 import type { Actor } from './access';
 import {
@@ -43,7 +44,7 @@ import {
 export type WriteAction =
   | { kind: 'save' }
   | { kind: 'handOver'; recipientId: string; note: string | null }
-  | { kind: 'submit' };
+  | { kind: 'submit'; routes: RouteRow[] };
 
 export interface WriteRequest {
   user: Actor;
@@ -173,11 +174,11 @@ async function applyAction(
 }
 
 /** The workflow steps that the action records, and the status that they lead to. */
-async function planTransition(
-  { db, user, formId, body, action }: Write,
+function planTransition(
+  { user, formId, body, action }: Write,
   form: WritableForm,
   state: FormState,
-): Promise<Transition> {
+): Transition {
   const changes = { status: form.status };
   if (action.kind === 'save') {
     return { changes, events: [] };
@@ -194,7 +195,7 @@ async function planTransition(
   if (form.duplicateStatus === 'held') {
     return { changes, events: [submitEvent, { formId, kind: 'duplicateHeld' }] };
   }
-  const routing = await planRouting(db, form, state);
+  const routing = planRouting(action.routes, form, state);
   return { ...routing, events: [submitEvent, ...routing.events] };
 }
 
@@ -234,7 +235,7 @@ async function applyWrite(write: Write): Promise<FormWriteResult> {
     ...createServerEntries(diffFormValues(values, form.values)),
   ];
 
-  const { changes, events, createDependentRows } = await planTransition(write, form, state);
+  const { changes, events, createDependentRows } = planTransition(write, form, state);
 
   if (createDependentRows) {
     await write.beginTransaction();

@@ -9,6 +9,7 @@ import { ConflictError } from '../http/errors';
 import { evaluateStoredForm } from './evaluateStoredForm';
 import type { FormStatus } from './formStateMachine';
 import { planRouting } from './planRouting';
+import { listRoutes } from './routeQueries';
 import type { DuplicateDecision } from './schemas';
 import { applyTransition } from './transition';
 
@@ -40,6 +41,7 @@ export function decideDuplicate(
       return form.status;
     }
     const state = await evaluateStoredForm(transaction, form);
-    return applyTransition(transaction, formId, await planRouting(transaction, form, state));
+    const routes = await listRoutes(transaction, form.templateId);
+    return applyTransition(transaction, formId, planRouting(routes, form, state));
   });
 }

@@ -1,15 +1,13 @@
 import { describeCondition, type FormState } from '@triplicate/form-engine';
 import { requestApproval } from '../approvals/requestApproval';
-import type { Database } from '../database/connection';
 import type { FormRow, NewFormEvent } from '../forms/tables';
 import { getNextStatus } from './formStateMachine';
 import { planDistribution, type DistributedForm } from './planDistribution';
-import { listRoutes } from './routeQueries';
 import { selectRoute, type RouteSelection } from './selectRoute';
 import type { RouteRow } from './tables';
 import type { Transition } from './transition';
 
-type SubmittedForm = DistributedForm & Pick<FormRow, 'templateId' | 'submittedById'>;
+type SubmittedForm = DistributedForm & Pick<FormRow, 'submittedById'>;
 
 function planApproval(
   form: SubmittedForm,
@@ -23,13 +21,9 @@ function planApproval(
   };
 }
 
-/** Decides whether a `submitted` form goes to approval or distribution, without a write or lock. */
-export async function planRouting(
-  db: Database,
-  form: SubmittedForm,
-  state: FormState,
-): Promise<Transition> {
-  const selection = selectRoute(await listRoutes(db, form.templateId), state);
+/** Decides whether a `submitted` form goes to approval or distribution. */
+export function planRouting(routes: RouteRow[], form: SubmittedForm, state: FormState): Transition {
+  const selection = selectRoute(routes, state);
   if (!selection) {
     return planDistribution(form, null);
   }

@@ -1,4 +1,5 @@
 import { asc, eq, sql } from 'drizzle-orm';
+import { defineBatchedLookup } from '../database/batchedLookup';
 import { definePreparedQuery, type Database } from '../database/connection';
 import { templates } from '../templates/tables';
 import { workflowRoutes, type RouteRow } from './tables';
@@ -15,14 +16,16 @@ const selectRoutes = definePreparedQuery(db =>
   db
     .select()
     .from(workflowRoutes)
-    .where(eq(workflowRoutes.templateId, sql.placeholder('templateId')))
+    .where(sql`${workflowRoutes.templateId} = any(${sql.placeholder('templateIds')})`)
     .orderBy(asc(workflowRoutes.position))
     .prepare('select_routes'),
 );
 
-export function listRoutes(db: Database, templateId: string): Promise<RouteRow[]> {
-  return selectRoutes(db).execute({ templateId });
-}
+/** The routes of a template id, in order. */
+export const listRoutes = defineBatchedLookup<RouteRow>(
+  (db, templateIds) => selectRoutes(db).execute({ templateIds }),
+  route => route.templateId,
+);
 
 /** Every route of an organisation, with the formats and targets that it uses. */
 export function listRouteUsages(db: Database, orgId: string): Promise<RouteUsage[]> {
