@@ -9,7 +9,7 @@ const MODULE_SCRIPT_START = '<script type="module" crossorigin';
 export const classicScriptPlugin: Plugin = {
   name: 'classic-script',
   apply: 'build',
-  config: () => ({
+  config: ({ build }) => ({
     build: {
       cssCodeSplit: false,
       modulePreload: false,
@@ -21,7 +21,11 @@ export const classicScriptPlugin: Plugin = {
           // Evaluates a module when it is first imported, so lazy screens cost nothing at start.
           strictExecutionOrder: true,
           // The browser decodes and hashes ASCII source in under half the time.
-          minify: { compress: true, mangle: true, codegen: { asciiOnly: true } },
+          minify: build?.minify !== false && {
+            compress: true,
+            mangle: true,
+            codegen: { asciiOnly: true },
+          },
         },
       },
     },

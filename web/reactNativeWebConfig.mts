@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import type { Plugin, UserConfig } from 'vite';
+import { classicScriptPlugin } from './classicScriptPlugin.mts';
 
 const sourceExtensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 const extensions = [
@@ -39,7 +40,7 @@ export function createReactNativeWebConfig(mode: string): UserConfig {
   return {
     base: '/app/',
     publicDir: fileURLToPath(new URL('public', import.meta.url)),
-    plugins: [workletsPlugin],
+    plugins: [workletsPlugin, classicScriptPlugin],
     define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
     oxc: { jsx: { runtime: 'automatic' } },
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },

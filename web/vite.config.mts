@@ -1,6 +1,5 @@
 import { defineConfig, mergeConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
-import { classicScriptPlugin } from './classicScriptPlugin.mts';
 import { createReactNativeWebConfig } from './reactNativeWebConfig.mts';
 
 const BRAND_COLOR = '#1a237e';
@@ -27,6 +26,6 @@ const serviceWorkerPlugin = VitePWA({
 export default defineConfig(({ mode }) =>
   mergeConfig(createReactNativeWebConfig(mode), {
     root: import.meta.dirname,
-    plugins: [classicScriptPlugin, serviceWorkerPlugin],
+    plugins: [serviceWorkerPlugin],
   }),
 );
