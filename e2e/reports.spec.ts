@@ -17,7 +17,7 @@ test.describe('report:', () => {
   });
 
   test('exports the previewed lines as CSV', async ({ app, page }) => {
-    await expect(page.getByRole('row', { name: 'Total 0.3' })).toBeVisible();
+    await expect(page.getByRole('row', { name: /Mill/ })).toBeVisible();
 
     await app.pressButton('Export');
     const [download] = await Promise.all([
@@ -28,6 +28,14 @@ test.describe('report:', () => {
     expect(await readFile(await download.path(), 'utf8')).toMatch(
       /"Müller, ""Süd""",,0\.1\r\n.*Mill,,0\.2\r\n$/,
     );
+  });
+
+  test('adds up a column that the user chooses', async ({ page }) => {
+    await page.getByRole('button', { name: /^Columns to add up/ }).click();
+    await page.getByRole('checkbox', { name: 'Price' }).click();
+    await page.getByRole('button', { name: 'Done' }).click();
+
+    await expect(page.getByRole('row', { name: 'Total 0.3' })).toBeVisible();
   });
 
   test('a saved report opens with its settings', async ({ app, page }) => {

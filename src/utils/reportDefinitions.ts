@@ -57,6 +57,7 @@ export function createDefinition(
     to: null,
     statuses: ['completed', 'awaitingApproval'],
     tableFieldId: null,
+    totalColumnKeys: null,
     columnKeys: getAvailableColumns(catalog, null)
       .filter(column => column.isSuggested)
       .map(column => column.key),

@@ -7,6 +7,9 @@ import {
   type TableColumn,
   type TemplateDefinition,
 } from '@triplicate/form-engine';
+import type { InvoiceLineSource } from '../outputs/formatSchemas';
+import { findAdditivePaths } from './additiveInputs';
+import { getInputPath } from './formulaRoles';
 import type { ReportCatalog, ReportColumn } from './schemas';
 
 export type FormProperty = 'submittedAt' | 'submittedBy' | 'status' | 'version';
@@ -78,6 +81,7 @@ function getSuggestedFieldIds(definition: TemplateDefinition): Set<string> {
  */
 export function buildCatalog(
   versions: { version: number; definition: TemplateDefinition }[],
+  lineSources: InvoiceLineSource[],
 ): SourcedCatalog {
   const [latest] = versions;
   const suggestedFieldIds = getSuggestedFieldIds(latest.definition);
@@ -89,6 +93,7 @@ export function buildCatalog(
     input: Input,
     tableFieldId: string | null,
     isNumeric: boolean,
+    additivePaths: Set<string>,
   ): void {
     const type = getColumnType(input, isNumeric);
     const key = [input.type === 'photo' ? 'photo' : type, tableFieldId, input.id]
@@ -100,6 +105,7 @@ export function buildCatalog(
       label: input.label,
       type,
       isCurrency: input.isCurrency ?? false,
+      isAdditive: type === 'number' && additivePaths.has(getInputPath(input.id, tableFieldId)),
       tableFieldId,
       isRemoved,
       isSuggested: !isRemoved && (tableFieldId !== null || suggestedFieldIds.has(input.id)),
@@ -113,14 +119,21 @@ export function buildCatalog(
 
   for (const { version, definition } of versions) {
     const template = compileDraftTemplate(definition);
+    const additivePaths = findAdditivePaths(definition, lineSources);
     for (const field of getValueFields(definition)) {
       if (field.type === 'table') {
         tableLabels.set(field.id, tableLabels.get(field.id) ?? field.label);
         field.columns?.forEach(column =>
-          addInput(version, column, field.id, isNumericField(template, field.id, column.id)),
+          addInput(
+            version,
+            column,
+            field.id,
+            isNumericField(template, field.id, column.id),
+            additivePaths,
+          ),
         );
       } else {
-        addInput(version, field, null, isNumericField(template, field.id));
+        addInput(version, field, null, isNumericField(template, field.id), additivePaths);
       }
     }
   }
@@ -129,6 +142,7 @@ export function buildCatalog(
     ...column,
     key: `form.${column.property}`,
     isCurrency: false,
+    isAdditive: false,
     tableFieldId: null,
     isRemoved: false,
     inputId: '',
@@ -145,9 +159,10 @@ export function describeColumn({
   label,
   type,
   isCurrency,
+  isAdditive,
   tableFieldId,
   isRemoved,
   isSuggested,
 }: SourcedColumn): ReportColumn {
-  return { key, label, type, isCurrency, tableFieldId, isRemoved, isSuggested };
+  return { key, label, type, isCurrency, isAdditive, tableFieldId, isRemoved, isSuggested };
 }

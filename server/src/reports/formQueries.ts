@@ -1,9 +1,9 @@
-import type { FormValues } from '@triplicate/form-engine';
+import { evaluateForm, getSubmittedValues, type FormValues } from '@triplicate/form-engine';
 import { and, eq, inArray, isNotNull, not, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection';
 import { forms } from '../forms/tables';
+import { getCompiledTemplate } from '../templates/compiledTemplates';
 import { users } from '../users/tables';
-import type { SourcedColumn } from './columns';
 import type { Report } from './resolveReport';
 import type { ReportStatus } from './schemas';
 
@@ -16,19 +16,15 @@ export interface ReportForm {
   values: FormValues;
 }
 
-export interface ReportTotals {
-  lineCount: number;
-  /** Per column: a decimal string, or null if the column holds no number. */
-  totals: (string | null)[];
-}
-
 const BATCH_SIZE = 500;
+
+export const isReturned = sql`(${forms.status} in ('assigned', 'rejected'))`;
 
 /** Null for a dismissed duplicate, which no report includes. */
 const reportStatus = sql<ReportStatus>`case
   when ${forms.duplicateStatus} = 'dismissed' then null
   when ${forms.duplicateStatus} = 'held' then 'possibleDuplicate'
-  when ${forms.status} in ('assigned', 'rejected') then 'returned'
+  when ${isReturned} then 'returned'
   when ${forms.status} in ('submitted', 'awaitingApproval') then 'awaitingApproval'
   when ${forms.status} in ('approved', 'distributed') then 'completed' end`;
 
@@ -50,16 +46,28 @@ function isFormInPeriod({
   );
 }
 
-function isFormInReport(report: Report): SQL | undefined {
+export function isFormInReport(report: Report): SQL | undefined {
   return and(isFormInPeriod(report), inArray(reportStatus, report.statuses));
 }
 
-function selectForms(
+/** A returned form keeps the values of hidden fields until it is submitted again. */
+async function omitHiddenValues(
   db: Database,
+  report: Report,
+  form: ReportForm,
+): Promise<FormValues> {
+  const { organisation, templateId } = report;
+  const version = { orgId: organisation.id, templateId, templateVersion: form.version };
+  return getSubmittedValues(evaluateForm(await getCompiledTemplate(db, version), form.values));
+}
+
+async function selectForms(
+  db: Database,
+  report: Report,
   condition: SQL | undefined,
   limit: number,
 ): Promise<ReportForm[]> {
-  return db
+  const reportForms = await db
     .select({
       id: forms.id,
       version: forms.templateVersion,
@@ -72,6 +80,10 @@ function selectForms(
     .where(condition)
     .orderBy(forms.submittedAt, forms.id)
     .limit(limit);
+  for (const form of reportForms.filter(({ status }) => status === 'returned')) {
+    form.values = await omitHiddenValues(db, report, form);
+  }
+  return reportForms;
 }
 
 export function selectFirstForms(
@@ -79,11 +91,15 @@ export function selectFirstForms(
   report: Report,
   limit: number,
 ): Promise<ReportForm[]> {
-  return selectForms(db, isFormInReport(report), limit);
+  return selectForms(db, report, isFormInReport(report), limit);
 }
 
 /** Holds no connection between batches, so a slow download cannot exhaust the pool. */
-export async function* readFormBatches(db: Database, report: Report): AsyncGenerator<ReportForm[]> {
+export async function* readFormBatches(
+  db: Database,
+  report: Report,
+  condition?: SQL,
+): AsyncGenerator<ReportForm[]> {
   // A form that is resubmitted during the export would otherwise be read twice.
   const { rows } = await db.execute<{ startedAt: string }>(
     sql`select clock_timestamp()::text as "startedAt"`,
@@ -97,7 +113,8 @@ export async function* readFormBatches(db: Database, report: Report): AsyncGener
       sql`(${forms.submittedAt}, ${forms.id}) > (${lastForm.submittedAt.toISOString()}, ${lastForm.id})`;
     const batch = await selectForms(
       db,
-      and(isFormInPeriod(report), isBeforeStart, isAfterLastForm),
+      report,
+      and(isFormInPeriod(report), condition, isBeforeStart, isAfterLastForm),
       BATCH_SIZE,
     );
     // The planner cannot estimate a condition on `reportStatus`, and with one it may sort all
@@ -114,39 +131,11 @@ export function countFormsByDay(
 ): Promise<{ day: string; formCount: number }[]> {
   return db
     .select({
-      day: sql<string>`(${forms.submittedAt} at time zone ${report.organisation.timeZone})::date::text`,
+      day: sql<string>`(${forms.submittedAt} at time zone ${report.organisation.timeZone})::date`,
       formCount: sql<number>`count(*)::int`,
     })
     .from(forms)
     .where(isFormInReport(report))
     .groupBy(sql`1`)
     .orderBy(sql`1`);
-}
-
-function getNumberExpression(column: SourcedColumn): SQL {
-  const container =
-    column.tableFieldId === null ? sql`${forms.values}` : sql`(line.content -> 'cells')`;
-  const isPhotoCount = [...column.inputsByVersion.values()][0].type === 'photo';
-  const value = isPhotoCount
-    ? sql`jsonb_path_query_first(${container} -> ${column.inputId}::text, '$.size()')::text`
-    : sql`${container} ->> ${column.inputId}::text`;
-  const hasColumn = sql`${forms.templateVersion} = any(${sql.param([...column.inputsByVersion.keys()])}::int[])`;
-  // A field of the form is counted once, on the form's first line.
-  const isCounted = column.tableFieldId === null ? sql`coalesce(line.position, 1) = 1` : sql`true`;
-  return sql`case when ${isCounted} and ${hasColumn} and ${value} ~ '^-?[0-9]+([.][0-9]+)?$' then (${value})::numeric end`;
-}
-
-/** Sums in PostgreSQL's exact `numeric` type. */
-export async function computeTotals(db: Database, report: Report): Promise<ReportTotals> {
-  const sums = report.columns.map(column =>
-    column.type === 'number' ? sql`sum(${getNumberExpression(column)})::text` : sql`null`,
-  );
-  const tableRows = sql`${forms.values} -> ${report.tableFieldId}::text`;
-  const { rows } = await db.execute<{ lineCount: number; totals: (string | null)[] }>(sql`
-    select count(*)::int as "lineCount", array[${sql.join(sums, sql`, `)}]::text[] as totals
-    from ${forms}
-    left join lateral jsonb_array_elements(case when jsonb_typeof(${tableRows}) = 'array' then ${tableRows} end)
-      with ordinality line(content, position) on true
-    where ${isFormInReport(report)}`);
-  return rows[0];
 }

@@ -1,7 +1,8 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { Database } from '../database/connection';
 import { NotFoundError, UnprocessableError } from '../http/errors';
 import { getOrganisation, type OrganisationRow } from '../organisations/queries';
+import { outputFormats } from '../outputs/tables';
 import { templates, templateVersions } from '../templates/tables';
 import { buildCatalog, type SourcedCatalog, type SourcedColumn } from './columns';
 import { type DayRange, getDayRange } from './period';
@@ -12,6 +13,7 @@ export interface Report extends Pick<ReportDefinition, 'templateId' | 'statuses'
   organisation: OrganisationRow;
   templateName: string;
   columns: SourcedColumn[];
+  totalColumnKeys: Set<string>;
   range: DayRange;
 }
 
@@ -33,7 +35,18 @@ export async function getReportCatalog(
   if (versions.length === 0) {
     throw new NotFoundError(`Template ${templateId} does not exist or has never been published`);
   }
-  return { ...buildCatalog(versions), templateName: versions[0].templateName };
+  const formats = await db
+    .select({ mapping: outputFormats.invoiceMapping })
+    .from(outputFormats)
+    .where(
+      and(
+        eq(outputFormats.orgId, orgId),
+        eq(outputFormats.templateId, templateId),
+        isNull(outputFormats.deletedAt),
+      ),
+    );
+  const lineSources = formats.flatMap(({ mapping }) => mapping?.lineSources ?? []);
+  return { ...buildCatalog(versions, lineSources), templateName: versions[0].templateName };
 }
 
 export async function resolveReport(
@@ -63,6 +76,10 @@ export async function resolveReport(
     return column;
   });
 
+  const totalColumns = columns.filter(
+    ({ key, type, isAdditive }) =>
+      type === 'number' && (definition.totalColumnKeys?.includes(key) ?? isAdditive),
+  );
   const range = getDayRange(definition, organisation.timeZone, new Date());
   return {
     organisation,
@@ -71,6 +88,7 @@ export async function resolveReport(
     statuses,
     tableFieldId,
     columns,
+    totalColumnKeys: new Set(totalColumns.map(column => column.key)),
     range,
   };
 }

@@ -25,6 +25,12 @@ export const reportDefinitionSchema = z
     to: reportDaySchema.nullable().default(null).describe('Last day of a custom period'),
     statuses: z.array(reportStatusSchema).min(1).max(4),
     columnKeys: z.array(z.string().max(300)).min(1).max(MAX_COLUMN_COUNT),
+    totalColumnKeys: z
+      .array(z.string().max(300))
+      .max(MAX_COLUMN_COUNT)
+      .nullable()
+      .default(null)
+      .describe('The number columns that get a total; null for those with `isAdditive`'),
     tableFieldId: z
       .string()
       .max(200)
@@ -41,6 +47,9 @@ export const reportColumnSchema = z
     type: z.enum(['text', 'number', 'date', 'dateTime']),
     isCurrency: z.boolean(),
     tableFieldId: z.string().nullable().describe('Set for a column of a table'),
+    isAdditive: z
+      .boolean()
+      .describe('Whether the template shows that a sum of the column has a meaning'),
     isRemoved: z.boolean().describe('Whether only earlier template versions have the field'),
     isSuggested: z.boolean().describe('Whether a new report starts with this column'),
   })

@@ -2,10 +2,11 @@ import type { Database } from '../database/connection';
 import { buildChart } from './chart';
 import { describeColumn } from './columns';
 import { createCellFormatter } from './formatCell';
-import { computeTotals, countFormsByDay, selectFirstForms } from './formQueries';
+import { countFormsByDay, selectFirstForms } from './formQueries';
 import { buildLines } from './lines';
 import type { Report } from './resolveReport';
 import type { ReportPreview } from './schemas';
+import { computeTotals } from './totals';
 
 /** Reads the first `maxLineCount` lines, the totals and the chart from one database snapshot. */
 export async function summarizeReport(

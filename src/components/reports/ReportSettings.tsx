@@ -35,6 +35,12 @@ export function ReportSettings({
   onChange,
 }: ReportSettingsProps): React.JSX.Element {
   const columns = getAvailableColumns(catalog, definition.tableFieldId);
+  const numberColumns = columns.filter(
+    ({ key, type }) => type === 'number' && definition.columnKeys.includes(key),
+  );
+  const totalColumns = numberColumns.filter(
+    ({ key, isAdditive }) => definition.totalColumnKeys?.includes(key) ?? isAdditive,
+  );
   const updateDefinition = (changes: Partial<ReportDefinition>): void =>
     onChange({ ...definition, ...changes });
 
@@ -45,6 +51,10 @@ export function ReportSettings({
     return isRemoved
       ? 'Only in earlier versions of the template'
       : catalog.tables.find(table => table.fieldId === tableFieldId)?.label;
+  }
+
+  function toOption(column: Schemas['ReportColumn']): Option {
+    return { value: column.key, label: column.label, description: describeColumn(column) };
   }
 
   return (
@@ -104,11 +114,7 @@ export function ReportSettings({
       </FieldRow>
       <MultiSelectField
         label="Columns"
-        options={columns.map(column => ({
-          value: column.key,
-          label: column.label,
-          description: describeColumn(column),
-        }))}
+        options={columns.map(toOption)}
         values={definition.columnKeys}
         error={errors.columnKeys}
         onChange={keys =>
@@ -117,6 +123,15 @@ export function ReportSettings({
           })
         }
       />
+      {numberColumns.length > 0 && (
+        <MultiSelectField
+          label="Columns to add up"
+          placeholder="None"
+          options={numberColumns.map(toOption)}
+          values={totalColumns.map(column => column.key)}
+          onChange={totalColumnKeys => updateDefinition({ totalColumnKeys })}
+        />
+      )}
     </Card>
   );
 }
