@@ -24,7 +24,7 @@ export function getImportErrorTexts(error: unknown): ErrorTexts {
     spreadsheetTooManyRows: `This sheet has more than ${formatCount(limit, 'row')}. Split it into smaller files.`,
     spreadsheetTooManyColumns: `This sheet has more than ${formatCount(limit, 'column')}. Remove those that you do not need.`,
     spreadsheetNotUtf8:
-      'The letters in this file cannot be read reliably. Save it as “Excel Workbook” or “CSV UTF-8” and choose it again.',
+      'This file is not saved as UTF-8, so letters such as é and £ cannot be read reliably. In Excel, save it as “CSV UTF-8” or “Excel Workbook”, and choose it again.',
     spreadsheetLegacyOrEncrypted:
       'This workbook has a password or is in the old .xls format. Save it as an .xlsx workbook without a password.',
     spreadsheetUnsupported:

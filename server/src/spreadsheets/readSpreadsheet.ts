@@ -34,6 +34,8 @@ const HEADER_CANDIDATE_COUNT = 20;
 const MAX_HEADER_LENGTH = 120;
 /** A title or a row of group names fills a smaller share of the columns than this. */
 const MIN_HEADER_FILL_RATIO = 0.75;
+/** Surrounds a table that was copied from a chat or a Markdown page. */
+const MARKDOWN_FENCE = /^(`{3,}|~{3,}) ?\w*$/;
 const TOTALS_LABEL = /^((grand )?totals?|sum|summe|gesamt|totaal|totale):?$/i;
 
 async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
@@ -69,10 +71,15 @@ function getFilledCells(row: DataRow): Cell[] {
   return row.cells.filter(cell => cell !== '');
 }
 
+function hasContent(row: DataRow): boolean {
+  const cells = getFilledCells(row);
+  return cells.length > 1 || (cells.length === 1 && !MARKDOWN_FENCE.test(getCellText(cells[0])));
+}
+
 function getNonEmptyRows(sheet: Sheet): DataRow[] {
   return sheet.rows
     .map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(normalizeCell) }))
-    .filter(row => row.cells.some(cell => cell !== ''));
+    .filter(hasContent);
 }
 
 /** Tells a sheet of data from a cover sheet with a few lines of text. */

@@ -19,6 +19,13 @@ describe('CSV', () => {
     ['00123', '"\t00123"'],
     ['1-2', '"\t1-2"'],
     ['Müller, "Süd"\nHaus', '"Müller, ""Süd""\nHaus"'],
+    ['£5', '"\t£5"'],
+    ['MARCH1', '"\tMARCH1"'],
+    ['1 March 2027', '"\t1 March 2027"'],
+    ['10:30 AM', '"\t10:30 AM"'],
+    ['2027-03-01T10:00:00', '"\t2027-03-01T10:00:00"'],
+    ['May', 'May'],
+    ['WO-2041', 'WO-2041'],
     ['14 Mill Lane', '14 Mill Lane'],
   ])('writes the text %j so that Excel keeps it', async (customer, expectedField) => {
     await org.submitWith({ customer, amount: '-5.25' });

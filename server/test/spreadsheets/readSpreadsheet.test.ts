@@ -42,6 +42,7 @@ describe('CSV', () => {
     ['spaces around values', SEMICOLON_CSV.replaceAll(';', ' ; ')],
     ['decomposed accents', CLEAN_CSV.normalize('NFD')],
     ['no-break spaces', CLEAN_CSV.replaceAll(' ', '\u00a0')],
+    ['Markdown fences', `\`\`\`csv\n${SEMICOLON_CSV}\`\`\`\n`],
     ['a totals row', `${CLEAN_CSV}Total,,2\n`],
   ])('reads a file with %s', async (_name, content) => {
     expect(await readTexts(content)).toEqual(EXPECTED_TABLE);
