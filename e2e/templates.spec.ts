@@ -1,6 +1,7 @@
 import type { Field, TemplateDefinition } from '@triplicate/form-engine';
 import { publishTemplate } from '../dev/demo/templates';
 import { BuilderDriver, getBox } from './support/BuilderDriver';
+import { publishPaperTemplate } from './support/editorFixtures';
 import { expect, test as baseTest } from './support/fixtures';
 
 function createField(id: string, label: string, x: number, y: number): Field {
@@ -267,6 +268,37 @@ test('imports an exported template', async ({ app, page, builder, templateId: _ 
   await chooser.setFiles(await download.path());
 
   await expect(builder.getField('Total')).toBeVisible();
+});
+
+test('imports a paper template into another organisation with its page', async ({
+  app,
+  page,
+  organisation,
+  freshDemo,
+  openDevice,
+}) => {
+  await publishPaperTemplate(organisation.users.admin.api);
+  await app.signIn(organisation.users.admin, 'templates');
+  await app.pressButton('More actions for Pressure test');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    app.pressButton('Export to a file'),
+  ]);
+  const otherApp = await openDevice();
+  await otherApp.signIn(freshDemo.users.admin, 'templates');
+  await otherApp.pressButton('New template');
+  const [chooser] = await Promise.all([
+    otherApp.page.waitForEvent('filechooser'),
+    otherApp.pressButton(/^Import a template file/),
+  ]);
+
+  const [pageImage] = await Promise.all([
+    otherApp.page.waitForResponse(/\/documents\/.+\/pages\/0$/),
+    chooser.setFiles(await download.path()),
+  ]);
+
+  expect(pageImage.status()).toBe(200);
+  await expect(otherApp.page.getByRole('img', { name: /as printed/ })).toBeVisible();
 });
 
 test('retires a template and publishes it again', async ({

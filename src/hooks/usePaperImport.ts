@@ -1,11 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { LIMITS } from '@triplicate/form-engine';
 import { ApiError } from '../services/api/ApiError';
+import { uploadDocument } from '../services/paper/uploadDocument';
 import type { ImportedDocument } from '../utils/paperEdits';
 import { usePlatform } from './usePlatform';
 import { useApi } from './useWorkspace';
-
-const IMPORT_TIMEOUT_MS = 5 * 60_000;
 
 export interface PaperImport {
   document: ImportedDocument;
@@ -30,13 +29,8 @@ export function usePaperImport(): UseMutationResult<PaperImport | null, Error, v
       if (result.status !== 'picked') {
         return null;
       }
-      const { fileName, bytes } = result.file;
-      const document = await api.upload('/documents', {
-        query: { fileName },
-        bytes,
-        contentType: 'application/octet-stream',
-        timeoutMs: IMPORT_TIMEOUT_MS,
-      });
+      const { fileName } = result.file;
+      const document = await uploadDocument(api, result.file);
       return { document, name: fileName.replace(/\.\w+$/, '').trim() || 'Paper form' };
     },
   });

@@ -3,13 +3,26 @@ import { createTemplateFile, readTemplateFile } from '../../../src/services/buil
 import { timesheet } from '../../support/templateDrafts';
 
 const draft = { name: '../Prüfung: 東京', description: '', definition: timesheet };
+const bundle = {
+  draft,
+  documents: [{ documentId: 'a', pageIndexes: [2], bytes: Uint8Array.of(0, 255, 37) }],
+};
 
 test('reads back an exported template', () => {
-  expect(readTemplateFile(createTemplateFile(draft))).toEqual(draft);
+  expect(readTemplateFile(createTemplateFile(bundle))).toEqual(bundle);
+});
+
+test('reads a file that has no documents, as version 1.0 exports it', () => {
+  const bytes = encodeUtf8(JSON.stringify({ format: 'triplicate-template-1', ...draft }));
+
+  expect(readTemplateFile({ fileName: 'a.json', mimeType: 'application/json', bytes })).toEqual({
+    draft,
+    documents: [],
+  });
 });
 
 test('keeps path characters out of the file name', () => {
-  expect(createTemplateFile(draft).fileName).toBe('Prüfung 東京.json');
+  expect(createTemplateFile(bundle).fileName).toBe('Prüfung 東京.json');
 });
 
 test.each(['', 'null', '{"name":"A"}', '%PDF-1.7'])('refuses the content %j', content => {

@@ -5,6 +5,7 @@ import { renderPageImages } from '../pdf/pageImages';
 import { getVisibleBox } from '../pdf/visibleBox';
 import { readAnnotations, type PageAnnotation } from './annotations';
 import { convertImageToPdf } from './convertImageToPdf';
+import { copyPages } from './copyPages';
 import { flattenPage } from './flattenPage';
 import { checkEmbeddedImageSizes } from './imageLimit';
 import { toPageRect } from './pageGeometry';
@@ -62,16 +63,6 @@ function readPage(page: PDFPage, annotations: PageAnnotation[]): ImportedPage {
   return { width: pageRect.width, height: pageRect.height, fields: readFields(page, annotations) };
 }
 
-/** Copying only the pages leaves behind the document's scripts, attachments and field values. */
-async function saveBlankPages(source: PDFDocument): Promise<Uint8Array> {
-  await source.flush();
-  const blankDocument = await PDFDocument.create();
-  for (const page of await blankDocument.copyPages(source, source.getPageIndices())) {
-    blankDocument.addPage(page);
-  }
-  return blankDocument.save();
-}
-
 async function convertDocument(bytes: Buffer): Promise<DocumentImport> {
   const document = await loadDocument(bytes);
   const annotatedPages = document
@@ -85,7 +76,7 @@ async function convertDocument(bytes: Buffer): Promise<DocumentImport> {
   }
   const omissions = countOmissions(annotatedPages.flatMap(({ annotations }) => annotations));
   annotatedPages.forEach(({ page, annotations }) => flattenPage(page, annotations));
-  const pdfBytes = await saveBlankPages(document);
+  const pdfBytes = await copyPages(document, document.getPageIndices());
   const { images } = await renderPageImages({
     pdfBytes,
     format: 'jpeg',

@@ -21,6 +21,18 @@ export function storeDocument(
   });
 }
 
+export async function findDocumentPdf(
+  db: Database,
+  orgId: string,
+  id: string,
+): Promise<Buffer | undefined> {
+  const [document] = await db
+    .select({ pdfBytes: documents.pdfBytes })
+    .from(documents)
+    .where(and(eq(documents.orgId, orgId), eq(documents.id, id)));
+  return document?.pdfBytes;
+}
+
 export async function findPageImage(
   db: Database,
   orgId: string,

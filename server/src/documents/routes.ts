@@ -9,12 +9,13 @@ import {
   binaryResponse,
   defineRoute,
   idParamsSchema,
+  jsonBody,
   jsonResponse,
   type App,
 } from '../http/route';
 import { ADMIN_ROLES, ALL_ROLES } from '../users/roles';
-import { findPageImage, storeDocument } from './queries';
-import { importedDocumentSchema } from './schemas';
+import { findDocumentPdf, findPageImage, storeDocument } from './queries';
+import { importedDocumentSchema, pageSelectionSchema } from './schemas';
 
 /** The memory is enough for colour A4 scans at 600 dpi. */
 const IMPORT_TASK_OPTIONS = { timeoutMs: 60_000, maxMemoryMb: 640 };
@@ -65,6 +66,30 @@ export function registerDocumentRoutes(app: App, { db, workerPool }: Dependencie
         throw new NotFoundError(`Document ${page.id} has no pageIndex ${page.pageIndex}`);
       }
       return sendFile(context, { content, contentType: 'image/jpeg' });
+    },
+  );
+
+  app.openapi(
+    defineRoute({
+      method: 'post',
+      path: '/documents/{id}/export',
+      operationId: 'exportDocumentPages',
+      summary: 'Download blank pages of an imported document as a PDF',
+      access: ADMIN_ROLES,
+      request: { params: idParamsSchema, body: jsonBody(pageSelectionSchema) },
+      responses: { 200: binaryResponse('application/pdf') },
+    }),
+    async context => {
+      const { id } = context.req.valid('param');
+      const pdfBytes = await findDocumentPdf(db, context.var.user.orgId, id);
+      if (!pdfBytes) {
+        throw new NotFoundError(`Document ${id} does not exist`);
+      }
+      const content = await workerPool.run('extractPages', {
+        pdfBytes,
+        ...context.req.valid('json'),
+      });
+      return sendFile(context, { content, contentType: 'application/pdf' });
     },
   );
 }

@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { LIMITS } from '@triplicate/form-engine';
 import { idSchema } from '../http/schemas';
 
 const rectSchema = z.object({
@@ -39,6 +40,10 @@ const omissionsSchema = z.object({
 export const importedDocumentSchema = z
   .object({ id: idSchema, pages: z.array(importedPageSchema), omissions: omissionsSchema })
   .openapi('ImportedDocument');
+
+export const pageSelectionSchema = z.object({
+  pageIndexes: z.array(z.int().min(0)).min(1).max(LIMITS.importedPdfPages),
+});
 
 export type ImportedField = z.infer<typeof importedFieldSchema>;
 export type ImportedPage = z.infer<typeof importedPageSchema>;

@@ -7,3 +7,4 @@ export { renderReportPdf } from '../reports/renderReportPdf';
 export { checkSpreadsheet } from '../spreadsheets/readSpreadsheet';
 export { readJobs } from '../dispatch/readJobs';
 export { importDocument } from '../documents/importDocument';
+export { extractPages } from '../documents/copyPages';

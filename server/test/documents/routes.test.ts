@@ -1,3 +1,4 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
 import { expect, test } from 'vitest';
 import { EXPANDING_PDFS } from '../support/expandingPdfs';
 import { createGridPdf } from '../support/paperForms';
@@ -47,4 +48,14 @@ test('imports another PDF after one has exceeded the memory limit', async () => 
   expect(
     (await org.admin.post('/documents?fileName=next.pdf', await createGridPdf(1, 1))).status,
   ).toBe(201);
+});
+
+test('exports only the requested pages', async () => {
+  const { bytes } = await org.admin.post(`/documents/${id}/export`, { pageIndexes: [1] });
+
+  expect((await PDFDocument.load(bytes)).getPageCount()).toBe(1);
+});
+
+test('returns 404 for the export of a page beyond the document', async () => {
+  expect((await org.admin.post(`/documents/${id}/export`, { pageIndexes: [2] })).status).toBe(404);
 });

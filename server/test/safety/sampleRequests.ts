@@ -90,6 +90,7 @@ function buildSampleRequests({ ids, credentials }: Source): Record<string, Sampl
     publishTemplate: withId(ids.publishableTemplateId, { revision: 1 }),
     retireTemplate: withId(ids.retiredTemplateId),
     importDocument: { query: { fileName: 'scan.jpg' }, body: JPEG },
+    exportDocumentPages: { params: { id: ids.documentId }, body: { pageIndexes: [0] } },
     getDocumentPage: { params: { id: ids.documentId, pageIndex: 0 } },
 
     uploadAttachment: {

@@ -59,7 +59,15 @@ export function TemplateCard({
   function saveFile(): void {
     exportTemplate.mutate(id, {
       onSuccess: isSaved => isSaved && showToast('success', 'Template exported'),
-      onError: error => showToast('danger', 'The template was not exported', describeError(error)),
+      onError: error =>
+        showToast(
+          'danger',
+          'The template was not exported',
+          describeError(error, {
+            bodyTooLarge:
+              'With its paper pages it is over 64 MB. Remove some pages, or scan them at a lower resolution.',
+          }),
+        ),
     });
   }
 

@@ -8,6 +8,7 @@ import {
   readTemplateFile,
   TemplateFileError,
 } from '../../services/builder/templateFile';
+import { bundleTemplate, unbundleTemplate } from '../../services/builder/templateTransfer';
 import { usePlatform } from '../usePlatform';
 import { useApi, useWorkspace } from '../useWorkspace';
 import { TEMPLATE_LIST_KEY } from './useTemplateQueries';
@@ -59,7 +60,9 @@ export function useExportTemplate(): Mutation<boolean, string> {
   return useMutation({
     mutationFn: async id => {
       const template = await api.get('/templates/{id}', { path: { id } });
-      return documents.saveDocument(createTemplateFile(toDraft(template)));
+      return documents.saveDocument(
+        createTemplateFile(await bundleTemplate(api, toDraft(template))),
+      );
     },
   });
 }
@@ -74,8 +77,10 @@ export function useImportTemplate(): Mutation<Template | null, void> {
     if (result.status === 'tooLarge') {
       throw new TemplateFileError('bodyTooLarge', `File exceeds ${maxByteCount} bytes`);
     }
-    return result.status === 'picked'
-      ? api.post('/templates', { body: toTemplateBody(readTemplateFile(result.file)) })
-      : null;
+    if (result.status !== 'picked') {
+      return null;
+    }
+    const draft = await unbundleTemplate(api, readTemplateFile(result.file));
+    return api.post('/templates', { body: toTemplateBody(draft) });
   });
 }

@@ -24,10 +24,13 @@ import { createBlankDefinition } from '../../utils/templateEdits/sectionEdits';
 import { styles } from './NewTemplateScreen.styles';
 
 const NOT_A_TEMPLATE_TEXT = 'Choose a file that was exported from the Templates list.';
+const DAMAGED_PAGES_TEXT = 'The paper pages in this file are damaged. Export the template again.';
 const IMPORT_ERROR_TEXTS = {
+  documentDamaged: DAMAGED_PAGES_TEXT,
+  documentUnsupported: DAMAGED_PAGES_TEXT,
   invalidTemplateFile: NOT_A_TEMPLATE_TEXT,
   invalidRequest: NOT_A_TEMPLATE_TEXT,
-  bodyTooLarge: 'A template file can be at most 8 MB.',
+  bodyTooLarge: 'A template file can be at most 64 MB, with 25 MB for each paper form.',
 };
 
 export function NewTemplateScreen({ navigation }: ScreenProps<'NewTemplate'>): React.JSX.Element {
