@@ -8,6 +8,7 @@ import { ConflictError, NotFoundError } from '../http/errors';
 import { outputFormats } from '../outputs/tables';
 import { templates } from '../templates/tables';
 import { users } from '../users/tables';
+import { formReferenceColumns } from '../workflows/formReference';
 import type { Approval, ApprovalList, ApprovalSummary } from './schemas';
 import { approvals, isPendingApproval, type ApprovalRow } from './tables';
 
@@ -29,9 +30,7 @@ async function selectApprovals(
   const rows = await db
     .select({
       row: approvals,
-      formTitle: forms.title,
-      workOrder: forms.workOrder,
-      templateName: templates.name,
+      ...formReferenceColumns,
       submitterId: submitters.id,
       submitterName: submitters.displayName,
       approverName: users.displayName,
@@ -45,9 +44,9 @@ async function selectApprovals(
     .orderBy(approvals.createdAt, approvals.id)
     .limit(PAGE_SIZE + 1);
   return rows.map(({ row, ...names }) => {
-    const { id, formId, approverId, decision } = row;
+    const { id, approverId, decision } = row;
     const createdAt = row.createdAt.toISOString();
-    return { row, summary: { ...names, id, formId, approverId, decision, createdAt } };
+    return { row, summary: { ...names, id, approverId, decision, createdAt } };
   });
 }
 

@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { FORM_STATUSES } from '../workflows/formStateMachine';
+import { formReferenceShape } from '../workflows/formReference';
 import { APPROVAL_DECISIONS } from './tables';
 
 const MAX_COMMENT_LENGTH = 2000;
@@ -7,10 +8,7 @@ const MAX_COMMENT_LENGTH = 2000;
 export const approvalSummarySchema = z
   .object({
     id: z.uuid(),
-    formId: z.uuid(),
-    formTitle: z.string().nullable(),
-    templateName: z.string(),
-    workOrder: z.string().nullable(),
+    ...formReferenceShape,
     submitterId: z.uuid(),
     submitterName: z.string(),
     approverId: z.uuid(),

@@ -5,6 +5,7 @@ import { getVisibleForm } from '../forms/access';
 import { forms } from '../forms/tables';
 import { outputFormats } from '../outputs/tables';
 import { templates } from '../templates/tables';
+import { formReferenceColumns } from '../workflows/formReference';
 import type { DeliveryJob, DeliveryLogQuery } from './jobSchemas';
 import { MAX_ATTEMPT_COUNT } from './retrySchedule';
 import { deliveryJobs, deliveryTargets } from './tables';
@@ -22,9 +23,7 @@ async function selectJobs(
   const rows = await db
     .select({
       job: deliveryJobs,
-      formTitle: forms.title,
-      workOrder: forms.workOrder,
-      templateName: templates.name,
+      ...formReferenceColumns,
       targetName: deliveryTargets.name,
       targetKind: sql<TargetKind | null>`${deliveryTargets.config} ->> 'kind'`,
       formatName: outputFormats.name,
@@ -40,7 +39,6 @@ async function selectJobs(
   return rows.map(({ job, ...names }) => ({
     ...names,
     id: job.id,
-    formId: job.formId,
     targetId: job.targetId,
     recipientAddress: job.recipientAddress,
     status: job.status,

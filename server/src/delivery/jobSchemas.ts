@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { formReferenceShape } from '../workflows/formReference';
 import { DELIVERY_ERROR_CODES } from './DeliveryError';
 import { DELIVERY_STATUSES } from './tables';
 import { TARGET_KINDS } from './targetSchemas';
@@ -10,10 +11,7 @@ export const deliveryFailureSchema = z
 export const deliveryJobSchema = z
   .object({
     id: z.uuid(),
-    formId: z.uuid(),
-    formTitle: z.string().nullable(),
-    templateName: z.string(),
-    workOrder: z.string().nullable(),
+    ...formReferenceShape,
     targetId: z.uuid().nullable().describe('Null if the output failed to render and has no target'),
     targetName: z.string().nullable(),
     targetKind: z.enum(TARGET_KINDS).nullable(),
