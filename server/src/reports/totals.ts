@@ -43,12 +43,18 @@ async function sumSubmittedForms(db: Database, report: Report): Promise<ReportTo
   return result.rows[0];
 }
 
+/** Keeps trailing zeros, as PostgreSQL's `numeric` does. */
+function addDecimals(first: string, second: string): string {
+  const scales = [first, second].map(decimal => decimal.split('.').at(1)?.length ?? 0);
+  return new Big(first).plus(second).toFixed(Math.max(...scales));
+}
+
 function addLine(report: Report, { lineCount, totals }: ReportTotals, line: Line): ReportTotals {
   return {
     lineCount: lineCount + 1,
     totals: totals.map((total, index) =>
       report.totalColumnKeys.has(report.columns[index].key) && isDecimalString(line[index])
-        ? new Big(line[index]).plus(total ?? 0).toFixed()
+        ? addDecimals(line[index], total ?? '0')
         : total,
     ),
   };
