@@ -42,7 +42,7 @@ test('resends a failed delivery to a corrected address', async ({
   await workflow.submitVisit({ site: 'Canal Mills', contact: 'sam at reception' });
   await app.signIn(organisation.users.admin, 'delivery');
   await page.getByRole('radio', { name: 'Log' }).click();
-  await expect(page.getByText('This is not a valid email address.')).toBeVisible();
+  await expect(page.getByText('The email address is missing or not valid.')).toBeVisible();
 
   await app.pressButton(/^Resend Visit PDF/);
   await page.getByRole('textbox', { name: 'Email address' }).fill(address);

@@ -1,10 +1,15 @@
-import { getOwnValue, type FormValues } from '@triplicate/form-engine';
+import {
+  getField,
+  getOwnValue,
+  type CompiledTemplate,
+  type FormValues,
+} from '@triplicate/form-engine';
 import type { TargetRow } from './tables';
-import type { TargetConfig } from './targetSchemas';
+import { recipientAddressSchema, type TargetConfig } from './targetSchemas';
 
 export interface Recipient {
   targetId: string;
-  /** In lower case; null unless the target is an email target. */
+  /** In lower case; empty if it is unknown, and null unless the target is an email target. */
   address: string | null;
   /** The form field that the address came from. */
   fieldId: string | null;
@@ -14,9 +19,29 @@ export function getRecipientFieldId(config: TargetConfig): string | null {
   return (config.kind === 'email' && config.recipientFieldId) || null;
 }
 
+interface RecipientForm {
+  template: CompiledTemplate;
+  values: FormValues;
+}
+
+/**
+ * Returns null for a blank field. An older form may hold the address in a field that has since been
+ * replaced; its address is then empty, so that the job fails and an administrator enters it.
+ */
+function readFieldAddress({ template, values }: RecipientForm, fieldId: string): string | null {
+  if (!getField(template, fieldId)) {
+    const hasAddress = Object.values(values).some(
+      value => typeof value === 'string' && recipientAddressSchema.safeParse(value.trim()).success,
+    );
+    return hasAddress ? '' : null;
+  }
+  const value = getOwnValue(values, fieldId);
+  return (typeof value === 'string' && value.trim().toLowerCase()) || null;
+}
+
 function getTargetRecipients(
   { id: targetId, config }: Pick<TargetRow, 'id' | 'config'>,
-  values: FormValues,
+  form: RecipientForm,
 ): Recipient[] {
   if (config.kind !== 'email') {
     return [{ targetId, address: null, fieldId: null }];
@@ -27,9 +52,9 @@ function getTargetRecipients(
     fieldId: null,
   }));
   const fieldId = getRecipientFieldId(config);
-  const value = fieldId === null ? undefined : getOwnValue(values, fieldId);
-  if (typeof value === 'string' && value.trim() !== '') {
-    recipients.push({ targetId, address: value.trim().toLowerCase(), fieldId });
+  const address = fieldId === null ? null : readFieldAddress(form, fieldId);
+  if (address !== null) {
+    recipients.push({ targetId, address, fieldId });
   }
   return recipients;
 }
@@ -37,10 +62,10 @@ function getTargetRecipients(
 /** Lists each address once, however many targets name it. A fixed address wins over a field's. */
 export function getRecipients(
   targets: Pick<TargetRow, 'id' | 'config'>[],
-  values: FormValues,
+  form: RecipientForm,
 ): Recipient[] {
   const recipientsByKey = new Map<string, Recipient>();
-  for (const recipient of targets.flatMap(target => getTargetRecipients(target, values))) {
+  for (const recipient of targets.flatMap(target => getTargetRecipients(target, form))) {
     const key = recipient.address ?? recipient.targetId;
     const existing = recipientsByKey.get(key);
     if (!existing || (existing.fieldId && !recipient.fieldId)) {

@@ -6,11 +6,15 @@ import { deliveryTargets } from '../delivery/tables';
 import { addFormEvent } from '../forms/events';
 import type { FormRow, NewFormEvent } from '../forms/tables';
 import { createFormOutputs } from '../outputs';
+import { getCompiledTemplate } from '../templates/compiledTemplates';
 import { getNextStatus } from './formStateMachine';
 import type { RouteRow } from './tables';
 import type { Transition } from './transition';
 
-export type DistributedForm = Pick<FormRow, 'id' | 'orgId' | 'status' | 'values'>;
+export type DistributedForm = Pick<
+  FormRow,
+  'id' | 'orgId' | 'templateId' | 'templateVersion' | 'status' | 'values'
+>;
 
 type RouteActions = Pick<RouteRow, 'id' | 'outputFormatIds' | 'targetIds'>;
 
@@ -31,12 +35,13 @@ async function queueDeliveries(
     .from(deliveryTargets)
     .where(inArray(deliveryTargets.id, route.targetIds))
     .orderBy(deliveryTargets.createdAt);
-  const recipients = getRecipients(targets, form.values);
+  const template = await getCompiledTemplate(transaction, form);
+  const recipients = getRecipients(targets, { template, values: form.values });
   const { outputs, ...invoiceOutcome } = await createFormOutputs(transaction, {
     formId: form.id,
     formatIds: route.outputFormatIds,
     fieldRecipients: recipients.flatMap(({ address, fieldId }) =>
-      address && fieldId ? [{ address, fieldId }] : [],
+      address !== null && fieldId ? [{ address, fieldId }] : [],
     ),
   });
   const jobs = recipients.flatMap(({ targetId, address, fieldId }) =>

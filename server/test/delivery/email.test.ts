@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, expect, test } from 'vitest';
+import type { FormValues } from '@triplicate/form-engine';
+import { afterAll, describe, expect, test } from 'vitest';
+import { buildDefinition, publishNextVersion } from '../support/fixtures';
 import { createTestServer } from '../support/testServer';
 import { buildInvoiceFormat, createWorkflowFixture } from '../workflows/workflowFixtures';
 import { startSmtpServer } from './servers/smtpServer';
@@ -118,4 +120,35 @@ test("sends a test to the administrator and not to the target's recipients", asy
   await org.admin.post(`/delivery-targets/${target.id}/test`);
 
   expect(smtp.getMessagesTo(org.admin.email)).toMatchObject([{ recipients: [org.admin.email] }]);
+});
+
+describe('an older form without the recipient field', () => {
+  async function deliverOlderForm(values: FormValues) {
+    const org = await createWorkflowFixture(server);
+    await publishNextVersion(org.admin, org.template, buildDefinition([{ id: 'billing_email' }]));
+    await org.routeToTarget({ kind: 'email', addresses: [], recipientFieldId: 'billing_email' });
+    const form = await org.submit(values);
+    await server.runJobs();
+    return { org, deliveries: await org.getDeliveries(form.id) };
+  }
+
+  test('raises an alert if it holds an address in another field', async () => {
+    const { deliveries } = await deliverOlderForm({ email: createAddress() });
+
+    expect(deliveries).toMatchObject([{ status: 'failed', lastErrorCode: 'invalidRecipient' }]);
+  });
+
+  test('is sent to the address that an administrator enters', async () => {
+    const recipientAddress = createAddress();
+    const { org, deliveries } = await deliverOlderForm({ email: recipientAddress });
+
+    await org.admin.post(`/deliveries/${deliveries[0].id}/resend`, { recipientAddress });
+    await server.runJobs();
+
+    expect(smtp.getMessagesTo(recipientAddress)).toHaveLength(1);
+  });
+
+  test('creates no job if it holds no address', async () => {
+    expect((await deliverOlderForm({ customer: 'Canal Mills' })).deliveries).toEqual([]);
+  });
 });

@@ -13,7 +13,7 @@ export const DELIVERY_FAILURE_TEXTS: Record<Schemas['DeliveryFailure']['code'], 
   certificateInvalid: 'The server’s security certificate could not be verified.',
   connectionFailed: 'The server could not be reached.',
   hostNotFound: 'No server has this name. Check the spelling.',
-  invalidRecipient: 'This is not a valid email address.',
+  invalidRecipient: 'The email address is missing or not valid. Choose Resend to enter it.',
   invoiceWithheld: `Not invoiced. ${WITHHELD_INVOICE_TEXT}`,
   rateLimited: 'The service asked us to slow down.',
   reconnectRequired: 'The drive is not connected. Open the target and choose Connect.',
@@ -49,7 +49,7 @@ export function getDeliveryFormHeading({
 }
 
 export function describeDestination(job: DeliveryJob): string {
-  return `${job.formatName} to ${job.recipientAddress ?? job.targetName ?? 'the archive'}`;
+  return `${job.formatName} to ${job.recipientAddress || job.targetName || 'the archive'}`;
 }
 
 /** Says when the job finished or runs next, and how many attempts it has taken. */
