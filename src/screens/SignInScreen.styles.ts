@@ -18,5 +18,6 @@ export const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
+  serverButton: { marginRight: -spacing.xs },
   serverName: { flex: 1 },
 });

@@ -112,6 +112,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): React.JSX.E
             aria-label="Change server"
             variant="link"
             onPress={() => setIsServerShown(true)}
+            style={styles.serverButton}
           />
         </View>
       )}

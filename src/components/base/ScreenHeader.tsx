@@ -41,7 +41,7 @@ export function ScreenHeader({
             >
               {title}
             </AppText>
-            {titleAccessory}
+            {Boolean(titleAccessory) && <View>{titleAccessory}</View>}
           </View>
           {typeof subtitle === 'string' ? (
             <AppText

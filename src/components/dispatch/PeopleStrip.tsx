@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   list: { marginTop: -spacing.xs },
   strip: { gap: 10, paddingVertical: spacing.xs },
   card: {
-    minWidth: 176,
+    minWidth: 190,
     maxWidth: 280,
     flexDirection: 'row',
     alignItems: 'center',

@@ -32,9 +32,10 @@ interface PageDesignerProps {
   onDrawField: (type: FieldType, rect: PageRect) => void;
 }
 
-/** The box of a checkbox or an option list lies over printed marks, which a label would obscure. */
-function isLabelShown({ type }: Field, boxHeight: number): boolean {
-  return type !== 'checkbox' && type !== 'option' && boxHeight >= MIN_LABELLED_BOX_HEIGHT;
+/** A label would obscure the printed marks of a checkbox or of radio buttons. */
+function isLabelShown({ type, options }: Field, boxHeight: number): boolean {
+  const hasMarks = type === 'checkbox' || options?.some(option => option.pageRect);
+  return !hasMarks && boxHeight >= MIN_LABELLED_BOX_HEIGHT;
 }
 
 function PageCanvas({

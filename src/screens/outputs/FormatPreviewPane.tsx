@@ -94,7 +94,7 @@ export function FormatPreviewPane({
           <EmptyState
             icon="preview"
             title="Finish the settings to see a preview"
-            message="A setting is missing or not valid. Save marks it in red."
+            message="A setting is missing or not valid. Press Save to see which."
           />
         ) : (
           <LivePreview request={request} />
