@@ -40,7 +40,11 @@ export async function publishTemplate(
   return { id, name, version: 1, compiled: compileTemplate(definition) };
 }
 
-async function createLookupList(api: ApiClient, name: string, rows: string[][]): Promise<string> {
+export async function createLookupList(
+  api: ApiClient,
+  name: string,
+  rows: string[][],
+): Promise<string> {
   const csv = rows.map(cells => cells.map(cell => `"${cell}"`).join(',')).join('\n');
   const upload = await api.upload('/spreadsheets', {
     query: { fileName: `${name}.csv` },

@@ -20,6 +20,13 @@ scene('sign in', async ({ app, page, capture }) => {
 scene('inbox', async ({ app, page, demo, capture }) => {
   await app.signIn(demo.users.field);
   await capture('inbox');
+  const filtersButton = page.getByRole('button', { name: 'Filters' });
+  if (await filtersButton.isVisible()) {
+    await filtersButton.click();
+    await capture('inbox-filters');
+    await page.reload();
+    await app.waitForSync();
+  }
   await app.goOffline();
   await expect(page.getByText('Offline.')).toBeVisible();
   await app.pressButton('Delete Van 12');
@@ -77,4 +84,10 @@ scene('settings', async ({ app, page, demo, capture }) => {
   await app.goOffline();
   await expect(page.getByText('Offline.').last()).toBeVisible();
   await capture('settings-offline');
+  const menuButton = page.getByRole('button', { name: 'Open menu' });
+  if (await menuButton.isVisible()) {
+    await menuButton.click();
+    await expect(page.getByText('Triplicate', { exact: true })).toBeInViewport({ ratio: 1 });
+    await capture('menu');
+  }
 });

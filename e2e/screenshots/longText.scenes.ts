@@ -3,12 +3,10 @@ import type { DemoOrganisation } from '../../dev/demo/demoOrganisation';
 import { createRows, FormFiller } from '../../dev/demo/FormFiller';
 import { getDueDate } from '../../dev/demo/getDueDate';
 import { EditorDriver } from '../support/EditorDriver';
+import { LONG_TITLE, LONG_WORD } from './longNames';
 import { expect, scene } from './scene';
 
-const LONG_WORD = 'Donaudampfschifffahrtsgesellschaft'.repeat(3).slice(0, 80);
 const LONG_NAME = 'Maria de los Ángeles Featherstonehaugh-Wojciechowska de la Santísima Trinidad';
-const LONG_TITLE =
-  'The Worshipful Company of Heating and Ventilating Engineers, North Yorkshire Training Centre';
 const LONG_WORK_ORDER = 'WO-2027-NORTH-YORKSHIRE-000041-REVISION-B';
 const LONG_COMMENT = `The photo shows the old valve rather than the new one. Please go back, photograph the label, and add the serial number ${LONG_WORD} to the report before the customer's accounts close on Friday.`;
 

@@ -31,6 +31,11 @@ async function spreadSubmissionDates(backend: Backend, templateId: string): Prom
        where template_id = $1`,
       [templateId],
     );
+    await client.query(
+      `update forms set "values" = "values" || jsonb_build_object('visit_date', submitted_at::date)
+       where template_id = $1 and submitted_at is not null`,
+      [templateId],
+    );
   } finally {
     await client.end();
   }

@@ -11,6 +11,10 @@ scene('paper import', async ({ app, page, organisation, capture }) => {
   await capture('summary');
   await acceptPaperImport(app);
   await capture('builder');
+  await app.pressButton('Publish');
+  await expect(page.getByRole('button', { name: 'Publish now' })).toBeVisible();
+  await capture('publish');
+  await app.pressButton('Close');
   await app.pressButton('Site name');
   await expect(page.getByRole('img', { name: 'Site name, selected' })).toBeInViewport({ ratio: 1 });
   await capture('builder-selected');
