@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { stackFields } from '../../../e2e/support/acceptanceTemplates';
 import { BuilderContext } from '../../../src/components/builder/BuilderContext';
 import { DragController } from '../../../src/components/builder/drag/DragController';
 import { Inspector } from '../../../src/components/builder/inspector/Inspector';
@@ -9,8 +10,8 @@ import { createBuilderStore } from '../../../src/services/builder/builderStore';
 import { findField } from '../../../src/utils/templateEdits/selection';
 import { describeLayout, timesheet } from '../../support/templateDrafts';
 
-function renderBuilder() {
-  const store = createBuilderStore({ name: 'Timesheet', description: '', definition: timesheet });
+function renderBuilder(definition = timesheet) {
+  const store = createBuilderStore({ name: 'Timesheet', description: '', definition });
   render(
     <GestureHandlerRootView>
       <BuilderContext value={{ store, dragController: new DragController(store) }}>
@@ -78,4 +79,22 @@ test.each([
   pressButton(buttonName);
 
   expect(getSectionIds().slice(0, 2)).toEqual([sectionIds[1], sectionIds[0]]);
+});
+
+test('first mounts only as many sections as fill the viewport', () => {
+  const sections = Array.from({ length: 20 }, (_section, sectionIndex) => ({
+    id: `section${sectionIndex}`,
+    title: 'Checks',
+    fields: stackFields(
+      Array.from({ length: 10 }, (_field, fieldIndex) => ({
+        id: `check${sectionIndex}x${fieldIndex}`,
+        label: 'Check',
+        type: 'text' as const,
+      })),
+    ),
+  }));
+
+  renderBuilder({ sections, signLockedFieldIds: [] });
+
+  expect(screen.getAllByText('Check')).toHaveLength(30);
 });

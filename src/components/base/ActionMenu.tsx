@@ -57,16 +57,23 @@ export function ActionSheet({ actions, ...dialogProps }: ActionSheetProps): Reac
 
 /** A "more" button that opens an ActionSheet. `title` names the subject of the actions. */
 export function ActionMenu(props: Pick<ActionSheetProps, 'title' | 'actions'>): React.JSX.Element {
-  const [isVisible, setIsVisible] = useState(false);
+  // A list has a menu on each card, and even a closed dialog is costly to mount.
+  const [sheetState, setSheetState] = useState<'unused' | 'open' | 'closed'>('unused');
   return (
     <>
       <IconButton
         icon="more-vert"
         label={`More actions for ${props.title}`}
         color="muted"
-        onPress={() => setIsVisible(true)}
+        onPress={() => setSheetState('open')}
       />
-      <ActionSheet {...props} isVisible={isVisible} onClose={() => setIsVisible(false)} />
+      {sheetState !== 'unused' && (
+        <ActionSheet
+          {...props}
+          isVisible={sheetState === 'open'}
+          onClose={() => setSheetState('closed')}
+        />
+      )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, spacing } from '../../config/theme';
 import { useIsKeyboardVisible } from '../../hooks/editor/useIsKeyboardVisible';
@@ -17,7 +18,10 @@ interface BuilderPanesProps {
 }
 
 /** The palette, sheet and inspector side by side; on a phone, the inspector under the sheet. */
-export function BuilderPanes({ record, sheetSubtitle }: BuilderPanesProps): React.JSX.Element {
+export const BuilderPanes = memo(function BuilderPanesContent({
+  record,
+  sheetSubtitle,
+}: BuilderPanesProps): React.JSX.Element {
   const { isPhone, hasPermanentDrawer: isWide } = useLayout();
   const hasSelection = useBuilder(state => state.selection !== null);
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -55,7 +59,7 @@ export function BuilderPanes({ record, sheetSubtitle }: BuilderPanesProps): Reac
       <DragOverlay />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },

@@ -19,6 +19,7 @@ export function PeopleStrip({ people, selectedId, onSelect }: PeopleStripProps):
       horizontal
       data={[...people].sort((first, second) => second.openCount - first.openCount)}
       extraData={selectedId}
+      windowSize={3}
       keyExtractor={person => person.id}
       style={[styles.list, { marginHorizontal: -gutter }]}
       contentContainerStyle={[styles.strip, { paddingHorizontal: gutter }]}

@@ -13,6 +13,23 @@ import { SectionBlock } from './SectionBlock';
 
 const MAX_SHEET_WIDTH = 900;
 const SCROLL_RETRY_DELAY_MS = 100;
+const RENDER_BATCH_SECTION_COUNT = 3;
+
+/** Fills the viewport with fields that are a third of the sheet wide. */
+const INITIAL_BOX_COUNT = 30;
+/** A section's band is about as high as a row of three boxes. */
+const BAND_BOX_COUNT = 3;
+
+/** Returns how many of the first sections the first render needs. */
+function countInitialSections(sections: Section[]): number {
+  let boxCount = 0;
+  let sectionCount = 0;
+  while (boxCount < INITIAL_BOX_COUNT) {
+    boxCount += BAND_BOX_COUNT + (sections[sectionCount]?.fields.length ?? 0);
+    sectionCount += 1;
+  }
+  return sectionCount;
+}
 
 const renderSection: ListRenderItem<Section> = ({ item, index }) => (
   <SectionBlock section={item} index={index} />
@@ -82,6 +99,8 @@ export function BuilderSheet({ subtitle }: { subtitle: string }): React.JSX.Elem
         data={sections}
         keyExtractor={section => section.id}
         renderItem={renderSection}
+        initialNumToRender={countInitialSections(sections)}
+        maxToRenderPerBatch={RENDER_BATCH_SECTION_COUNT}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
