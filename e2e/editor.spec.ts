@@ -85,6 +85,34 @@ test('Enter moves to the next field', async ({ editor }) => {
   await expect(editor.getTextBox('Hours')).toBeFocused();
 });
 
+const LONG_ANSWER = 'Replaced the pressure relief valve and flushed the system. '.repeat(5).trim();
+
+test('a long answer wraps once it is left, without moving the next field', async ({ editor }) => {
+  await editor.createForm('Short form');
+  await editor.getTextBox('Work done').fill(LONG_ANSWER);
+  const nextFieldTop = (await editor.getTextBox('Hours').boundingBox())?.y;
+
+  await editor.getTextBox('Work done').press('Tab');
+
+  await expect(editor.getTextBox('Hours')).toBeFocused();
+  expect((await editor.getTextBox('Hours').boundingBox())?.y).toBe(nextFieldTop);
+  const hiddenSize = await editor
+    .getTextBox('Work done')
+    .evaluate(box => [box.scrollWidth - box.clientWidth, box.scrollHeight - box.clientHeight]);
+  expect(hiddenSize).toEqual([0, 0]);
+});
+
+test('Enter in a wrapped answer moves on and adds no line', async ({ editor }) => {
+  await editor.createForm('Short form');
+  await editor.getTextBox('Work done').fill(LONG_ANSWER);
+  await editor.getTextBox('Hours').focus();
+
+  await editor.getTextBox('Work done').press('Enter');
+
+  await expect(editor.getTextBox('Hours')).toBeFocused();
+  await expect(editor.getTextBox('Work done')).toHaveValue(LONG_ANSWER);
+});
+
 test('Submit jumps to a missing field at the end of a long form', async ({ app, editor }) => {
   await editor.createForm('Long form');
 

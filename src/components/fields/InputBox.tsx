@@ -52,8 +52,16 @@ function findTapControl(input: InputStatus): TapControl | null {
   }
 }
 
+interface InputBoxProps extends FormInputProps {
+  /** The part of the row's width that the box has. */
+  widthFraction?: number;
+}
+
 /** The box of one field or table cell. A table's own box is `TableFooter`. */
-export const InputBox = memo(function InputBoxBase(props: FormInputProps): React.ReactNode {
+export const InputBox = memo(function InputBoxBase({
+  widthFraction = 1,
+  ...props
+}: InputBoxProps): React.ReactNode {
   const input = useInputStatus(props);
   if (!input) {
     return null;
@@ -70,7 +78,11 @@ export const InputBox = memo(function InputBoxBase(props: FormInputProps): React
   if (Control) {
     return <TapControlBox status={input} Control={Control} />;
   }
-  return isEditable(input) ? <TypedInput input={input} /> : <ReadOnlyInput input={input} />;
+  return isEditable(input) ? (
+    <TypedInput input={input} widthFraction={widthFraction} />
+  ) : (
+    <ReadOnlyInput input={input} />
+  );
 });
 
 function TapControlBox({

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { AppText, Icon, type IconName } from '../base';
 import { useFormViewContext } from '../form/FormViewContext';
+import { VALUE_LINE_HEIGHT, VALUE_PADDING } from '../sheet/textMetrics';
 import { type FormInput, type InputStatus, useFormInput } from './useFormInput';
 
 interface ValueTextProps {
@@ -47,6 +48,6 @@ function CurrentValue({ input: status, placeholder }: ValueTextProps): React.JSX
 const styles = StyleSheet.create({
   row: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   labelled: { marginTop: 2 },
-  text: { flex: 1, minWidth: 0 },
+  text: { flex: 1, minWidth: 0, paddingVertical: VALUE_PADDING, lineHeight: VALUE_LINE_HEIGHT },
   rightAligned: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

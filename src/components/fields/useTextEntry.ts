@@ -89,7 +89,10 @@ export function useTextEntry(input: InputStatus): TextInputProps {
   const isDraftCurrent = draft !== null && areValuesEqual(draft.value, storedValue);
 
   function changeText(typedText: string): void {
-    const text = sanitizeText(typedText);
+    // A one-line answer is edited in a multi-line text box while it is too long for its box.
+    const text = sanitizeText(
+      isMultiline(definition) ? typedText : typedText.replace(/\r?\n/g, ' '),
+    );
     const value =
       definition.type === 'number' ? parseNumberInput(text, decimalSeparator) : text || null;
     setDraft({ text, value });

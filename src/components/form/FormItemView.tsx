@@ -1,4 +1,9 @@
-import { type Field, isSectionVisible, type Section } from '@triplicate/form-engine';
+import {
+  type Field,
+  GRID_COLUMN_COUNT,
+  isSectionVisible,
+  type Section,
+} from '@triplicate/form-engine';
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
@@ -20,8 +25,8 @@ const SECTION_ENTERING = FadeInDown.duration(200);
 const SECTION_EXITING = FadeOut.duration(120);
 const GRID_UNIT_HEIGHT = 48;
 
-function renderGridField({ id }: Field): React.JSX.Element {
-  return <InputBox fieldId={id} />;
+function renderGridField({ id, layout }: Field): React.JSX.Element {
+  return <InputBox fieldId={id} widthFraction={layout.w / GRID_COLUMN_COUNT} />;
 }
 
 function SectionBand({ section, number }: { section: Section; number: number }): React.JSX.Element {

@@ -10,8 +10,9 @@ import {
 import { FlatList, Platform, StyleSheet, View, type ViewToken } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { spacing } from '../../config/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { useBottomClearance } from '../base';
-import { SheetTitle, sheetStyles } from '../sheet/PaperSheet';
+import { SHEET_PADDING, SheetTitle, sheetStyles } from '../sheet/PaperSheet';
 import {
   containsInput,
   type FormItem,
@@ -22,6 +23,7 @@ import {
 import { FormItemView } from './FormItemView';
 import {
   RevealContext,
+  RowWidthContext,
   useFormViewContext,
   useScopedSelector,
   useSessionSelector,
@@ -30,6 +32,7 @@ import {
 import { type ListScrolling, useListScrolling } from './useListScrolling';
 
 const SHEET_MARGIN = 20;
+const SHEET_SIDE_MARGIN = spacing.xl;
 const INITIAL_STACKED_ITEM_COUNT = 24;
 const INITIAL_GRID_ITEM_COUNT = 16;
 const INITIAL_PAGE_ITEM_COUNT = 3;
@@ -45,6 +48,8 @@ export interface FormListHandle {
 export interface FormListProps extends FormLayout {
   title: string;
   subtitle?: string;
+  /** In points at the default text size. */
+  width: number;
   ref: React.Ref<FormListHandle>;
 }
 
@@ -56,6 +61,7 @@ function renderItem({ item }: { item: FormItem }): React.JSX.Element {
 export const FormList = memo(function FormListBase({
   title,
   subtitle,
+  width,
   isStacked,
   maxColumnCount,
   showsPages,
@@ -84,6 +90,9 @@ export const FormList = memo(function FormListBase({
   );
   const rowItemCount = isStacked ? INITIAL_STACKED_ITEM_COUNT : INITIAL_GRID_ITEM_COUNT;
   const hasSheet = !isStacked && !showsPages;
+  const { isPhone, gutter } = useLayout();
+  const stackPadding = isPhone ? spacing.md : gutter;
+  const rowWidth = width - 2 * (hasSheet ? SHEET_SIDE_MARGIN + SHEET_PADDING : stackPadding);
   const { viewportProps, anchorRef, listProps, revealView, scrollToItem, anchorNextResize } =
     useListScrolling(hasSheet ? SHEET_MARGIN + sheetStyles.sheet.paddingTop : 0);
 
@@ -113,31 +122,33 @@ export const FormList = memo(function FormListBase({
   return (
     <View {...viewportProps} style={styles.viewport}>
       <RevealContext value={revealView}>
-        <FlatList
-          {...listProps}
-          role="document"
-          data={items}
-          renderItem={renderItem}
-          initialNumToRender={showsPages ? INITIAL_PAGE_ITEM_COUNT : rowItemCount}
-          windowSize={3}
-          maxToRenderPerBatch={RENDER_BATCH_ITEM_COUNT}
-          // Clipping a focused text box closes the keyboard on Android.
-          removeClippedSubviews={false}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
-          viewabilityConfig={VIEWABILITY_CONFIG}
-          onViewableItemsChanged={trackActiveSection}
-          contentContainerStyle={[
-            hasSheet ? [sheetStyles.sheet, styles.sheet] : styles.stack,
-            // A native ScrollView cannot scroll into the bottom margin of its content.
-            { paddingBottom: bottomClearance },
-          ]}
-          ListHeaderComponent={
-            <View ref={anchorRef} collapsable={false}>
-              {hasSheet && <FormTitle title={title} subtitle={subtitle} />}
-            </View>
-          }
-        />
+        <RowWidthContext value={rowWidth}>
+          <FlatList
+            {...listProps}
+            role="document"
+            data={items}
+            renderItem={renderItem}
+            initialNumToRender={showsPages ? INITIAL_PAGE_ITEM_COUNT : rowItemCount}
+            windowSize={3}
+            maxToRenderPerBatch={RENDER_BATCH_ITEM_COUNT}
+            // Clipping a focused text box closes the keyboard on Android.
+            removeClippedSubviews={false}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
+            viewabilityConfig={VIEWABILITY_CONFIG}
+            onViewableItemsChanged={trackActiveSection}
+            contentContainerStyle={[
+              hasSheet ? [sheetStyles.sheet, styles.sheet] : { paddingHorizontal: stackPadding },
+              // A native ScrollView cannot scroll into the bottom margin of its content.
+              { paddingBottom: bottomClearance },
+            ]}
+            ListHeaderComponent={
+              <View ref={anchorRef} collapsable={false}>
+                {hasSheet && <FormTitle title={title} subtitle={subtitle} />}
+              </View>
+            }
+          />
+        </RowWidthContext>
       </RevealContext>
       <RequestedInputScroller items={items} scrollToItem={scrollToItem} />
     </View>
@@ -169,6 +180,5 @@ function RequestedInputScroller({
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
-  stack: { paddingHorizontal: spacing.md },
-  sheet: { marginVertical: SHEET_MARGIN, marginHorizontal: spacing.xl },
+  sheet: { marginVertical: SHEET_MARGIN, marginHorizontal: SHEET_SIDE_MARGIN },
 });

@@ -68,7 +68,7 @@ export function FormView({
   const indexWidth = hasSideIndex ? SECTION_INDEX_WIDTH : 0;
   const sheetWidth = Math.min(width - indexWidth, MAX_SHEET_WIDTH);
   const maxColumnCount = Math.floor(sheetWidth / MIN_TABLE_COLUMN_WIDTH);
-  const listProps = { title, subtitle, isStacked, maxColumnCount };
+  const listProps = { title, subtitle, isStacked, maxColumnCount, width: sheetWidth };
   const hasPages = session.template.definition.sections.some(section => section.page);
 
   const scrollToSection = useCallback((sectionId: string) => {

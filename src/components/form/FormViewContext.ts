@@ -18,6 +18,9 @@ export const FormViewContext = createContext<FormViewContextValue | null>(null);
 /** Scrolls the enclosing list or page until `view` is visible. */
 export const RevealContext = createContext<(view: View | null) => void>(() => {});
 
+/** The width of a row of the sheet, in points at the default text size. */
+export const RowWidthContext = createContext(0);
+
 export function useFormViewContext(): FormViewContextValue {
   const context = useContext(FormViewContext);
   if (!context) {

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { colors, radii, shadows, sizes, spacing } from '../../config/theme';
+import { formatCount } from '../../utils/format';
 import { AppText, Icon, type IconName, ProgressBar, Touchable } from '../base';
 import { listVisibleSections } from './formItems';
 import { useScopedSelector, useSessionSelector, useViewSelector } from './FormViewContext';
@@ -69,7 +70,7 @@ export const SectionIndex = memo(function SectionIndexBase({
 function FormProgress(): React.ReactNode {
   const completedCount = useSessionSelector(state => getProgress(state.formState).completedCount);
   const requiredCount = useSessionSelector(state => getProgress(state.formState).requiredCount);
-  const text = `${completedCount} of ${requiredCount} required fields done`;
+  const text = `${completedCount} of ${formatCount(requiredCount, 'required field')} done`;
   return (
     requiredCount > 0 && (
       <View style={styles.progress}>

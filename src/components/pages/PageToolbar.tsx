@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../config/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { AppText, IconButton, Pill } from '../base';
 import { InputMessages } from '../fields/InputFrame';
 import { type InputStatus, useInputStatus } from '../fields/useFormInput';
@@ -23,8 +24,9 @@ export function PageToolbar({
   zoom,
   onZoomChange,
 }: PageToolbarProps): React.JSX.Element {
+  const { isPhone, gutter } = useLayout();
   return (
-    <View role="toolbar" style={styles.toolbar}>
+    <View role="toolbar" style={[styles.toolbar, !isPhone && { paddingHorizontal: gutter }]}>
       <View role="radiogroup" aria-label="View" style={styles.views}>
         <Pill
           label="Page"

@@ -1,42 +1,63 @@
 import type { TableColumn } from '@triplicate/form-engine';
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { RowWidthContext, useFormViewContext, useScopedSelector } from '../form/FormViewContext';
+import { requireField } from '../form/inputs';
+import { getInputScope } from '../form/scopedStores';
 import { ruleStyles } from '../sheet/GridRow';
+import { distributeWidth, getMinColumnWidths, sumValues } from './columnWidths';
+
+const ACTION_COLUMN_WIDTH = 49;
 
 interface TableColumnsProps {
-  columns: TableColumn[];
-  renderColumn: (column: TableColumn) => React.ReactNode;
+  fieldId: string;
+  /** `widthFraction` is the part of the whole row's width that the column has. */
+  renderColumn: (column: TableColumn, widthFraction: number) => React.ReactNode;
   /** The first `spanCount` columns are replaced by this content. */
   leadingSpan?: { spanCount: number; content: React.ReactNode };
 }
 
-function getColumnsWidth(part: TableColumn[], columns: TableColumn[]): { width: `${number}%` } {
-  const sumWidths = (list: TableColumn[]): number =>
-    list.reduce((sum, column) => sum + (column.width ?? 1), 0);
-  return { width: `${(100 * sumWidths(part)) / sumWidths(columns)}%` };
+function toWidthStyle(fraction: number): { width: `${number}%` } {
+  return { width: `${100 * fraction}%` };
 }
 
 /** Gives a table's header, rows and totals the same column widths. */
 export function TableColumns({
-  columns,
+  fieldId,
   renderColumn,
   leadingSpan,
 }: TableColumnsProps): React.JSX.Element {
+  const { session, formatValue } = useFormViewContext();
+  const { columns = [] } = requireField(session, fieldId);
+  const rowWidth = useContext(RowWidthContext);
+  const tableWidth = rowWidth - ACTION_COLUMN_WIDTH;
+  const weights = columns.map(column => column.width ?? 1);
+  const fractions = useScopedSelector(
+    getInputScope({ fieldId }),
+    useShallow(({ formState }) =>
+      distributeWidth(tableWidth, weights, getMinColumnWidths(formState, fieldId, formatValue)),
+    ),
+  );
   const spanCount = leadingSpan?.spanCount ?? 0;
   return (
     <View style={styles.columns}>
       {leadingSpan && (
-        <View style={getColumnsWidth(columns.slice(0, spanCount), columns)}>
+        <View style={toWidthStyle(sumValues(fractions.slice(0, spanCount)))}>
           {leadingSpan.content}
         </View>
       )}
-      {columns.slice(spanCount).map(column => (
-        <View
-          key={column.id}
-          style={[getColumnsWidth([column], columns), column !== columns[0] && ruleStyles.left]}
-        >
-          {renderColumn(column)}
-        </View>
-      ))}
+      {columns.map(
+        (column, index) =>
+          index >= spanCount && (
+            <View
+              key={column.id}
+              style={[toWidthStyle(fractions[index]), index > 0 && ruleStyles.left]}
+            >
+              {renderColumn(column, (fractions[index] * tableWidth) / rowWidth)}
+            </View>
+          ),
+      )}
     </View>
   );
 }
@@ -48,5 +69,5 @@ export function RowActionColumn({ children }: React.PropsWithChildren): React.JS
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
-  actionColumn: { width: 49, justifyContent: 'center' },
+  actionColumn: { width: ACTION_COLUMN_WIDTH, justifyContent: 'center' },
 });

@@ -1,4 +1,4 @@
-import { getColumnTotal, LIMITS, type TableColumn, type TableRow } from '@triplicate/form-engine';
+import { LIMITS, type TableColumn, type TableRow } from '@triplicate/form-engine';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../config/theme';
 import { AppText, Icon } from '../base';
@@ -14,6 +14,7 @@ import { useFormViewContext, useScopedSelector } from '../form/FormViewContext';
 import { requireField } from '../form/inputs';
 import { getInputScope } from '../form/scopedStores';
 import { RuledRow } from '../sheet/GridRow';
+import { formatColumnTotal } from './columnWidths';
 import { RowActionColumn, TableColumns } from './TableColumns';
 import { addTableRow } from './tableEdits';
 
@@ -55,7 +56,7 @@ export function TableFooter({ fieldId, hasCards }: TableFooterProps): React.JSX.
   return (
     <RuledRow>
       <TableColumns
-        columns={columns}
+        fieldId={fieldId}
         leadingSpan={{ spanCount: firstTotalIndex - 1, content: addRowBox }}
         renderColumn={column => (
           <View style={[styles.total, styles.totalCell]}>
@@ -116,12 +117,12 @@ function ColumnTotal({
   column: TableColumn;
 }): React.JSX.Element {
   const { formatValue } = useFormViewContext();
-  const total = useScopedSelector(getInputScope({ fieldId }), state =>
-    getColumnTotal(state.formState, fieldId, column.id),
+  const totalText = useScopedSelector(getInputScope({ fieldId }), state =>
+    formatColumnTotal(state.formState, fieldId, column, formatValue),
   );
   return (
     <AppText variant="cardTitle" style={styles.totalValue}>
-      {formatValue({ ...column, type: 'number' }, total)}
+      {totalText}
     </AppText>
   );
 }

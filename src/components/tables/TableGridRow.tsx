@@ -1,7 +1,7 @@
 import { IconButton } from '../base';
 import { InputBox } from '../fields/InputBox';
 import { useFormViewContext, useScopedSelector } from '../form/FormViewContext';
-import { getInputAccess, requireField } from '../form/inputs';
+import { getInputAccess } from '../form/inputs';
 import { RuledRow } from '../sheet/GridRow';
 import { RowActionColumn, TableColumns } from './TableColumns';
 import { requestRowRemoval } from './tableEdits';
@@ -21,13 +21,14 @@ export function TableGridRow({ fieldId, rowId, rowNumber }: TableRowProps): Reac
   return (
     <RuledRow>
       <TableColumns
-        columns={requireField(context.session, fieldId).columns ?? []}
-        renderColumn={column => (
+        fieldId={fieldId}
+        renderColumn={(column, widthFraction) => (
           <InputBox
             fieldId={fieldId}
             rowId={rowId}
             columnId={column.id}
             rowNumber={rowNumber}
+            widthFraction={widthFraction}
             isGridCell
           />
         )}

@@ -38,7 +38,7 @@ export function TableHeader({
       {!hasCards && (
         <RuledRow>
           <TableColumns
-            columns={field.columns ?? []}
+            fieldId={fieldId}
             renderColumn={column => (
               <View style={styles.label}>
                 <AppText
