@@ -18,8 +18,9 @@ import { OfflineBanner } from '../components/status/OfflineBanner';
 import { SyncButton } from '../components/status/SyncButton';
 import { SyncProgressBanner } from '../components/status/SyncProgressBanner';
 import { useLayout } from '../hooks/useLayout';
+import { useStoreWhileFocused } from '../hooks/useStoreWhileFocused';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { useForms, useSyncStatus } from '../hooks/useWorkspaceState';
+import { useSyncStatus } from '../hooks/useWorkspaceState';
 import type { ScreenProps } from '../navigation/types';
 import type { FormSummary } from '../services/forms/FormSummary';
 import { getFormHeading } from '../utils/describeForm';
@@ -41,9 +42,10 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): React.JSX.Ele
   const workspace = useWorkspace();
   const { isPhone } = useLayout();
   const { height } = useWindowDimensions();
-  const forms = useForms(state => state.inbox);
+  // The editor changes its form's summary during typing, with this screen mounted under it.
+  const forms = useStoreWhileFocused(workspace.formsStore, state => state.inbox);
   const isOffline = useSyncStatus(status => status.isOffline);
-  const lastSyncAt = useSyncStatus(status => status.lastSyncAt);
+  const lastSyncAt = useStoreWhileFocused(workspace.syncStore, status => status.lastSyncAt);
   const isFirstSync = useSyncStatus(status => !status.lastSyncAt && !status.lastResult);
   const [filters, setFilters] = useState(EMPTY_INBOX_FILTERS);
   const currentFilters = clearStaleFilters(forms, filters);

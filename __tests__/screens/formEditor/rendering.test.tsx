@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import * as formInputModule from '../../../src/components/fields/useFormInput';
 import * as inputValueModule from '../../../src/components/fields/useInputValue';
+import * as inboxFiltersModule from '../../../src/utils/inboxFilters';
 import { VIEWPORTS } from '../../../e2e/support/viewports';
 import { defineTemplate, drawStroke, openSignaturePad, renderEditor } from '../../support/editor';
 import { enterText, pressButton, setWindowSize } from '../../support/renderApp';
@@ -82,6 +83,17 @@ const entryTemplate = defineTemplate([
   { id: 'double', label: 'Double', type: 'calculated', formula: 'qty * 2' },
   { id: 'note', label: 'Note', type: 'text', required: true },
 ]);
+
+test('renders the Inbox under the editor only once the editor closes', async () => {
+  await renderEditor({ ...entryTemplate, titleFieldId: 'note' });
+  const sortInbox = jest.spyOn(inboxFiltersModule, 'sortInbox');
+
+  await enterText('Note', 'Boiler house');
+  expect(sortInbox).not.toHaveBeenCalled();
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: /^Boiler house/ })).toBeOnTheScreen();
+});
 
 test('moves to the next input on Next, past a calculated field', async () => {
   await renderEditor(entryTemplate);
