@@ -23,9 +23,14 @@ function formatConstant({ type, input }: ExpressionInput, value: string): string
   return formatFieldValue(input, type === 'list' ? [value] : value) || value;
 }
 
-/** Uses no-break spaces, so that a chip moves to the next line whole. */
-function toUnbrokenText(text: string): string {
-  return text.replace(/ /g, '\u00a0');
+const NO_BREAK_SPACE = '\u00a0';
+/** A label of this length fits one line of the narrowest route step. */
+const MAX_UNBROKEN_LABEL_LENGTH = 16;
+
+/** Pads `label`. A short one moves to the next line whole, and a long one wraps between words. */
+function formatChip(label: string): string {
+  const isShort = label.length <= MAX_UNBROKEN_LABEL_LENGTH;
+  return NO_BREAK_SPACE + (isShort ? label.replace(/ /g, NO_BREAK_SPACE) : label) + NO_BREAK_SPACE;
 }
 
 /** A condition in words, with its fields as chips. */
@@ -46,7 +51,7 @@ export function ConditionSummary({
           subject && (
             <Text key={index}>
               {index > 0 && ` ${group.joiner.toLowerCase()} `}
-              <Text style={styles.chip}>{toUnbrokenText(` ${getInputLabel(subject)} `)}</Text>
+              <Text style={styles.chip}>{formatChip(getInputLabel(subject))}</Text>
               {` ${getOperatorLabel(operator, subject)}`}
               {!isUnaryOperator(operator) && (
                 <Text style={styles.value}>{` ${formatConstant(subject, value)}`}</Text>

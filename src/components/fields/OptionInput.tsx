@@ -2,26 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { Pill } from '../base';
 import { getSelectedValues, isMultiSelect, toggleOption } from '../form/inputs';
+import { fitsButtons } from './fitsButtons';
 import { InputFrame } from './InputFrame';
 import { TapInput } from './TapInputs';
 import type { FormInput } from './useFormInput';
 
-const MAX_BUTTON_COUNT = 4;
-const MAX_BUTTON_LABEL_LENGTH = 24;
-
-function fitsButtons({ options, isGridCell }: FormInput): boolean {
-  return (
-    !isGridCell &&
-    options.length > 0 &&
-    options.length <= MAX_BUTTON_COUNT &&
-    options.every(option => option.label.length <= MAX_BUTTON_LABEL_LENGTH)
-  );
-}
-
 /** A few short options are one-tap buttons; longer lists and lookup lists open a picker. */
 export function OptionInput({ input }: { input: FormInput }): React.JSX.Element {
   const { definition, value } = input;
-  if (!fitsButtons(input)) {
+  if (input.isGridCell || !fitsButtons(input.options)) {
     return (
       <TapInput
         input={input}

@@ -5,11 +5,10 @@ import { colors, radii, spacing, tones } from '../../../config/theme';
 import { useLayout } from '../../../hooks/useLayout';
 import { getInputName } from '../../../utils/templateEdits/selection';
 import { AppText } from '../../base';
+import { fitsButtons } from '../../fields/fitsButtons';
 import { ruleStyles } from '../../sheet/GridRow';
 import { useBuilder } from '../BuilderContext';
 import { describeInputType } from '../describeField';
-
-const MAX_SHOWN_OPTION_COUNT = 4;
 
 /** Stands in for a field's input on the builder's sheet. */
 export function FieldPreview({ field }: { field: Field }): React.JSX.Element {
@@ -42,7 +41,7 @@ export function FieldPreview({ field }: { field: Field }): React.JSX.Element {
       </View>
     );
   }
-  if (isWide && options.length > 0 && options.length <= MAX_SHOWN_OPTION_COUNT) {
+  if (isWide && fitsButtons(options)) {
     return (
       <View style={styles.options}>
         {options.map(option => (
