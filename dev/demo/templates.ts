@@ -8,7 +8,7 @@ import type { ApiClient } from '../../src/services/api/ApiClient';
 import { CUSTOMERS, getCustomerEmail, PARTS } from './catalog';
 import type { Organisation } from './organisation';
 
-export const TEMPLATE_NAMES = {
+const TEMPLATE_NAMES = {
   serviceReport: 'Service report',
   safetyInspection: 'Safety inspection',
   vehicleCheck: 'Vehicle check',

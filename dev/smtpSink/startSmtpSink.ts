@@ -6,7 +6,7 @@ import { createMailboxApp } from './mailboxApp';
 import { openMessageStore } from './messageStore';
 
 /** Mail to this domain is refused, to show a failed delivery. */
-export const REFUSED_MAIL_DOMAIN = 'refused.example';
+const REFUSED_MAIL_DOMAIN = 'refused.example';
 
 const HOST = '127.0.0.1';
 

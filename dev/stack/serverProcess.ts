@@ -26,7 +26,7 @@ export async function buildServer(): Promise<void> {
   await runExecutable('npm', ['run', 'build'], { cwd: SERVER_DIRECTORY });
 }
 
-export function hasExited(child: ChildProcess): boolean {
+function hasExited(child: ChildProcess): boolean {
   return child.exitCode !== null || child.signalCode !== null;
 }
 

@@ -16,7 +16,7 @@ export interface Switches {
 
 export type SwitchStore = StoreApi<Switches>;
 
-export const DEFAULT_SWITCHES: Switches = {
+const DEFAULT_SWITCHES: Switches = {
   isAirplaneMode: false,
   location: 'granted',
   isCameraDenied: false,

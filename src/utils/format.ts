@@ -20,7 +20,7 @@ export function formatDate(isoText: string): string {
   return dateFormat.format(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
 }
 
-export function formatTime(timestamp: string): string {
+function formatTime(timestamp: string): string {
   // Hermes fixes a formatter's time zone at construction; a traveller's zone can change.
   return parseISO(timestamp).toLocaleTimeString(undefined, { hour: '2-digit', minute: '2-digit' });
 }

@@ -11,7 +11,7 @@ export interface Offset {
 }
 
 /** In points; about the size of a printed tick box. */
-export const MIN_RECT_EDGE = 6;
+const MIN_RECT_EDGE = 6;
 
 function clamp(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);

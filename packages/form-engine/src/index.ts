@@ -7,7 +7,6 @@ export { isLockable } from './template/findLockedFieldIds';
 export { getField, isNumericField, type CompiledTemplate } from './template/graph';
 export {
   InvalidTemplateError,
-  type IssueLocation,
   type TemplateIssue,
   type TemplateIssueCode,
 } from './template/issues';
@@ -15,13 +14,7 @@ export { getUsedIds, remapSectionIds, renameColumn, renameField } from './templa
 export { canNameForm, validateTemplate } from './template/validateTemplate';
 
 export { applyFieldChange, evaluateForm } from './evaluation/evaluateForm';
-export type {
-  CellState,
-  FieldState,
-  FormState,
-  RowState,
-  ValueIssue,
-} from './evaluation/FormState';
+export type { FieldState, FormState, ValueIssue } from './evaluation/FormState';
 export * from './evaluation/selectors';
 
 export {
@@ -29,7 +22,7 @@ export {
   type ExpressionIssue,
   type ExpressionIssueCode,
 } from './expressions/ExpressionError';
-export type { FieldWarning, OperandType } from './expressions/operands';
+export type { FieldWarning } from './expressions/operands';
 export { parseExpression } from './expressions/parseExpression';
 export type { ComparisonOperator, Expression, LogicalOperator } from './expressions/syntax';
 export { isValidName, quoteText } from './expressions/tokenize';
@@ -44,12 +37,7 @@ export * from './values/attachments';
 export { isDateString, isTimestampString } from './values/dates';
 export * from './values/followUp';
 export { createInitialValues, createTableRow, type FormClock } from './values/initialValues';
-export {
-  isDecimalString,
-  isInvalidNumberInput,
-  parseNumberInput,
-  type DecimalSeparator,
-} from './values/numbers';
+export { isDecimalString, isInvalidNumberInput, parseNumberInput } from './values/numbers';
 export { areValuesEqual, getOwnValue, toCanonicalJson } from './values/records';
 export * from './values/shapes';
 export { setTableCell } from './values/tables';

@@ -10,7 +10,7 @@ const MAX_AUDIT_ENTRIES_PER_REQUEST = 20_000;
 
 export const noteSchema = z.string().trim().max(2000);
 
-export const formStatusSchema = z.enum(FORM_STATUSES).openapi('FormStatus');
+const formStatusSchema = z.enum(FORM_STATUSES).openapi('FormStatus');
 
 const auditValueSchema = z.union([z.null(), fieldValueSchema]);
 

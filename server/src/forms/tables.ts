@@ -32,7 +32,7 @@ export const formStatus = pgEnum('form_status', FORM_STATUSES);
 
 export const DUPLICATE_STATUSES = ['held', 'released', 'dismissed'] as const;
 
-export const FORM_SOURCE_KINDS = ['followUp', 'conflictCopy'] as const;
+const FORM_SOURCE_KINDS = ['followUp', 'conflictCopy'] as const;
 
 /** Literal SQL, so that prepared statements can use the partial indexes with this predicate. */
 export const isOpenForm = sql`(forms.status in ('draft', 'assigned') and not forms.deleted)`;

@@ -11,7 +11,7 @@ export const reportStatusSchema = z
   .enum(['completed', 'awaitingApproval', 'returned', 'possibleDuplicate'])
   .openapi('ReportStatus');
 
-export const reportPeriodSchema = z
+const reportPeriodSchema = z
   .enum(['last7Days', 'last30Days', 'thisMonth', 'lastMonth', 'thisYear', 'allTime', 'custom'])
   .openapi('ReportPeriod');
 

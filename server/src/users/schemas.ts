@@ -2,7 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { idSchema, instantSchema, nameSchema } from '../http/schemas';
 import { ALL_ROLES } from './roles';
 
-export const roleSchema = z.enum(ALL_ROLES).openapi('Role');
+const roleSchema = z.enum(ALL_ROLES).openapi('Role');
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 

@@ -12,7 +12,7 @@ export const FORM_STATUSES = [
 export type FormStatus = (typeof FORM_STATUSES)[number];
 
 /** The statuses in which the assignee can edit a form. */
-export const OPEN_FORM_STATUSES = ['draft', 'assigned'] as const satisfies FormStatus[];
+const OPEN_FORM_STATUSES = ['draft', 'assigned'] as const satisfies FormStatus[];
 
 const TRANSITIONS = {
   handOver: { from: OPEN_FORM_STATUSES, to: 'assigned' },

@@ -20,7 +20,7 @@ const FAILURE_TEXTS: Record<PhotoFailure, string> = {
   failed: 'The photo could not be read. Try another one.',
 };
 
-export function getPhotos(input: FormInput): PhotoValue[] {
+function getPhotos(input: FormInput): PhotoValue[] {
   return input.text ? (input.value as PhotoValue[]) : [];
 }
 

@@ -3,7 +3,7 @@ import type { ApiClient, HttpMethod } from './ApiClient';
 import { ApiError, hasErrorCode, hasErrorStatus, isConnectionError } from './ApiError';
 import { readFileResponse, readJsonResponse } from './readResponse';
 
-export const REQUEST_TIMEOUT_MS = 30_000;
+const REQUEST_TIMEOUT_MS = 30_000;
 
 export interface ApiClientOptions {
   serverUrl: string;

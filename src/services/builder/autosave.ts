@@ -7,7 +7,7 @@ import type { WorkingCopy } from './unsavedEdits';
 
 const SAVE_DELAY_MS = 700;
 const RETRY_DELAY_MS = 5000;
-export const UNTITLED_TEMPLATE_NAME = 'Untitled form';
+const UNTITLED_TEMPLATE_NAME = 'Untitled form';
 
 type Template = Schemas['Template'];
 

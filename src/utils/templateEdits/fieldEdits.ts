@@ -95,7 +95,7 @@ export function addField(
   return placeField(definition, field, slot ?? findNextSlot(section, field, anchorFieldId));
 }
 
-export function updateField(
+function updateField(
   definition: TemplateDefinition,
   fieldId: string,
   update: (field: Field) => Field,

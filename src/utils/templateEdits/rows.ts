@@ -5,7 +5,7 @@ import {
   type Section,
 } from '@triplicate/form-engine';
 
-export const MIN_FIELD_WIDTH = 2;
+const MIN_FIELD_WIDTH = 2;
 export const MAX_ROW_HEIGHT = 6;
 
 export function getRows(section: Section): Field[][] {
@@ -16,7 +16,7 @@ export function getFreeWidth(row: readonly Field[]): number {
   return row.reduce((width, field) => width - field.layout.w, GRID_COLUMN_COUNT);
 }
 
-export function setWidth(field: Field, w: number): Field {
+function setWidth(field: Field, w: number): Field {
   return { ...field, layout: { ...field.layout, w } };
 }
 
