@@ -34,6 +34,14 @@ test('asks the picker for at most 2048 px at quality 0.8', async () => {
   );
 });
 
+test('asks the gallery for at most 2048 px at quality 0.8', async () => {
+  await camera.choosePhotos(1);
+
+  expect(launchImageLibrary).toHaveBeenCalledWith(
+    expect.objectContaining({ maxWidth: 2048, maxHeight: 2048, quality: 0.8 }),
+  );
+});
+
 test('limits the selection in the gallery to maxCount', async () => {
   await camera.choosePhotos(3);
 
@@ -49,12 +57,16 @@ test('reports the upright size when the picker reports the stored size', async (
   });
 });
 
-test('converts a PNG to JPEG', async () => {
+test('converts a PNG to a JPEG of quality 0.8', async () => {
   const size = { width: 800, height: 600 };
   setPickedImage(size, { type: 'image/png', uri: 'file:///cache/screenshot.png' });
   jest.mocked(ImageEditor.cropImage).mockResolvedValue({ uri, ...size });
 
   expect(await camera.choosePhotos(1)).toEqual({ status: 'picked', photos: [{ uri, ...size }] });
+  expect(ImageEditor.cropImage).toHaveBeenCalledWith(
+    'file:///cache/screenshot.png',
+    expect.objectContaining({ format: 'jpeg', quality: 0.8 }),
+  );
 });
 
 test('fails when the picker returns a photo that it could not downscale', async () => {

@@ -80,6 +80,14 @@ describe('conditions', () => {
       { start: '2027-03-01T13:00:00+13:00', finish: '2027-03-01T00:00:00Z' },
       true,
     ],
+    // As text, each of these timestamps would sort on the other side.
+    [
+      'start < finish',
+      { start: '2027-03-01T12:00:00+13:00', finish: '2027-03-01T00:00:00Z' },
+      true,
+    ],
+    ['start > "2027-03-01T01:00:00Z"', { start: '2027-02-28T21:00:00-05:00' }, true],
+    ['start > "2027-03-01T00:00:00Z"', { start: '2027-03-01T00:00:00.500Z' }, true],
     ['1 = 1 or 1 = 2 and 1 = 2', {}, true],
     ['(1 = 1 OR 1 = 2) AND 1 = 2', {}, false],
   ])('%s with %j is %s', (condition, values, expected) => {
