@@ -252,6 +252,32 @@ test('saves an edit that was made offline before a restart', async ({
   await builder.waitForSave();
 });
 
+test('deleting a draft also deletes its edits on the device', async ({
+  app,
+  page,
+  builder,
+  organisation: { users },
+}) => {
+  const body = { name: 'Mileage', description: '', definition };
+  const { id } = await users.admin.api.post('/templates', { body });
+  await app.signIn(users.admin, `templates/${id}`);
+  await expect(builder.getField('Hours')).toBeVisible();
+  await app.goOffline();
+  await builder.addField('Text', 'Notes');
+  await app.pressButton('Back');
+  await expect(page.getByRole('heading', { name: 'Templates' })).toBeVisible();
+  await app.goOnline();
+  await expect(page.getByText('Open to save your changes')).toBeVisible();
+
+  await app.pressButton('More actions for Mileage');
+  await app.pressButton('Delete');
+  await app.pressButton('Delete template');
+  await app.pressButton('Settings');
+  await app.pressButton('Sign out');
+
+  await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
+});
+
 test('imports an exported template', async ({ app, page, builder, templateId: _ }) => {
   await app.pressButton('Back');
   await app.pressButton('More actions for Timesheet');

@@ -9,6 +9,7 @@ import {
   TemplateFileError,
 } from '../../services/builder/templateFile';
 import { bundleTemplate, unbundleTemplate } from '../../services/builder/templateTransfer';
+import { writeUnsavedEdits } from '../../services/builder/unsavedEdits';
 import { usePlatform } from '../usePlatform';
 import { useApi, useWorkspace } from '../useWorkspace';
 import { TEMPLATE_LIST_KEY } from './useTemplateQueries';
@@ -48,9 +49,12 @@ export function useRetireTemplate(): Mutation<Template, string> {
   return useTemplateMutation(id => api.post('/templates/{id}/retire', { path: { id } }));
 }
 
-export function useDeleteTemplate(): Mutation<unknown, string> {
-  const api = useApi();
-  return useTemplateMutation(id => api.delete('/templates/{id}', { path: { id } }));
+export function useDeleteTemplate(): Mutation<void, string> {
+  const { api, resources } = useWorkspace();
+  return useTemplateMutation(async id => {
+    await api.delete('/templates/{id}', { path: { id } });
+    writeUnsavedEdits(resources, id, null);
+  });
 }
 
 /** Resolves with false if the user cancels. */
