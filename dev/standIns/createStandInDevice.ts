@@ -116,6 +116,7 @@ export function createStandInDevice(
       datePicker: { pickDate: async () => pickerQueues.dates.shift() ?? null },
       documents: createStandInDocuments(pickerQueues, outputs),
       instanceLock: { acquireLock: async () => {} },
+      closeGuard: { requireConfirmation: () => () => {} },
       serverAddress: { defaultUrl: serverUrl, isEditable: true },
       httpAdapter: httpAdapter && createStandInHttpAdapter(switches, httpAdapter),
     };

@@ -8,6 +8,7 @@ import { useAccount } from '../hooks/useWorkspaceState';
 import { findMenuScreen, getScreensForRole } from './screenRegistry';
 import { styles } from './SideNavigation.styles';
 import type { MenuItem, ScreenDefinition } from './types';
+import { useMenuNavigation } from './useMenuNavigation';
 
 type MenuScreen = ScreenDefinition & { menuItem: MenuItem };
 
@@ -63,6 +64,7 @@ export function SideNavigation({
   const insets = useSafeAreaInsets();
   const screens = getScreensForRole(user.role);
   const [workspaceRoute] = state.routes;
+  const openMenuScreen = useMenuNavigation(workspaceRoute.key);
   const isOpen = useDrawerStatus() === 'open';
   // A closed drawer is only moved off the screen, so the keyboard could still reach it.
   const isShown = isOpen || descriptors[workspaceRoute.key].options.drawerType === 'permanent';
@@ -77,7 +79,7 @@ export function SideNavigation({
         isFocusable={isShown}
         isActive={screen.name === activeName}
         onPress={() => {
-          navigation.navigate('Workspace', { screen: screen.name, pop: true });
+          openMenuScreen(screen.name);
           navigation.closeDrawer();
         }}
       />

@@ -8,10 +8,11 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, sizes } from '../config/theme';
 import { useAutoSync } from '../hooks/useAutoSync';
+import { useCloseConfirmation } from '../hooks/useCloseConfirmation';
 import { useLayout } from '../hooks/useLayout';
 import { useSyncToasts } from '../hooks/useSyncToasts';
 import { useWorkspace } from '../hooks/useWorkspace';
-import { useAccount } from '../hooks/useWorkspaceState';
+import { useAccount, useSyncStatus } from '../hooks/useWorkspaceState';
 import { containerProps } from './containerProps';
 import { createSignedInLinking, type DrawerParams } from './linking';
 import { findScreen, getScreensForRole } from './screenRegistry';
@@ -43,6 +44,7 @@ export function SignedInNavigator(): React.JSX.Element {
   const linking = useMemo(() => createSignedInLinking(screens), [screens]);
   useSyncToasts();
   useAutoSync();
+  useCloseConfirmation(useSyncStatus(status => status.hasSaveFailed));
   useEditorPreload();
 
   /** The system can end the process behind the camera; the user then returns to the same form. */

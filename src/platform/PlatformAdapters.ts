@@ -107,6 +107,11 @@ export interface InstanceLock {
   acquireLock(onBlocked: () => void): Promise<void>;
 }
 
+export interface CloseGuard {
+  /** Until it is unsubscribed, a browser asks before it closes or reloads the page. */
+  requireConfirmation(): Unsubscribe;
+}
+
 export interface ServerAddress {
   /** Null when the user has to enter the address. */
   defaultUrl: string | null;
@@ -125,6 +130,7 @@ export interface PlatformAdapters {
   datePicker: DatePicker;
   documents: Documents;
   instanceLock: InstanceLock;
+  closeGuard: CloseGuard;
   serverAddress: ServerAddress;
   /** Carries the API requests. When omitted, axios uses the platform's network stack. */
   httpAdapter?: AxiosAdapter;

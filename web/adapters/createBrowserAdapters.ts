@@ -1,4 +1,5 @@
 import type {
+  CloseGuard,
   Connectivity,
   Notifications,
   PlatformAdapters,
@@ -31,6 +32,14 @@ const notifications: Notifications = {
   },
 };
 
+const closeGuard: CloseGuard = {
+  requireConfirmation() {
+    const preventUnload = (event: BeforeUnloadEvent): void => event.preventDefault();
+    window.addEventListener('beforeunload', preventUnload);
+    return () => window.removeEventListener('beforeunload', preventUnload);
+  },
+};
+
 export function createBrowserAdapters(storage: BrowserStorage): PlatformAdapters {
   return {
     ...storage,
@@ -40,6 +49,7 @@ export function createBrowserAdapters(storage: BrowserStorage): PlatformAdapters
     notifications,
     datePicker: createBrowserDatePicker(),
     documents: browserDocuments,
+    closeGuard,
     serverAddress: { defaultUrl: window.location.origin, isEditable: false },
   };
 }

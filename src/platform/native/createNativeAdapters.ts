@@ -22,6 +22,8 @@ export function createNativeAdapters(): PlatformAdapters {
     documents: nativeDocuments,
     // The operating system runs one instance of the app.
     instanceLock: { acquireLock: async () => {} },
+    // The operating system ends the app without asking it.
+    closeGuard: { requireConfirmation: () => () => {} },
     serverAddress: { defaultUrl: null, isEditable: true },
   };
 }
