@@ -14,13 +14,20 @@ import { estimateBoxWidth } from '../sheet/textMetrics';
 /** Every mounted row asks for the same table's widths. */
 const minWidthsByTableState = new WeakMap<FieldState, number[]>();
 
+/** The widths and the footer both read a total, which adds up to 500 decimals. */
+const totalsByTableState = new WeakMap<FieldState, Map<string, string | null>>();
+
 export function formatColumnTotal(
   formState: FormState,
   fieldId: string,
   column: TableColumn,
   formatValue: ValueFormatter,
 ): string {
-  return formatValue({ ...column, type: 'number' }, getColumnTotal(formState, fieldId, column.id));
+  const tableState = getFieldState(formState, fieldId);
+  const totals = totalsByTableState.get(tableState) ?? new Map<string, string | null>();
+  const total = totals.get(column.id) ?? getColumnTotal(formState, fieldId, column.id);
+  totalsByTableState.set(tableState, totals.set(column.id, total));
+  return formatValue({ ...column, type: 'number' }, total);
 }
 
 function findLongestNumber({ rows }: FieldState, columnIndex: number): string {
