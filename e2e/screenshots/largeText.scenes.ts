@@ -14,7 +14,12 @@ function scaleFonts(page: Page): Promise<void> {
   return page.evaluate(fontScale => {
     const selector = ':is([dir="auto"], [dir="auto"] span):not([data-scaled])';
     const measurements = [...document.querySelectorAll<HTMLElement>(selector)]
-      .filter(element => !element.closest('[aria-hidden="true"], [data-scaled]'))
+      .filter(element => !element.closest('[data-scaled]'))
+      // An invisible copy of an answer sizes its text box, so it is scaled with it.
+      .filter(
+        element =>
+          !element.closest('[aria-hidden="true"]') || getComputedStyle(element).opacity === '0',
+      )
       .map(element => {
         const { fontSize, lineHeight } = getComputedStyle(element);
         return { element, fontSize, lineHeight };
