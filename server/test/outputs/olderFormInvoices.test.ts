@@ -15,6 +15,8 @@ interface Revision {
   fields: TestField[];
   lineSources: object[];
   totalFieldId?: string;
+  /** What the format bills during publishing, which refuses to remove a field that it reads. */
+  interimLineSources?: object[];
 }
 
 const buildNumber = (id: string) => ({ id, label: id, type: 'number' as const, decimals: 2 });
@@ -48,6 +50,11 @@ const buildTableLine = (tableFieldId: string, quantityColumnId: string | null = 
 const [LABOUR, WORK, TRAVEL] = ['labour', 'work', 'travel'].map(buildNumber);
 const LABOUR_LINE = buildLine('Labour', 'labour');
 const LABOUR_ONLY = { fields: [LABOUR], lineSources: [LABOUR_LINE] };
+const LABOUR_AND_TRAVEL = {
+  fields: [LABOUR, TRAVEL],
+  lineSources: [LABOUR_LINE, buildLine('Travel', 'travel')],
+};
+const TRAVEL_REMOVED = { ...LABOUR_ONLY, interimLineSources: [LABOUR_LINE] };
 const PARTS_ONLY = {
   fields: [buildTable('parts', 'price')],
   lineSources: [buildTableLine('parts')],
@@ -69,6 +76,10 @@ async function submitOlderForm(
     invoiceMapping: { customerNameFieldId: 'customer', lineSources, totalFieldId },
   });
   const firstFormat = first.lineSources && (await org.createFormat(buildFormat(first)));
+  if (later.interimLineSources) {
+    const interimFormat = buildFormat({ lineSources: later.interimLineSources });
+    await getSuccessBody(org.admin.put(`/output-formats/${firstFormat.id}`, interimFormat));
+  }
   await publishNextVersion(org.admin, org.template, define(later.fields));
   const format = firstFormat
     ? await getSuccessBody(org.admin.put(`/output-formats/${firstFormat.id}`, buildFormat(later)))
@@ -84,12 +95,23 @@ async function submitOlderForm(
 
 describe('an older form is billed', () => {
   test('without a charge that was added after its version', async () => {
-    const later = {
-      fields: [LABOUR, TRAVEL],
-      lineSources: [LABOUR_LINE, buildLine('Travel', 'travel')],
-    };
+    const result = await submitOlderForm(LABOUR_ONLY, LABOUR_AND_TRAVEL, { labour: '100' });
 
-    expect((await submitOlderForm(LABOUR_ONLY, later, { labour: '100' })).total).toBe('100.00');
+    expect(result.total).toBe('100.00');
+  });
+
+  test('if it left a charge empty that has since been removed', async () => {
+    const result = await submitOlderForm(LABOUR_AND_TRAVEL, TRAVEL_REMOVED, { labour: '100' });
+
+    expect(result.total).toBe('100.00');
+  });
+
+  test('without a charge that the format dropped while the template kept its field', async () => {
+    const later = { ...LABOUR_AND_TRAVEL, lineSources: [LABOUR_LINE] };
+
+    const result = await submitOlderForm(LABOUR_AND_TRAVEL, later, { labour: '100', travel: '30' });
+
+    expect(result.total).toBe('100.00');
   });
 
   test('from the field that a line read before it was replaced', async () => {
@@ -152,6 +174,18 @@ describe('the invoice of an older form is withheld', () => {
     [
       'its amount is in a field that was removed',
       [{ fields: [TRAVEL, LABOUR] }, REPLACED, { labour: '100' }],
+    ],
+    [
+      'it has a charge that was removed together with its field',
+      [LABOUR_AND_TRAVEL, TRAVEL_REMOVED, { labour: '100', travel: '30' }],
+    ],
+    [
+      'it has a charge that was removed while another was replaced',
+      [
+        LABOUR_AND_TRAVEL,
+        { ...TRAVEL_REMOVED, fields: [LABOUR, WORK], lineSources: [buildLine('Labour', 'work')] },
+        { labour: '100', travel: '30' },
+      ],
     ],
     [
       'its amount is in a field that the format no longer bills',
@@ -220,4 +254,13 @@ describe('the invoice of an older form is withheld', () => {
 
     expect(body.code).toBe('invoiceWithheld');
   });
+});
+
+test('an edited format without a total is previewed with sample answers', async () => {
+  const { org, formatId } = await submitOlderForm(LABOUR_AND_TRAVEL, TRAVEL_REMOVED, {});
+  const format = await getSuccessBody(org.admin.get(`/output-formats/${formatId}`));
+
+  const response = await org.admin.post('/output-formats/preview', { format, formatId });
+
+  expect(response.status).toBe(200);
 });

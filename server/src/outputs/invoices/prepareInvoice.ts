@@ -1,4 +1,9 @@
-import { getFields, isDecimalString, type TemplateDefinition } from '@triplicate/form-engine';
+import {
+  areValuesEqual,
+  getFields,
+  isDecimalString,
+  type TemplateDefinition,
+} from '@triplicate/form-engine';
 import { eq } from 'drizzle-orm';
 
 import type { Database } from '../../database/connection';
@@ -13,7 +18,7 @@ import { buildInvoiceContent } from './buildInvoice';
 import { canReadSource, fitMapping } from './fitMapping';
 import { findBrokenReferences, hasReference } from './mappingReferences';
 import type { InvoiceContent } from './types';
-import { hasUnbilledCharge } from './unbilledCharges';
+import { hasRemovedCharge, hasUnbilledCharge } from './unbilledCharges';
 
 export type InvoicedForm = Pick<OutputForm, 'id' | 'templateId' | 'definition' | 'values'> & {
   orgId: string;
@@ -26,7 +31,7 @@ export interface InvoiceFormat {
 }
 
 export function createWithheldError(formId: string): UnprocessableError {
-  const message = `The template version of form ${formId} lacks fields of the invoice format, and the form may hold their charges in other fields`;
+  const message = `The template version of form ${formId} differs from the invoice format, and the form may hold charges that the format does not read`;
   return new UnprocessableError('invoiceWithheld', message);
 }
 
@@ -58,7 +63,8 @@ function convertToVersion(form: InvoicedForm, definition: TemplateDefinition): I
 
 /**
  * Returns the invoice of `form`, or null if it must be withheld: the form's template version lacks
- * a charge or the total, and it is not certain that the form was without that charge.
+ * a charge or the total, and it is not certain that the form was without that charge; or the form
+ * has a charge that later versions lack.
  */
 export async function prepareInvoice(
   db: Database,
@@ -68,12 +74,13 @@ export async function prepareInvoice(
   const { orgId, templateId, definition } = form;
   const organisation = await getOrganisation(db, orgId);
   const issuedAt = new Date();
-  if (findBrokenReferences(format.mapping, definition).length === 0) {
+  const histories = await listMappingHistories(db, templateId);
+  const ownMappings = histories.find(({ id }) => id === format.id)?.mappings ?? [];
+  const isEdited = ownMappings.some(other => !areValuesEqual(other, format.mapping));
+  if (!isEdited && findBrokenReferences(format.mapping, definition).length === 0) {
     return buildInvoiceContent(form, format.mapping, organisation, issuedAt);
   }
 
-  const histories = await listMappingHistories(db, templateId);
-  const ownMappings = histories.find(({ id }) => id === format.id)?.mappings ?? [];
   const mapping = fitMapping(format.mapping, ownMappings, definition);
   const content = buildInvoiceContent(form, mapping, organisation, issuedAt);
 
@@ -86,13 +93,17 @@ export async function prepareInvoice(
   const hasAgreedTotal =
     !lacksTotal &&
     answers.some(({ field, value }) => field.id === mapping.totalFieldId && isDecimalString(value));
-  if (hasAgreedTotal || !(lacksTotal || lacksCharge)) {
+  if (hasAgreedTotal) {
     return content;
   }
 
   const { definition: latestDefinition } = await getLatestVersion(db, orgId, templateId);
+  const olderForm = { definition, answers, latestDefinition };
+  if (!lacksTotal && !lacksCharge) {
+    return hasRemovedCharge(olderForm, mapping, ownMappings) ? null : content;
+  }
   const otherMappings = histories.flatMap(history => history.mappings);
-  if (hasUnbilledCharge({ definition, answers, latestDefinition }, mapping, otherMappings)) {
+  if (hasUnbilledCharge(olderForm, mapping, otherMappings)) {
     return null;
   }
   // A later version may calculate the missing field from answers that this form has.

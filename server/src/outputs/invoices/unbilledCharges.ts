@@ -67,3 +67,25 @@ export function hasUnbilledCharge(
     );
   return hasUnbilledAmount || hasUnbilledFixedCharge;
 }
+
+/**
+ * Whether a form has an amount that one of `earlierMappings` billed, that `mapping` does not, and
+ * whose field was removed from the template. Publishing requires the line to be dropped first, so
+ * its absence does not show that the charge was waived.
+ */
+export function hasRemovedCharge(
+  { answers, latestDefinition }: OlderForm,
+  mapping: InvoiceMapping,
+  earlierMappings: InvoiceMapping[],
+): boolean {
+  const getLinePaths = ({ lineSources }: InvoiceMapping): string[] =>
+    lineSources.flatMap(getLineReferences).map(getReferencePath);
+  const billedPaths = new Set(getLinePaths(mapping));
+  const earlierPaths = new Set(earlierMappings.flatMap(getLinePaths));
+  return getAmountReferences(answers).some(reference => {
+    const path = getReferencePath(reference);
+    return (
+      earlierPaths.has(path) && !billedPaths.has(path) && !hasReference(latestDefinition, reference)
+    );
+  });
+}
