@@ -114,6 +114,16 @@ test('addresses: Back returns to the previous screen', async ({ app, page, demo 
   await expect(page.getByRole('heading', { name: 'Templates' })).toBeVisible();
 });
 
+test('addresses: the menu marks the section of a screen that is opened directly', async ({
+  app,
+  page,
+  demo,
+}) => {
+  await app.signIn(demo.users.admin, 'templates/new');
+
+  await expect(page.locator('[aria-current=page]')).toHaveAccessibleName('Templates');
+});
+
 test('addresses: a screen of another role opens the Inbox', async ({ app, page, demo }) => {
   await app.signIn(demo.users.field, 'users');
 

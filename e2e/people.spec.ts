@@ -95,7 +95,7 @@ test('a changed password signs in on another device', async ({
   openDevice,
 }) => {
   const { field } = organisation.users;
-  await app.signIn(field, 'change-password');
+  await app.signIn(field, 'settings/password');
   await page.getByLabel('Current password', { exact: true }).fill(field.password);
   await page.getByLabel('New password', { exact: true }).fill(NEW_PASSWORD);
   await app.pressButton('Save password');

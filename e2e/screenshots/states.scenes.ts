@@ -26,7 +26,7 @@ const REMOTE_SCREENS: RemoteScreen[] = [
   { name: 'reports', path: 'reports', apiPath: '/reports' },
   { name: 'report', path: `reports/${ANY_ID}`, apiPath: '/reports' },
   { name: 'templates', path: 'templates', apiPath: '/templates' },
-  { name: 'new-template', path: 'new-template', apiPath: '/starter-templates' },
+  { name: 'new-template', path: 'templates/new', apiPath: '/starter-templates' },
   { name: 'template-builder', path: `templates/${ANY_ID}`, apiPath: '/templates' },
   { name: 'workflows', path: 'workflows', apiPath: '/workflows' },
   { name: 'workflow-builder', path: `workflows/${ANY_ID}`, apiPath: '/templates' },

@@ -34,7 +34,7 @@ export const peopleScreens: ScreenDefinition[] = [
   {
     name: 'ChangePassword',
     title: 'Change password',
-    path: 'change-password',
+    path: 'settings/password',
     component: createLazyScreen(
       () => import('../../screens/account/ChangePasswordScreen'),
       'ChangePasswordScreen',

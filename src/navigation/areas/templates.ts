@@ -22,7 +22,7 @@ export const templatesScreens: ScreenDefinition[] = [
   {
     name: 'NewTemplate',
     title: 'New template',
-    path: 'new-template',
+    path: 'templates/new',
     component: createLazyScreen(
       () => import('../../screens/admin/NewTemplateScreen'),
       'NewTemplateScreen',
