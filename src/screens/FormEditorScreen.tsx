@@ -8,7 +8,7 @@ import {
   IconButton,
   OptionPicker,
   Screen,
-  Skeleton,
+  SheetSkeleton,
 } from '../components/base';
 import { EditorBanners } from '../components/editor/EditorBanners';
 import { HandOverDialog } from '../components/editor/HandOverDialog';
@@ -50,7 +50,7 @@ export function FormEditorScreen({
     <Screen title="Form" onBack={navigation.goBack}>
       {form.status === 'loading' ? (
         <View style={styles.loading}>
-          <Skeleton rowCount={4} />
+          <SheetSkeleton />
         </View>
       ) : (
         <EmptyState

@@ -75,7 +75,7 @@ export function SubmittedFormScreen({
       isFooterStretched
       banner={<OfflineBanner message="Documents need a connection." />}
     >
-      <QueryView query={formView} errorTexts={ERROR_TEXTS}>
+      <QueryView query={formView} skeleton="sheet" errorTexts={ERROR_TEXTS}>
         {() => (
           <View style={styles.content}>
             <View style={[styles.toolbar, { paddingHorizontal: gutter, paddingTop: topGutter }]}>

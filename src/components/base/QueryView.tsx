@@ -2,13 +2,15 @@ import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import type { ErrorTexts } from '../../utils/describeError';
 import { ErrorState } from './ErrorState';
-import { Skeleton } from './Skeleton';
+import { SheetSkeleton, Skeleton } from './Skeleton';
 
 interface QueryViewProps<Data> {
   query: { data: Data | undefined; error: unknown; isFetching: boolean; refetch: () => unknown };
   errorTexts?: ErrorTexts;
   /** For use inside content that already has padding. */
   isInline?: boolean;
+  /** The shape of the content, which the loading state imitates. */
+  skeleton?: 'list' | 'sheet';
   children: (data: Data) => React.ReactNode;
 }
 
@@ -17,6 +19,7 @@ export function QueryView<Data>({
   query,
   errorTexts,
   isInline = false,
+  skeleton = 'list',
   children,
 }: QueryViewProps<Data>): React.ReactNode {
   const { gutter, topGutter } = useLayout();
@@ -28,7 +31,7 @@ export function QueryView<Data>({
   }
   return (
     <View style={!isInline && { padding: gutter, paddingTop: topGutter }}>
-      <Skeleton rowCount={isInline ? 2 : 4} />
+      {skeleton === 'sheet' ? <SheetSkeleton /> : <Skeleton rowCount={isInline ? 2 : 4} />}
     </View>
   );
 }

@@ -34,7 +34,7 @@ export { ScreenList, ScreenScroll } from './ScreenContent';
 export { SearchBar } from './SearchBar';
 export { SearchField } from './SearchField';
 export { MultiSelectField, SelectField } from './SelectField';
-export { Skeleton } from './Skeleton';
+export { SheetSkeleton, Skeleton } from './Skeleton';
 export { SwitchRow } from './SwitchRow';
 export { TextField, type TextFieldProps } from './TextField';
 export { showToast, ToastHost } from './Toasts';

@@ -7,7 +7,7 @@ import { FormView } from './FormView';
 export function FormAnswers({ formId }: { formId: string }): React.JSX.Element {
   const { organisation } = useAccount();
   return (
-    <QueryView query={useFormView(formId)}>
+    <QueryView query={useFormView(formId)} skeleton="sheet">
       {({ session, summary }) => (
         <FormView session={session} title={summary.templateName} subtitle={organisation.name} />
       )}

@@ -152,7 +152,7 @@ export function DeliveryTargetScreen({
   }
   return (
     <Screen title="Delivery target" onBack={navigation.goBack}>
-      <QueryView query={targets}>
+      <QueryView query={targets} skeleton="sheet">
         {() => (
           <EmptyState
             icon="send"

@@ -173,7 +173,9 @@ export function OrganisationScreen(): React.JSX.Element {
     <OrganisationForm {...settingsQuery.data} />
   ) : (
     <Screen title={TITLE}>
-      <QueryView query={settingsQuery}>{() => null}</QueryView>
+      <QueryView query={settingsQuery} skeleton="sheet">
+        {() => null}
+      </QueryView>
     </Screen>
   );
 }

@@ -38,7 +38,7 @@ export function OutputFormatEditorScreen({
   if (!draft || !templates) {
     return (
       <Screen title="Output format" onBack={navigation.goBack}>
-        <QueryView<unknown> query={draft ? templatesQuery : formatsQuery}>
+        <QueryView<unknown> query={draft ? templatesQuery : formatsQuery} skeleton="sheet">
           {() => (
             <EmptyState
               icon="search-off"

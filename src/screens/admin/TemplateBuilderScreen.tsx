@@ -19,7 +19,9 @@ export function TemplateBuilderScreen({
   if (!templateQuery.data) {
     return (
       <Screen title="Template" onBack={showList}>
-        <QueryView query={templateQuery}>{() => null}</QueryView>
+        <QueryView query={templateQuery} skeleton="sheet">
+          {() => null}
+        </QueryView>
       </Screen>
     );
   }

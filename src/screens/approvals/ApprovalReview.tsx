@@ -115,7 +115,7 @@ export function ApprovalReview({ approvalId, nextAction }: ApprovalReviewProps):
 
   return (
     <View style={styles.fill}>
-      <QueryView query={query} errorTexts={APPROVAL_ERROR_TEXTS}>
+      <QueryView query={query} skeleton="sheet" errorTexts={APPROVAL_ERROR_TEXTS}>
         {renderApproval}
       </QueryView>
     </View>

@@ -5,7 +5,7 @@ import {
   Screen,
   ScreenScroll,
   showToast,
-  Skeleton,
+  SheetSkeleton,
 } from '../../components/base';
 import { AssignDialog } from '../../components/dispatch/AssignDialog';
 import { FormView } from '../../components/form/FormView';
@@ -44,7 +44,7 @@ export function AssignJobScreen({
       <Screen title="New job" onBack={navigation.goBack}>
         <ScreenScroll>
           {editing.status === 'loading' ? (
-            <Skeleton />
+            <SheetSkeleton />
           ) : (
             <EmptyState
               icon="assignment-ind"

@@ -86,9 +86,9 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
       }
       banner={<OfflineBanner message="Reports need a connection." />}
     >
-      <QueryView query={reportsQuery}>
+      <QueryView query={reportsQuery} skeleton="sheet">
         {() => (
-          <QueryView query={catalogQuery}>
+          <QueryView query={catalogQuery} skeleton="sheet">
             {loadedCatalog => (
               <ScreenScroll>
                 {definition && (
