@@ -49,6 +49,10 @@ function recordEdit(
 /** The entry is left to the next commit, or to the recovery after a restart. */
 function typeValue(context: EditContext, fieldId: string, value: string | TableRow[]) {
   context.editor.commitEdits();
+  // The first keystroke stores the whole form, and the second only its changed values.
+  if (typeof value === 'string' && value.length > 1) {
+    context.editor.setValue(fieldId, value.charAt(0));
+  }
   context.editor.setValue(fieldId, value);
 }
 
