@@ -45,6 +45,8 @@ function spawnMetro(port: number): ChildProcess {
 /** Stops `child` with the rest, and stops the rest if `child` fails. */
 function superviseProcess(name: string, child: ChildProcess): void {
   addCleanup(() => stopProcess(child));
+  // On SIGTERM, Vite exits the process before the cleanups have finished.
+  process.once('exit', () => child.kill());
   child.once('exit', (exitCode, signal) => {
     // Ctrl-C reaches every process of the terminal, and a child may exit before this one reacts.
     if (!isStopping && exitCode !== 0 && signal !== 'SIGINT') {
