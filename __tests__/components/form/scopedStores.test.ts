@@ -1,6 +1,6 @@
 import { compileTemplate } from '@triplicate/form-engine';
 import { createStandInDevice } from '../../../dev/standIns/createStandInDevice';
-import { getScopedStore, type Scope } from '../../../src/components/form/scopedStores';
+import { type Scope, ScopedStores } from '../../../src/components/form/scopedStores';
 import { createTrialSession } from '../../../src/services/editing/createTrialSession';
 import { DRAWING, JOB_SHEET } from '../../support/sync/jobSheet';
 
@@ -26,11 +26,18 @@ function subscribeToScopes() {
     platformAdapters: createStandInDevice().adapters,
     values: { customer: 'Acme', parts: [FIRST_ROW, SECOND_ROW] },
   });
+  const scopedStores = new ScopedStores(session);
+  session.store.subscribe((state, previous) => scopedStores.recordChange(previous, state));
   const notifiedScopes = new Set<Scope>();
   for (const scope of SCOPES) {
-    getScopedStore(session, scope).subscribe(() => notifiedScopes.add(scope));
+    scopedStores.getStore(scope).subscribe(() => notifiedScopes.add(scope));
   }
-  return { session, listNotifiedScopes: () => SCOPES.filter(scope => notifiedScopes.has(scope)) };
+  function listNotifiedScopes() {
+    notifiedScopes.clear();
+    scopedStores.notifySubscribers();
+    return SCOPES.filter(scope => notifiedScopes.has(scope));
+  }
+  return { session, listNotifiedScopes };
 }
 
 test('an edit notifies its field, its dependents and their section only', () => {
@@ -78,4 +85,25 @@ test('becoming read-only notifies every scope', () => {
   const { session, listNotifiedScopes } = subscribeToScopes();
   session.store.setState({ isReadOnly: true });
   expect(listNotifiedScopes()).toEqual(SCOPES);
+});
+
+test('one notification covers every edit since the previous one', () => {
+  const { session, listNotifiedScopes } = subscribeToScopes();
+  session.setValue('hours', '2');
+  session.setValue('callback', true);
+  session.closeSession();
+  expect(listNotifiedScopes()).toEqual([
+    'section:job',
+    'field:hours',
+    'field:total',
+    'field:reason',
+  ]);
+});
+
+test('an edit is notified once', () => {
+  const { session, listNotifiedScopes } = subscribeToScopes();
+  session.setValue('hours', '2');
+  session.closeSession();
+  listNotifiedScopes();
+  expect(listNotifiedScopes()).toEqual([]);
 });

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useValueFormatter } from '../../hooks/editor/useValueFormatter';
 import type { EditSession } from '../../services/editing/EditSession';
 import { PaperFormList } from '../pages/PaperFormList';
+import { ChangeNotifier } from './ChangeNotifier';
 import { listProblemAddresses } from './focusOrder';
 import { FormDialogs, type SendBackOffer } from './FormDialogs';
 import { FormList, type FormListHandle } from './FormList';
@@ -11,6 +12,7 @@ import { FormViewContext } from './FormViewContext';
 import { createFormViewStore } from './formViewStore';
 import { KeyboardToolbar } from './KeyboardToolbar';
 import { focusNextProblem, ProblemAlert } from './ProblemAlert';
+import { ScopedStores } from './scopedStores';
 import { SECTION_INDEX_WIDTH, SectionIndex } from './SectionIndex';
 
 // Widths in points at the default text size.
@@ -48,9 +50,10 @@ export function FormView({
 }: FormViewProps): React.JSX.Element {
   const formatValue = useValueFormatter();
   const [viewStore] = useState(createFormViewStore);
+  const scopedStores = useMemo(() => new ScopedStores(session), [session]);
   const context = useMemo(
-    () => ({ session, formatValue, viewStore }),
-    [session, formatValue, viewStore],
+    () => ({ session, scopedStores, formatValue, viewStore }),
+    [session, scopedStores, formatValue, viewStore],
   );
   const hasCheckedAnswers = useStore(viewStore, state => state.hasCheckedAnswers);
   const listRef = useRef<FormListHandle>(null);
@@ -90,6 +93,7 @@ export function FormView({
 
   return (
     <FormViewContext value={context}>
+      <ChangeNotifier />
       <View
         style={styles.view}
         onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}

@@ -4,11 +4,12 @@ import { useStore } from 'zustand';
 import type { ValueFormatter } from '../../hooks/editor/useValueFormatter';
 import type { EditSession, EditSessionState } from '../../services/editing/EditSession';
 import type { FormViewState, FormViewStore } from './formViewStore';
-import { getScopedStore, type Scope } from './scopedStores';
+import type { Scope, ScopedStores } from './scopedStores';
 
 /** Stable while the form is open. Components subscribe to the two stores for what changes. */
 export interface FormViewContextValue {
   session: EditSession;
+  scopedStores: ScopedStores;
   viewStore: FormViewStore;
   formatValue: ValueFormatter;
 }
@@ -33,7 +34,7 @@ export function useFormViewContext(): FormViewContextValue {
 export function useSessionSelector<Selection>(
   select: (state: EditSessionState) => Selection,
 ): Selection {
-  return useStore(useFormViewContext().session.store, select);
+  return useScopedSelector('form', select);
 }
 
 /** `select` must read nothing outside `scope`. */
@@ -41,7 +42,7 @@ export function useScopedSelector<Selection>(
   scope: Scope,
   select: (state: EditSessionState) => Selection,
 ): Selection {
-  return useStore(getScopedStore(useFormViewContext().session, scope), select);
+  return useStore(useFormViewContext().scopedStores.getStore(scope), select);
 }
 
 export function useViewSelector<Selection>(select: (state: FormViewState) => Selection): Selection {

@@ -11,9 +11,14 @@ import type { InputAddress } from './formViewStore';
 
 /**
  * The part of a form that a subscriber reads. Every scope includes the structure: which sections
- * are visible, which rows each table has, and which fields are editable.
+ * are visible, which rows each table has, and which fields are editable. `form` is all of it.
  */
-export type Scope = 'structure' | `section:${string}` | `field:${string}` | `row:${string}`;
+export type Scope =
+  | 'form'
+  | 'structure'
+  | `section:${string}`
+  | `field:${string}`
+  | `row:${string}`;
 
 export type ScopedStore = Pick<
   StoreApi<EditSessionState>,
@@ -39,10 +44,16 @@ function hasSameStructure(before: FieldState, after: FieldState): boolean {
   );
 }
 
-/** Passes each change of a session's store on to the subscribers whose scope it affects. */
-class ScopedStores {
+/**
+ * Views of a session's store that notify their subscribers only of changes in one scope, so that
+ * the cost of a keystroke does not grow with the number of mounted inputs. They always read the
+ * current state. `ChangeNotifier` records the changes and chooses when to notify.
+ */
+export class ScopedStores {
   private readonly stores = new Map<Scope, ScopedStore>();
   private readonly listeners = new Map<Scope, Set<Listener>>();
+  private readonly changedScopes = new Set<Scope>();
+  private notifiedState: EditSessionState;
   private readonly sectionIdsByFieldId: Map<string, string>;
   /** No field's state shows whether these are visible. */
   private readonly emptySections: Section[];
@@ -53,11 +64,22 @@ class ScopedStores {
       sections.flatMap(section => section.fields.map(field => [field.id, section.id] as const)),
     );
     this.emptySections = sections.filter(section => section.fields.length === 0);
-    session.store.subscribe((state, previous) => {
-      for (const scope of this.findChangedScopes(previous, state) ?? [...this.listeners.keys()]) {
-        this.listeners.get(scope)?.forEach(listener => listener(state, previous));
-      }
-    });
+    this.notifiedState = session.store.getState();
+  }
+
+  recordChange(previous: EditSessionState, next: EditSessionState): void {
+    for (const scope of this.findChangedScopes(previous, next) ?? this.listeners.keys()) {
+      this.changedScopes.add(scope);
+    }
+  }
+
+  notifySubscribers(): void {
+    const previous = this.notifiedState;
+    this.notifiedState = this.session.store.getState();
+    for (const scope of this.changedScopes) {
+      this.changedScopes.delete(scope);
+      this.listeners.get(scope)?.forEach(listener => listener(this.notifiedState, previous));
+    }
   }
 
   getStore(scope: Scope): ScopedStore {
@@ -87,7 +109,7 @@ class ScopedStores {
     if (previous.isReadOnly !== next.isReadOnly || isEmptySectionToggled) {
       return null;
     }
-    const scopes = new Set<Scope>();
+    const scopes = new Set<Scope>(['form']);
     for (const { id: fieldId, type } of getFieldsWithNewState(before, after)) {
       const oldState = getFieldState(before, fieldId);
       const newState = getFieldState(after, fieldId);
@@ -105,16 +127,4 @@ class ScopedStores {
     }
     return scopes;
   }
-}
-
-const scopedStoresBySession = new WeakMap<EditSession, ScopedStores>();
-
-/**
- * Returns a view of `session.store` that notifies its subscribers only of changes in `scope`, so
- * that the cost of a keystroke does not grow with the number of mounted inputs.
- */
-export function getScopedStore(session: EditSession, scope: Scope): ScopedStore {
-  const scopedStores = scopedStoresBySession.get(session) ?? new ScopedStores(session);
-  scopedStoresBySession.set(session, scopedStores);
-  return scopedStores.getStore(scope);
 }
