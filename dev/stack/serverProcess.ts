@@ -9,6 +9,8 @@ import { SetupError } from './SetupError';
 
 const POLL_INTERVAL_MS = 200;
 const STOP_TIMEOUT_MS = 5000;
+/** The same as in the server's `npm start`. */
+const NODE_FLAGS = ['--enable-source-maps', '--max-semi-space-size=32'];
 
 const runExecutable = promisify(execFile);
 
@@ -41,7 +43,7 @@ export async function stopProcess(child: ChildProcess): Promise<void> {
 }
 
 export function spawnServer(environment: ServerEnvironment): ChildProcess {
-  return spawn(process.execPath, ['--enable-source-maps', 'dist/main.js'], {
+  return spawn(process.execPath, [...NODE_FLAGS, 'dist/main.js'], {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, ...environment },
     stdio: ['ignore', 'inherit', 'inherit'],

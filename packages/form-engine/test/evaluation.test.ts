@@ -151,6 +151,12 @@ describe('validation', () => {
     ['text', { textFormat: 'email' }, 'sam@', 'invalidEmail'],
     ['option', { options: createOptions('a') }, 'b', 'unknownOption'],
     ['date', {}, '2027-02-30', 'invalidValue'],
+    ['date', {}, '2027-02-29', 'invalidValue'],
+    ['date', {}, '2028-02-29', null],
+    ['date', {}, '2027-12-31', null],
+    ['date', {}, '2027-13-01', 'invalidValue'],
+    ['date', {}, '2027-00-10', 'invalidValue'],
+    ['date', {}, '2027-01-00', 'invalidValue'],
     ['photo', {}, 'text', 'invalidValue'],
   ] as const)('gives a %s with %j holding %j the issue %s', (type, properties, value, issue) => {
     const template = createTemplate([createField('answer', type, properties as never)]);

@@ -5,9 +5,11 @@ import {
   applySignature,
   compileDraftTemplate,
   compileTemplate,
+  diffFormValues,
   evaluateForm,
   getFieldState,
   getFormValues,
+  getHiddenValueChanges,
   getSubmittedValues,
   isValueShapeValid,
   mergeFormValues,
@@ -66,6 +68,14 @@ testProperty('clearing hidden values changes no visible value', scenarios, scena
   const submittedState = evaluateForm(state.template, getSubmittedValues(state));
 
   expect(getFormValues(submittedState)).toEqual(getSubmittedValues(state));
+});
+
+testProperty('the hidden value changes are all that a submit changes', scenarios, scenario => {
+  const state = createBaseState(scenario);
+
+  const submitChanges = diffFormValues(getFormValues(state), getSubmittedValues(state));
+
+  expect(getHiddenValueChanges(state)).toEqual(submitChanges);
 });
 
 testProperty('a merge with an unchanged side equals the other side', scenarios, scenario => {

@@ -27,15 +27,15 @@ export interface AuditBatch {
 }
 
 export function createServerEntries(changes: FieldChange[]): NewAuditEntry[] {
-  const at = new Date().toISOString();
+  const now = new Date();
   return changes.map(change => ({
-    ...change,
     id: randomUUID(),
     kind: 'server',
-    at,
+    at: now.toISOString(),
     lat: null,
     lon: null,
     accuracyM: null,
+    ...change,
   }));
 }
 
@@ -101,26 +101,17 @@ const selectStoredEntryIds = definePreparedQuery(db =>
     .prepare('select_stored_entry_ids'),
 );
 
-export async function findStoredEntryIds(
+/** Drops each entry whose id is stored already or repeated. */
+export async function omitKnownEntries(
   db: Database,
   formId: string,
   entries: AuditEntryInput[],
-): Promise<string[]> {
+): Promise<AuditEntryInput[]> {
   const entryIds = entries.map(entry => entry.id);
   const rows =
     entryIds.length > 0 ? await selectStoredEntryIds(db).execute({ formId, entryIds }) : [];
-  return rows.map(row => row.id);
-}
-
-/** Sorts by sequence and drops each entry whose id is stored already or repeated. */
-export function orderNewEntries(
-  entries: AuditEntryInput[],
-  storedIds: string[],
-): AuditEntryInput[] {
-  const seenIds = new Set(storedIds);
-  return entries
-    .toSorted((first, second) => first.sequence - second.sequence)
-    .filter(({ id }) => !seenIds.has(id) && seenIds.add(id));
+  const seenIds = new Set(rows.map(row => row.id));
+  return entries.filter(({ id }) => !seenIds.has(id) && seenIds.add(id));
 }
 
 /** Entries become arrays, which PostgreSQL parses twice as fast as objects. */

@@ -5,7 +5,9 @@ import { formEvents, type NewFormEvent } from './tables';
 /** jsonb refuses a lone surrogate, which a user's comment can contain. */
 export function serializeEvents(events: NewFormEvent[]): string {
   return JSON.stringify(
-    events.map(event => ({ ...event, comment: event.comment?.toWellFormed() })),
+    events.map(event =>
+      event.comment ? { ...event, comment: event.comment.toWellFormed() } : event,
+    ),
   );
 }
 

@@ -184,11 +184,12 @@ export async function storeRevision(
 ): Promise<void> {
   const batch: AuditBatch = { formId: form.id, syncRev: form.syncRev, entries };
   await (isNew ? writeNewForm : writeStoredForm)(db).execute({
-    ...form,
     isSubmit,
     operationId: operation.id,
     userId: operation.userId,
     batchesJson: serializeAuditBatches([batch]),
     eventsJson: serializeEvents(events),
+    // Last, because V8 is slow to add properties after a spread.
+    ...form,
   });
 }

@@ -1,7 +1,7 @@
 import {
-  diffFormValues,
   getAttachmentReferences,
   getFormValues,
+  getHiddenValueChanges,
   getSubmittedValues,
   sanitizeValue,
   type CompiledTemplate,
@@ -23,9 +23,8 @@ import type { Transition } from '../workflows/transition';
 import type { Actor } from './access';
 import {
   createServerEntries,
-  findStoredEntryIds,
   findUnauditedChanges,
-  orderNewEntries,
+  omitKnownEntries,
   type NewAuditEntry,
 } from './auditTrail';
 import { isPossibleDuplicate, resolveSource } from './conflictCopies';
@@ -57,7 +56,7 @@ export interface WriteRequest {
 interface Write extends WriteRequest, LazyTransaction {
   /** The locked row, which is missing for a new form. */
   storedForm: FormRow | undefined;
-  /** Assumes that no part of the request is stored yet. A primary key refuses the write if one is. */
+  /** Assumes that no part of the request is stored or repeated. A primary key refuses one that is. */
   isOptimistic: boolean;
 }
 
@@ -70,7 +69,6 @@ async function createBlankForm({ db, user, formId, body }: Write): Promise<Writa
     templateVersion: body.templateVersion,
     ownerId: user.id,
     assigneeId: user.id,
-    ...(await resolveSource(db, user, body)),
     status: 'draft',
     values: {},
     syncRev: 0,
@@ -90,6 +88,7 @@ async function createBlankForm({ db, user, formId, body }: Write): Promise<Writa
     distributedAt: null,
     createdAt: body.createdAt ? min([body.createdAt, now]) : now,
     updatedAt: now,
+    ...(await resolveSource(db, user, body)),
   };
 }
 
@@ -112,8 +111,10 @@ async function collectAuditEntries(
   template: CompiledTemplate,
   values: FormValues,
 ): Promise<NewAuditEntry[]> {
-  const storedIds = isOptimistic ? [] : await findStoredEntryIds(db, formId, body.auditEntries);
-  const entries = orderNewEntries(body.auditEntries, storedIds);
+  const sentEntries = body.auditEntries.toSorted(
+    (first, second) => first.sequence - second.sequence,
+  );
+  const entries = isOptimistic ? sentEntries : await omitKnownEntries(db, formId, sentEntries);
   for (const entry of entries) {
     assertValueFitsField(template, entry.fieldId, entry.oldValue);
     assertValueFitsField(template, entry.fieldId, entry.newValue);
@@ -138,7 +139,6 @@ async function applySubmit(
   return {
     ...form,
     status: getNextStatus(form.status, 'submit'),
-    values: getSubmittedValues(state),
     duplicateStatus: isHeld ? 'held' : form.duplicateStatus,
     submittedById: user.id,
     submittedAt: form.updatedAt,
@@ -188,10 +188,10 @@ function planTransition(
     const { recipientId: targetUserId, note: comment } = action;
     return {
       changes,
-      events: [{ ...userEvent, kind: 'handedOver', targetUserId, comment }],
+      events: [{ kind: 'handedOver', targetUserId, comment, ...userEvent }],
     };
   }
-  const submitEvent: NewFormEvent = { ...userEvent, kind: 'submitted' };
+  const submitEvent: NewFormEvent = { kind: 'submitted', ...userEvent };
   if (form.duplicateStatus === 'held') {
     return { changes, events: [submitEvent, { formId, kind: 'duplicateHeld' }] };
   }
@@ -218,10 +218,11 @@ async function applyWrite(write: Write): Promise<FormWriteResult> {
 
   const now = new Date();
   const values = getFormValues(state);
+  const clearedValues = action.kind === 'submit' ? getHiddenValueChanges(state) : [];
   const editedForm = {
     ...previousForm,
     ...summarizeForm(state),
-    values,
+    values: clearedValues.length > 0 ? getSubmittedValues(state) : values,
     syncRev: previousForm.syncRev + 1,
     startedAt: previousForm.startedAt ?? now,
     updatedAt: now,
@@ -231,8 +232,7 @@ async function applyWrite(write: Write): Promise<FormWriteResult> {
   await assertAttachmentsUploaded(db, { orgId: user.orgId, formId }, references);
   const entries = [
     ...(await collectAuditEntries(write, template, values)),
-    // Submit clears hidden values.
-    ...createServerEntries(diffFormValues(values, form.values)),
+    ...createServerEntries(clearedValues),
   ];
 
   const { changes, events, createDependentRows } = planTransition(write, form, state);
@@ -261,7 +261,7 @@ export async function writeForm(pool: Pool, request: WriteRequest): Promise<Form
         isOptimistic && claimsNewForm
           ? undefined
           : await lockForm(await transaction.beginTransaction(), request.formId);
-      return applyWrite({ ...request, ...transaction, storedForm, isOptimistic });
+      return applyWrite({ storedForm, isOptimistic, ...request, ...transaction });
     });
   try {
     return await attemptWrite(true);

@@ -57,6 +57,29 @@ test('stores an entry once when a later request repeats it', async () => {
   expect(await getChanges(id)).toHaveLength(1);
 });
 
+test('stores an entry once when the request for a new form repeats it', async () => {
+  const entry = buildEntry('customer', null, 'A');
+
+  const { id } = await saveForm(
+    field,
+    template,
+    { customer: 'A' },
+    { auditEntries: [entry, entry] },
+  );
+
+  expect(await getChanges(id)).toHaveLength(1);
+});
+
+test('stores an entry once when the request for a stored form repeats it', async () => {
+  const { id } = await saveForm(field, template, {});
+  const entry = buildEntry('customer', null, 'A');
+  const auditEntries = [entry, entry];
+
+  await saveForm(field, template, { customer: 'A' }, { id, syncRev: 1, auditEntries });
+
+  expect(await getChanges(id)).toHaveLength(1);
+});
+
 test('adds an entry for a change that arrives without one', async () => {
   const { id } = await saveForm(field, template, { customer: 'A' });
 

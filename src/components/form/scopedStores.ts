@@ -14,11 +14,7 @@ import type { InputAddress } from './formViewStore';
  * are visible, which rows each table has, and which fields are editable. `form` is all of it.
  */
 export type Scope =
-  | 'form'
-  | 'structure'
-  | `section:${string}`
-  | `field:${string}`
-  | `row:${string}`;
+  'form' | 'structure' | `section:${string}` | `field:${string}` | `row:${string}`;
 
 export type ScopedStore = Pick<
   StoreApi<EditSessionState>,

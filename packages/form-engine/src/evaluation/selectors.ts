@@ -68,6 +68,18 @@ export function getSubmittedValues(state: FormState): FormValues {
   return collectValues(state, 'value');
 }
 
+/** What a submit clears: the values that hidden fields still hold. */
+export function getHiddenValueChanges(state: FormState): FieldChange[] {
+  const changes: FieldChange[] = [];
+  for (const node of state.template.fieldNodes) {
+    const { storedValue, value } = readFieldState(state, node);
+    if (storedValue !== value) {
+      changes.push({ fieldId: node.input.id, oldValue: storedValue, newValue: value });
+    }
+  }
+  return changes;
+}
+
 function summarizeValidation(state: FormState): ValidationSummary {
   const missingFieldIds: string[] = [];
   const invalidFieldIds: string[] = [];
@@ -142,11 +154,19 @@ export function getFieldsWithNewState(before: FormState, after: FormState): Fiel
 }
 
 export function diffFormValues(before: FormValues, after: FormValues): FieldChange[] {
-  return [...new Set([...Object.keys(before), ...Object.keys(after)])]
-    .map(fieldId => ({
-      fieldId,
-      oldValue: getOwnValue(before, fieldId) ?? null,
-      newValue: getOwnValue(after, fieldId) ?? null,
-    }))
-    .filter(({ oldValue, newValue }) => !areValuesEqual(oldValue, newValue));
+  const changes: FieldChange[] = [];
+  for (const fieldId of Object.keys(before)) {
+    const oldValue = before[fieldId] ?? null;
+    const newValue = getOwnValue(after, fieldId) ?? null;
+    if (!areValuesEqual(oldValue, newValue)) {
+      changes.push({ fieldId, oldValue, newValue });
+    }
+  }
+  for (const fieldId of Object.keys(after)) {
+    const newValue = after[fieldId] ?? null;
+    if (newValue !== null && getOwnValue(before, fieldId) === undefined) {
+      changes.push({ fieldId, oldValue: null, newValue });
+    }
+  }
+  return changes;
 }

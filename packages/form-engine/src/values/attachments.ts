@@ -14,10 +14,11 @@ export function getAttachmentReferences(
   template: CompiledTemplate,
   values: FormValues,
 ): AttachmentReference[] {
-  return template.fields.flatMap(field => {
-    const kind = field.type;
+  const fields = template.fields.filter(({ type }) => type === 'photo' || type === 'signature');
+  return fields.flatMap(field => {
+    const kind = field.type as AttachmentReference['kind'];
     const value = getOwnValue(values, field.id);
-    if ((kind !== 'photo' && kind !== 'signature') || !isValueShapeValid(field, value)) {
+    if (!isValueShapeValid(field, value)) {
       return [];
     }
     const attachments = [value as PhotoValue[] | SignatureValue].flat();

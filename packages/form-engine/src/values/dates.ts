@@ -1,4 +1,5 @@
-const DATE = /^\d{4}-\d{2}-\d{2}$/;
+const DATE = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
+const MIN_DAYS_PER_MONTH = 28;
 const TIME_WITH_OFFSET = /^T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-]\d{2}:\d{2})$/;
 
 /** Whether `value` is an existing calendar day written as `YYYY-MM-DD`. */
@@ -6,8 +7,8 @@ export function isDateString(value: unknown): value is string {
   if (typeof value !== 'string' || !DATE.test(value)) {
     return false;
   }
-  const date = new Date(`${value}T00:00:00Z`);
-  return date.getUTCDate() === Number(value.slice(8));
+  const day = Number(value.slice(8));
+  return day <= MIN_DAYS_PER_MONTH || new Date(`${value}T00:00:00Z`).getUTCDate() === day;
 }
 
 /** Whether `value` is an ISO 8601 instant with an offset. */
