@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './src/components/base';
 import { RecoveryBoundary } from './src/components/status/RecoveryBoundary';
@@ -24,19 +23,17 @@ export default function App({ platformAdapters }: AppProps): React.JSX.Element {
   }, [session]);
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <StatusBar barStyle="dark-content" />
-        <PlatformContext value={platformAdapters}>
-          <SessionContext value={session}>
-            <RecoveryBoundary>
-              <SessionRouter />
-            </RecoveryBoundary>
-            {DatePickerHost && <DatePickerHost />}
-          </SessionContext>
-        </PlatformContext>
-        <ToastHost />
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <StatusBar barStyle="dark-content" />
+      <PlatformContext value={platformAdapters}>
+        <SessionContext value={session}>
+          <RecoveryBoundary>
+            <SessionRouter />
+          </RecoveryBoundary>
+          {DatePickerHost && <DatePickerHost />}
+        </SessionContext>
+      </PlatformContext>
+      <ToastHost />
+    </SafeAreaProvider>
   );
 }

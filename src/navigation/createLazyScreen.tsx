@@ -13,7 +13,11 @@ export function createLazyScreen<Name extends string, Props extends object>(
   let loadedScreen: React.ComponentType<Props> | undefined;
 
   async function preloadScreen(): Promise<{ default: React.ComponentType<Props> }> {
-    loadedScreen = (await loadModule())[exportName];
+    const [screenModule, { withGestureRoot }] = await Promise.all([
+      loadModule(),
+      import('./withGestureRoot'),
+    ]);
+    loadedScreen = withGestureRoot(screenModule[exportName]);
     return { default: loadedScreen };
   }
 

@@ -8,11 +8,10 @@ const dateFormat = new Intl.DateTimeFormat(undefined, {
   timeZone: 'UTC',
 });
 const timeFormat = new Intl.DateTimeFormat(undefined, { hour: '2-digit', minute: '2-digit' });
-const countFormat = new Intl.NumberFormat();
+/** Created on first use, because the Inbox starts without it. */
+let countFormat: Intl.NumberFormat | undefined;
 
 export const deviceLocale = timeFormat.resolvedOptions().locale;
-
-export const decimalSeparator: '.' | ',' = countFormat.format(1.5).includes(',') ? ',' : '.';
 
 /** Formats the local calendar day of a `YYYY-MM-DD` date or an ISO 8601 timestamp. */
 export function formatDate(isoText: string): string {
@@ -69,6 +68,7 @@ export function formatAge(timestamp: string, now: Date = new Date()): string {
 
 /** Returns, for example, "1 form" or "1,200 forms". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  countFormat ??= new Intl.NumberFormat();
   return `${countFormat.format(count)} ${count === 1 ? singular : plural}`;
 }
 

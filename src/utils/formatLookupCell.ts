@@ -1,5 +1,5 @@
 import { formatFieldValue, type LookupColumn } from '@triplicate/form-engine';
-import { decimalSeparator } from './format';
+import { decimalSeparator } from './decimalSeparator';
 
 /** Numbers are not grouped, because a column of digits is often a list of part numbers. */
 export function formatLookupCell(cell: string, type: LookupColumn['type']): string {

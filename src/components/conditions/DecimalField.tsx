@@ -1,7 +1,7 @@
 import { parseNumberInput } from '@triplicate/form-engine';
 import { useState } from 'react';
 import { Platform } from 'react-native';
-import { decimalSeparator } from '../../utils/format';
+import { decimalSeparator } from '../../utils/decimalSeparator';
 import { TextField, type TextFieldProps } from '../base';
 
 interface DecimalFieldProps extends Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeText'> {

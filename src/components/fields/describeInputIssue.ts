@@ -1,5 +1,6 @@
 import { type FieldWarning, LIMITS, type ValueIssue } from '@triplicate/form-engine';
-import { decimalSeparator, formatCount } from '../../utils/format';
+import { decimalSeparator } from '../../utils/decimalSeparator';
+import { formatCount } from '../../utils/format';
 import type { InputDefinition } from '../form/inputs';
 
 export const WARNING_TEXTS: Record<FieldWarning, string> = {

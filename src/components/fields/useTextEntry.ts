@@ -8,7 +8,7 @@ import {
 } from '@triplicate/form-engine';
 import { useState } from 'react';
 import { Keyboard, Platform, type TextInputProps } from 'react-native';
-import { decimalSeparator } from '../../utils/format';
+import { decimalSeparator } from '../../utils/decimalSeparator';
 import { findAdjacentAddress } from '../form/focusOrder';
 import { type FormViewContextValue, useFormViewContext } from '../form/FormViewContext';
 import { recordBlur, requestFocus } from '../form/formViewStore';

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, tones } from '../../config/theme';
 import type { Schemas } from '../../services/api/apiTypes';
-import { decimalSeparator, formatDate } from '../../utils/format';
+import { decimalSeparator } from '../../utils/decimalSeparator';
+import { formatDate } from '../../utils/format';
 import { AppText, PillGroup } from '../base';
 import { FieldRow, rowFieldStyle } from './FieldRow';
 

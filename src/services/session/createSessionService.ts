@@ -158,12 +158,10 @@ class DeviceSessionService implements SessionService {
       this.store.setState({ status: 'blocked' }, true),
     );
     await this.lockAcquisition;
-    const [documents] = await Promise.all([
-      DocumentStore.openStore(keyValueStorage),
-      this.removeFiles(TEMPORARY_DIRECTORY),
-    ]);
-    this.documents = documents;
-    return documents;
+    this.documents = await DocumentStore.openStore(keyValueStorage);
+    // The start does not wait for this: only a photo or signature taken later adds such a file.
+    void this.removeFiles(TEMPORARY_DIRECTORY);
+    return this.documents;
   }
 
   private async activateSession(serverUrl: string, userId: string, token: string): Promise<void> {

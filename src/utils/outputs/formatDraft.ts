@@ -5,7 +5,7 @@ import {
   type OutputKind,
 } from '../../config/outputKinds';
 import type { Schemas } from '../../services/api/apiTypes';
-import { decimalSeparator } from '../format';
+import { decimalSeparator } from '../decimalSeparator';
 import { STARTER_LAYOUTS } from './starterLayouts';
 
 type InvoiceMapping = NonNullable<Schemas['InvoiceMapping']>;

@@ -1,0 +1,1 @@
+export const decimalSeparator: '.' | ',' = (1.5).toLocaleString().includes(',') ? ',' : '.';
