@@ -1,4 +1,4 @@
-import { startTransition, useLayoutEffect, useState } from 'react';
+import { startTransition, useEffect, useLayoutEffect, useState } from 'react';
 import { useFormViewContext } from './FormViewContext';
 
 /**
@@ -9,7 +9,7 @@ export function ChangeNotifier(): null {
   const { session, scopedStores, viewStore } = useFormViewContext();
   const [keystrokeCount, setKeystrokeCount] = useState(0);
 
-  useLayoutEffect(
+  useEffect(
     () =>
       session.store.subscribe((state, previous) => {
         scopedStores.recordChange(previous, state);
