@@ -6,6 +6,7 @@ import type { Organisation } from '../dev/demo/organisation';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import { ROUTINE_VISIT } from './support/routineVisit';
+import { submitWithheldForm } from './support/withheldInvoice';
 
 async function publishServiceReport({ users: { admin } }: Organisation) {
   const starters = await admin.api.get('/starter-templates');
@@ -142,4 +143,26 @@ test('archive: a stored invoice is previewed and saved', async ({ app, page, fre
 
   expect(download.suggestedFilename()).toMatch(/^Invoice NH-\d{4} - .*\.pdf$/);
   expect((await readFile(await download.path())).toString('latin1')).toMatch(/^%PDF-/);
+});
+
+test('delivery: a withheld invoice is issued from its alert after a correction', async ({
+  app,
+  page,
+  organisation,
+}) => {
+  const { admin } = organisation.users;
+  const id = await submitWithheldForm(organisation);
+  await app.signIn(admin, 'delivery');
+  await page.getByRole('radio', { name: /^Alerts/ }).click();
+  await app.pressButton('Edit format');
+  await app.pressButton(/^Total on the form/);
+  await page.getByRole('radio', { name: 'Total', exact: true }).click();
+  await app.pressButton('Save');
+
+  await app.pressButton('Issue invoice');
+
+  await expect(page.getByText('No delivery problems')).toBeVisible();
+  await expect
+    .poll(() => admin.api.get('/forms/{id}/deliveries', { path: { id } }))
+    .toMatchObject({ items: [{ targetName: 'Accounts', status: 'sent' }] });
 });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { submitServiceReport } from '../../dev/demo/serviceReports';
 import { ROUTINE_VISIT } from '../support/routineVisit';
+import { submitWithheldForm } from '../support/withheldInvoice';
 import { expect, scene } from './scene';
 
 async function showTab(page: Page, name: 'Settings' | 'Preview'): Promise<void> {
@@ -89,4 +90,28 @@ scene('stored outputs', async ({ app, page, freshDemo, capture }) => {
   await app.pressButton('Preview Form PDF');
   await expect(page.getByRole('img', { name: /^Page 1 of/ })).toBeVisible();
   await capture('stored-output');
+});
+
+scene('withheld invoice', async ({ app, page, organisation, capture }) => {
+  const formId = await submitWithheldForm(organisation);
+  await app.signIn(organisation.users.admin, 'delivery');
+  await page.getByRole('radio', { name: /^Alerts/ }).click();
+  await app.pressButton('Details');
+  await app.pressButton('Issue invoice');
+  await expect(page.getByText('Not issued', { exact: true })).toBeVisible();
+  await capture('withheld-alert');
+
+  await app.open(`submitted/${formId}`);
+  await page.getByRole('radio', { name: 'Documents' }).click();
+  await expect(page.getByText('Withheld', { exact: true })).toBeVisible();
+  await capture('withheld-documents');
+  await app.pressButton('Edit format');
+  await app.pressButton(/^Total on the form/);
+  await page.getByRole('radio', { name: 'Total', exact: true }).click();
+  await app.pressButton('Save');
+  await app.pressButton('Issue invoice');
+  await expect(page.getByText('Repair invoice INV-0001')).toBeVisible();
+  await page.getByRole('radio', { name: 'History' }).click();
+  await expect(page.getByText('Invoice INV-0001 issued')).toBeVisible();
+  await capture('issued-history');
 });

@@ -7,6 +7,7 @@ export const DELIVERY_ERROR_CODES = [
   'connectionFailed',
   'hostNotFound',
   'invalidRecipient',
+  'invoiceTotalMismatch',
   'invoiceWithheld',
   'rateLimited',
   'reconnectRequired',
@@ -27,6 +28,7 @@ export type DeliveryErrorCode = (typeof DELIVERY_ERROR_CODES)[number];
 const PERMANENT_ERROR_CODES: DeliveryErrorCode[] = [
   'addressNotAllowed',
   'invalidRecipient',
+  'invoiceTotalMismatch',
   'invoiceWithheld',
   'reconnectRequired',
   'renderingFailed',

@@ -40,6 +40,7 @@ async function selectJobs(
     ...names,
     id: job.id,
     targetId: job.targetId,
+    formatId: job.formatId,
     recipientAddress: job.recipientAddress,
     status: job.status,
     attempts: Math.min(job.attempts, MAX_ATTEMPT_COUNT),

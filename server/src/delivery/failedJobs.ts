@@ -1,8 +1,15 @@
-import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, notInArray, sql, type SQL } from 'drizzle-orm';
 import { runInTransaction, type Database, type Transaction } from '../database/connection';
 import type { Dependencies } from '../dependencies';
+import type { Actor } from '../forms/access';
 import { ConflictError, NotFoundError } from '../http/errors';
 import { readdressOutput } from '../outputs';
+import {
+  isWithheldInvoiceCode,
+  WITHHELD_INVOICE_CODES,
+  WithheldInvoiceError,
+} from '../outputs/invoices/WithheldInvoiceError';
+import { issueWithheldInvoice } from '../workflows/issueWithheldInvoice';
 import { isAlertOf } from './deliveryLog';
 import { enqueueAttempt } from './jobQueue';
 import { deliveryJobs, type DeliveryJobRow } from './tables';
@@ -44,15 +51,37 @@ async function restartJobs(
   return jobs.length;
 }
 
+/** If the invoice stays withheld, its alert gets the current cause. */
+async function retryWithheldInvoice(
+  { db, pool }: Dependencies,
+  user: Actor,
+  jobId: string,
+): Promise<void> {
+  try {
+    await runInTransaction(pool, transaction => issueWithheldInvoice(transaction, jobId, user.id));
+  } catch (error) {
+    if (error instanceof WithheldInvoiceError) {
+      await db
+        .update(deliveryJobs)
+        .set({ lastErrorCode: error.code, lastError: error.message })
+        .where(eq(deliveryJobs.id, jobId));
+    }
+    throw error;
+  }
+}
+
 /** `recipientAddress` corrects the address of an email job; other jobs ignore it. */
-export function resendJob(
-  { pool }: Dependencies,
-  orgId: string,
+export async function resendJob(
+  dependencies: Dependencies,
+  user: Actor,
   jobId: string,
   recipientAddress?: string,
 ): Promise<void> {
-  return runInTransaction(pool, async transaction => {
-    const job = await getJob(transaction, orgId, jobId);
+  const job = await getJob(dependencies.db, user.orgId, jobId);
+  if (isWithheldInvoiceCode(job.lastErrorCode)) {
+    return retryWithheldInvoice(dependencies, user, jobId);
+  }
+  return runInTransaction(dependencies.pool, async transaction => {
     const address = job.recipientAddress === null ? undefined : recipientAddress?.toLowerCase();
     const correction =
       address === undefined
@@ -67,8 +96,12 @@ export function resendJob(
   });
 }
 
+/** Skips withheld invoices, because a follow-up form may have billed the same job. */
 export function resendAlerts({ pool }: Dependencies, orgId: string): Promise<number> {
-  return runInTransaction(pool, transaction => restartJobs(transaction, isAlertOf(orgId)));
+  const isResendable = notInArray(deliveryJobs.lastErrorCode, [...WITHHELD_INVOICE_CODES]);
+  return runInTransaction(pool, transaction =>
+    restartJobs(transaction, and(isAlertOf(orgId), isResendable)),
+  );
 }
 
 export async function dismissAlert(db: Database, orgId: string, jobId: string): Promise<void> {

@@ -1,6 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database, Transaction } from '../database/connection';
 import { enqueueJob } from '../jobs/enqueueJob';
+import type { InvoiceOutcome } from '../outputs';
 import { outputFormats, outputs } from '../outputs/tables';
 import { deliveryJobs, type DeliveryJobRow, type NewDeliveryJob } from './tables';
 
@@ -32,6 +33,24 @@ export async function createDeliveryJobs(
   for (const job of await transaction.insert(deliveryJobs).values(newJobs).returning()) {
     await enqueueAttempt(transaction, job);
   }
+}
+
+/** Records a job that has failed without an attempt. Resending it issues the invoice. */
+export async function createWithheldInvoiceAlert(
+  transaction: Transaction,
+  { id: formId, orgId }: { id: string; orgId: string },
+  { formatId, outputId, cause }: NonNullable<InvoiceOutcome['withheldInvoice']>,
+): Promise<void> {
+  await transaction.insert(deliveryJobs).values({
+    orgId,
+    formId,
+    formatId,
+    outputId,
+    status: 'failed',
+    lastErrorCode: cause.code,
+    lastError: cause.message,
+    finishedAt: sql`now()`,
+  });
 }
 
 /** Gives an output that failed to render a job, with its retries and alert, unless it has one. */

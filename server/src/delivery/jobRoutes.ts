@@ -65,7 +65,8 @@ export function registerJobRoutes(app: App, dependencies: Dependencies): void {
       method: 'post',
       path: '/deliveries/{id}/resend',
       operationId: 'resendDelivery',
-      summary: 'Restart a failed or retrying delivery, optionally to a corrected email address',
+      summary:
+        'Restart a failed or retrying delivery, optionally to a corrected email address, or issue a withheld invoice',
       access: ADMIN_ROLES,
       request: { params: idParamsSchema, body: jsonBody(resendRequestSchema) },
       responses: { 204: noContentResponse },
@@ -73,7 +74,7 @@ export function registerJobRoutes(app: App, dependencies: Dependencies): void {
     async context => {
       const { id } = context.req.valid('param');
       const { recipientAddress } = context.req.valid('json');
-      await resendJob(dependencies, context.var.user.orgId, id, recipientAddress);
+      await resendJob(dependencies, context.var.user, id, recipientAddress);
       return context.body(null, 204);
     },
   );
@@ -113,7 +114,7 @@ export function registerJobRoutes(app: App, dependencies: Dependencies): void {
       method: 'post',
       path: '/delivery-alerts/resend',
       operationId: 'resendDeliveryAlerts',
-      summary: 'Queue every delivery that has an alert again',
+      summary: 'Queue every delivery that has an alert again, except withheld invoices',
       access: ADMIN_ROLES,
       responses: { 200: jsonResponse(z.object({ resentCount: z.int() }).openapi('ResendResult')) },
     }),

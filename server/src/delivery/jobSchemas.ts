@@ -15,6 +15,7 @@ export const deliveryJobSchema = z
     targetId: z.uuid().nullable().describe('Null if the output failed to render and has no target'),
     targetName: z.string().nullable(),
     targetKind: z.enum(TARGET_KINDS).nullable(),
+    formatId: z.uuid(),
     formatName: z.string(),
     recipientAddress: z.string().nullable(),
     status: z.enum(DELIVERY_STATUSES),

@@ -4,6 +4,7 @@ import { forms } from '../forms/tables';
 import { ApiError } from '../http/errors';
 import { organisations } from '../organisations/tables';
 import { getOutputFiles } from '../outputs';
+import { WithheldInvoiceError } from '../outputs/invoices/WithheldInvoiceError';
 import { invoices, outputFormats } from '../outputs/tables';
 import { templates } from '../templates/tables';
 import { DeliveryError } from './DeliveryError';
@@ -20,7 +21,7 @@ async function loadFiles(dependencies: Dependencies, outputId: string): Promise<
     if (!(error instanceof ApiError) || error.code === 'processingTimeout') {
       throw error;
     }
-    const code = error.code === 'invoiceWithheld' ? error.code : 'renderingFailed';
+    const code = error instanceof WithheldInvoiceError ? error.code : 'renderingFailed';
     throw new DeliveryError(code, error.message);
   }
 }

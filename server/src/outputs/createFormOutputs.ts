@@ -4,10 +4,11 @@ import type { Transaction } from '../database/connection';
 import { forms, type FormRow } from '../forms/tables';
 import { templateVersions } from '../templates/tables';
 import type { InvoiceMapping } from './formatSchemas';
-import { insertOutput, type OutputSource } from './insertOutput';
+import { insertOutput, insertWithheldOutput, type OutputSource } from './insertOutput';
 import { allocateInvoice } from './invoices/allocateInvoice';
 import { hasCharges } from './invoices/calculateAmounts';
 import { prepareInvoice } from './invoices/prepareInvoice';
+import { WithheldInvoiceError } from './invoices/WithheldInvoiceError';
 import { outputFormats } from './tables';
 import {
   findWorkOrderForms,
@@ -31,15 +32,17 @@ interface CreatedOutput {
   recipientAddress: string | null;
 }
 
-interface FormOutputs {
-  outputs: CreatedOutput[];
+export interface InvoiceOutcome {
+  invoiceNumber: string | null;
   /** Whether an invoice format found no charges, so that the form has no invoice. */
   isInvoiceSkipped?: boolean;
-  /** Whether the form has no invoice because its amount is in doubt. */
-  isInvoiceWithheld?: boolean;
+  /** Set if the form has no invoice because its amount is in doubt. */
+  withheldInvoice?: { formatId: string; outputId: string; cause: WithheldInvoiceError };
 }
 
-type InvoiceOutcome = Omit<FormOutputs, 'outputs'> & { invoiceNumber: string | null };
+interface FormOutputs extends InvoiceOutcome {
+  outputs: CreatedOutput[];
+}
 
 async function createInvoice(
   transaction: Transaction,
@@ -48,17 +51,12 @@ async function createInvoice(
 ): Promise<InvoiceOutcome> {
   const invoicedForm = { ...form, definition: version.definition };
   const content = await prepareInvoice(transaction, invoicedForm, { id: format.id, mapping });
-  if (!content) {
-    // This output goes to nobody. It fails to render for lack of an invoice, which raises an alert.
-    await insertOutput(transaction, {
-      form,
-      version,
-      format,
+  if (content instanceof WithheldInvoiceError) {
+    const outputId = await insertWithheldOutput(transaction, { form, format }, content.code);
+    return {
       invoiceNumber: null,
-      earlierForms: null,
-      recipientAddress: null,
-    });
-    return { invoiceNumber: null, isInvoiceWithheld: true };
+      withheldInvoice: { formatId: format.id, outputId, cause: content },
+    };
   }
   return hasCharges(content)
     ? { invoiceNumber: await allocateInvoice(transaction, form, content, mapping.numberPrefix) }
@@ -95,7 +93,8 @@ async function lockWorkOrder(transaction: Transaction, form: FormRow): Promise<v
 
 /**
  * Records a distribution's outputs, allocates its invoice and enqueues the rendering. Call it once,
- * in the transaction that sets the form to `distributed`. Deleted formats are skipped.
+ * in the transaction that sets the form to `distributed`, and again only for a withheld invoice.
+ * Deleted formats are skipped.
  */
 export async function createFormOutputs(
   transaction: Transaction,
@@ -143,5 +142,5 @@ export async function createFormOutputs(
     const source = { form, version, format, invoiceNumber, earlierForms, recipientAddress: null };
     outputs.push(...(await insertFormatOutputs(transaction, source, fieldRecipients)));
   }
-  return { outputs, ...invoiceOutcome };
+  return { outputs, invoiceNumber, ...invoiceOutcome };
 }

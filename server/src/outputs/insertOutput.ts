@@ -47,6 +47,26 @@ function getBaseName(source: OutputSource, outputId: string, revision: number | 
     : buildBaseName([version.name, form.title, form.workOrder, reference]);
 }
 
+/** Lists a withheld invoice among the form's outputs, as failed with `errorCode`. Returns its id. */
+export async function insertWithheldOutput(
+  transaction: Transaction,
+  { form, format }: Pick<OutputSource, 'form' | 'format'>,
+  errorCode: string,
+): Promise<string> {
+  const [{ id }] = await transaction
+    .insert(outputs)
+    .values({
+      formId: form.id,
+      formatId: format.id,
+      formIds: [form.id],
+      includesAuditTrail: false,
+      baseName: format.name,
+      errorCode,
+    })
+    .returning({ id: outputs.id });
+  return id;
+}
+
 /** Fixes an output's forms, revision and name, enqueues its rendering and returns its id. */
 export async function insertOutput(
   transaction: Transaction,

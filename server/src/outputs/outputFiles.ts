@@ -3,7 +3,7 @@ import { and, asc, eq, isNull } from 'drizzle-orm';
 import type { Database } from '../database/connection';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
-import { createWithheldError } from './invoices/prepareInvoice';
+import { isWithheldInvoiceCode, WithheldInvoiceError } from './invoices/WithheldInvoiceError';
 import { loadOutputForms, loadRenderRequest } from './loadRenderData';
 import type { RenderedFile } from './rendering/types';
 import { outputFiles, outputFormats, outputs } from './tables';
@@ -53,7 +53,8 @@ async function renderAndStore({ db, workerPool }: RenderDependencies, id: string
   try {
     const forms = await loadOutputForms(db, formIds, includesAuditTrail);
     if (format.kind === 'invoice' && forms.some(form => form.invoice === null)) {
-      throw createWithheldError(output.formId);
+      const code = isWithheldInvoiceCode(output.errorCode) ? output.errorCode : 'invoiceWithheld';
+      throw new WithheldInvoiceError(code, `The invoice of form ${output.formId} is withheld`);
     }
     const workOrder = forms.at(-1)?.workOrder ?? '';
     const merge = revision === null ? null : { workOrder, revision };

@@ -8,7 +8,8 @@ import { buildBaseName } from './fileNames';
 import { getFormat } from './formatQueries';
 import { formatDefinitionSchema, type FormatDefinition } from './formatSchemas';
 import { checkFormat, getLatestVersion } from './formatValidation';
-import { createWithheldError, prepareInvoice } from './invoices/prepareInvoice';
+import { prepareInvoice } from './invoices/prepareInvoice';
+import { WithheldInvoiceError } from './invoices/WithheldInvoiceError';
 import { loadOutputForms, loadRenderRequest } from './loadRenderData';
 import type { RenderedFile, RenderRequest } from './rendering/types';
 import { createSampleAttachments, createSampleForm, SAMPLE_WORK_ORDER } from './sampleForm';
@@ -34,8 +35,8 @@ async function addDraftInvoice(
   }
   const form = request.forms[request.forms.length - 1];
   const content = await prepareInvoice(db, { ...form, orgId }, { id: formatId, mapping });
-  if (!content) {
-    throw createWithheldError(form.id);
+  if (content instanceof WithheldInvoiceError) {
+    throw content;
   }
   const invoicedForm = { ...form, invoice: { ...content, number: null } };
   return { ...request, forms: request.forms.map(other => (other === form ? invoicedForm : other)) };

@@ -1,11 +1,11 @@
 import { inArray } from 'drizzle-orm';
 import type { Transaction } from '../database/connection';
-import { createDeliveryJobs } from '../delivery/jobQueue';
+import { createDeliveryJobs, createWithheldInvoiceAlert } from '../delivery/jobQueue';
 import { getRecipients } from '../delivery/recipients';
 import { deliveryTargets } from '../delivery/tables';
 import { addFormEvent } from '../forms/events';
-import type { FormRow, NewFormEvent } from '../forms/tables';
-import { createFormOutputs } from '../outputs';
+import type { FormEventDetails, FormRow, NewFormEvent } from '../forms/tables';
+import { createFormOutputs, type InvoiceOutcome } from '../outputs';
 import { getCompiledTemplate } from '../templates/compiledTemplates';
 import { getNextStatus } from './formStateMachine';
 import type { RouteRow } from './tables';
@@ -18,14 +18,12 @@ export type DistributedForm = Pick<
 
 type RouteActions = Pick<RouteRow, 'id' | 'outputFormatIds' | 'targetIds'>;
 
-interface DistributionResult {
+interface DistributionResult extends InvoiceOutcome {
   deliveryCount: number;
-  isInvoiceSkipped?: boolean;
-  isInvoiceWithheld?: boolean;
 }
 
 /** Creates the route's outputs, and one job per output and recipient. */
-async function queueDeliveries(
+export async function queueDeliveries(
   transaction: Transaction,
   form: DistributedForm,
   route: RouteActions,
@@ -57,7 +55,21 @@ async function queueDeliveries(
       })),
   );
   await createDeliveryJobs(transaction, jobs);
+  if (invoiceOutcome.withheldInvoice) {
+    await createWithheldInvoiceAlert(transaction, form, invoiceOutcome.withheldInvoice);
+  }
   return { deliveryCount: jobs.length, ...invoiceOutcome };
+}
+
+function getEventDetails({
+  deliveryCount,
+  isInvoiceSkipped,
+  withheldInvoice,
+}: DistributionResult): FormEventDetails {
+  if (withheldInvoice) {
+    return { deliveryCount, isInvoiceWithheld: true, withholdingCause: withheldInvoice.cause.code };
+  }
+  return isInvoiceSkipped ? { deliveryCount, isInvoiceSkipped } : { deliveryCount };
 }
 
 /** Without a route, the form goes to the archive only. */
@@ -67,10 +79,10 @@ export function planDistribution(form: DistributedForm, route: RouteActions | nu
     routeId: route?.id ?? null,
     distributedAt: new Date(),
   };
-  const createEvent = (result: DistributionResult): NewFormEvent => ({
+  const createEvent = (details: FormEventDetails): NewFormEvent => ({
     formId: form.id,
     kind: 'distributed',
-    details: { hasRoute: route !== null, ...result },
+    details: { hasRoute: route !== null, ...details },
   });
   if (route === null || route.outputFormatIds.length === 0) {
     return { changes, events: [createEvent({ deliveryCount: 0 })] };
@@ -80,7 +92,7 @@ export function planDistribution(form: DistributedForm, route: RouteActions | nu
     events: [],
     async createDependentRows(transaction) {
       const result = await queueDeliveries(transaction, form, route);
-      await addFormEvent(transaction, createEvent(result));
+      await addFormEvent(transaction, createEvent(getEventDetails(result)));
     },
   };
 }

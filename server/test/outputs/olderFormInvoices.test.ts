@@ -247,6 +247,35 @@ describe('the invoice of an older form is withheld', () => {
     ]);
   });
 
+  test('also when it is resent', async () => {
+    const { org, formId } = await submitReplacedForm();
+    const [job] = await org.getDeliveries(formId);
+
+    const { body } = await org.admin.post(`/deliveries/${job.id}/resend`, {});
+
+    expect(body.code).toBe('invoiceWithheld');
+  });
+
+  test('until the format names a total that the form has', async () => {
+    const agreed = buildNumber('agreed');
+    const { org, formId, formatId } = await submitOlderForm(
+      { fields: [TRAVEL, LABOUR, agreed] },
+      { ...REPLACED, fields: [...REPLACED.fields, agreed] },
+      { labour: '100', agreed: '95' },
+    );
+    const [job] = await org.getDeliveries(formId);
+    const format = await getSuccessBody(org.admin.get(`/output-formats/${formatId}`));
+    const invoiceMapping = { ...format.invoiceMapping, totalFieldId: 'agreed' };
+    await getSuccessBody(
+      org.admin.put(`/output-formats/${formatId}`, { ...format, invoiceMapping }),
+    );
+
+    await org.admin.post(`/deliveries/${job.id}/resend`, {});
+
+    const [invoice] = await server.db.select().from(invoices).where(eq(invoices.formId, formId));
+    expect(invoice.content.total).toBe('95.00');
+  });
+
   test('also from the preview that an approver sees', async () => {
     const { org, formId, formatId } = await submitReplacedForm();
 

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useResendDelivery } from '../../hooks/workflow/useDeliveries';
 import { describeError } from '../../utils/describeError';
+import { isWithheldInvoiceCode } from '../../utils/outputs/describeOutputError';
 import { describeDestination, type DeliveryJob } from '../../utils/workflow/describeDelivery';
 import { Button, ConfirmDialog, showToast, TextField } from '../base';
+import { WithheldInvoiceActions } from './WithheldInvoiceActions';
 
 const ERROR_TEXTS = {
   deliveryNotFailed: 'This has already been resent.',
@@ -33,8 +35,11 @@ export function ResendButton({ job }: { job: DeliveryJob }): React.ReactNode {
     );
   }
 
-  if (job.lastErrorCode === 'targetDeleted' || job.lastErrorCode === 'invoiceWithheld') {
+  if (job.lastErrorCode === 'targetDeleted') {
     return null;
+  }
+  if (isWithheldInvoiceCode(job.lastErrorCode)) {
+    return <WithheldInvoiceActions job={job} />;
   }
   return (
     <>

@@ -38,6 +38,7 @@ function describeDistribution({
   deliveryCount,
   isInvoiceSkipped,
   isInvoiceWithheld,
+  withholdingCause,
 }: HistoryEvent['details']): string {
   if (!hasRoute) {
     return 'No route matched, so it went to the archive only';
@@ -45,6 +46,9 @@ function describeDistribution({
   const outcome = deliveryCount
     ? `${formatCount(Number(deliveryCount), 'delivery', 'deliveries')} started`
     : 'Filed in the archive';
+  if (withholdingCause === 'invoiceTotalMismatch') {
+    return `${outcome}. Invoice withheld, because the total on the form differs from what it would charge`;
+  }
   if (isInvoiceWithheld) {
     return `${outcome}. Invoice withheld, because this older form may hold charges that the format no longer reads`;
   }
@@ -128,7 +132,9 @@ export function describeEvent(event: HistoryEvent): EventDescription {
       return { title: 'Rejected', icon: 'assignment-return', tone: 'danger' };
     case 'distributed':
       return {
-        title: 'Distributed',
+        title: details.issuedInvoiceNumber
+          ? `Invoice ${details.issuedInvoiceNumber} issued`
+          : 'Distributed',
         detail: describeDistribution(details),
         icon: 'done-all',
         tone: 'success',

@@ -8,6 +8,7 @@ import {
   describeOutputError,
   getOutputErrorTexts,
   isPermanentOutputError,
+  isWithheldInvoiceCode,
 } from '../../utils/outputs/describeOutputError';
 import { AppText, Banner, Button, EmptyState, ErrorState, Touchable } from '../base';
 import { PageViewer } from './PageViewer';
@@ -24,7 +25,9 @@ export function PreviewPages({ preview }: { preview: PreviewState }): React.JSX.
         icon="edit-note"
         tone="warning"
         title={
-          getErrorCode(error) === 'invoiceWithheld' ? 'No invoice' : 'The layout needs a correction'
+          isWithheldInvoiceCode(getErrorCode(error))
+            ? 'No invoice'
+            : 'The layout needs a correction'
         }
         message={describeOutputError(error)}
       />

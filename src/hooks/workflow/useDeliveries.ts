@@ -94,6 +94,17 @@ export function useResendDelivery(
   return useDeliveryMutation(body => api.post('/deliveries/{id}/resend', { path: { id }, body }));
 }
 
+export function useIssueInvoice({ id, formId }: DeliveryJob): UseMutationResult<void, Error, void> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useDeliveryMutation(async () => {
+    await api.post('/deliveries/{id}/resend', { path: { id }, body: {} });
+    for (const key of ['storedOutputs', 'formHistory']) {
+      void queryClient.invalidateQueries({ queryKey: [key, formId] });
+    }
+  });
+}
+
 export function useDismissAlert(id: string): UseMutationResult<unknown, Error, void> {
   const api = useApi();
   return useDeliveryMutation(() => api.post('/deliveries/{id}/dismiss', { path: { id } }));

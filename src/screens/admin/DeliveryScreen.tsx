@@ -27,7 +27,9 @@ export function DeliveryScreen({ navigation }: ScreenProps<'Delivery'>): React.J
   function resendAlerts(): void {
     resending.mutate(undefined, {
       onSuccess: ({ resentCount }) =>
-        showToast('success', `Sending ${formatCount(resentCount, 'document')} again`),
+        resentCount === 0
+          ? showToast('info', 'Nothing was sent', 'Withheld invoices are issued one at a time.')
+          : showToast('success', `Sending ${formatCount(resentCount, 'document')} again`),
       onError: error => showToast('danger', 'Not resent', describeError(error)),
     });
   }

@@ -1,10 +1,18 @@
 import { describeError, getErrorCode, type ErrorTexts } from '../describeError';
 
-export const WITHHELD_INVOICE_TEXT =
-  'This form was started on an older version of its template, and may hold charges that the invoice format no longer reads. To bill the job, create a follow-up form with its charges.';
+export const WITHHELD_INVOICE_TEXTS = {
+  invoiceWithheld:
+    'This form was started on an older version of its template, and may hold charges that the invoice format no longer reads. An administrator can correct the format and issue the invoice, or a follow-up form can bill the job.',
+  invoiceTotalMismatch:
+    'The total on the form differs from what the invoice would charge. An administrator needs to choose “Total on the form” in the invoice format.',
+};
+
+export function isWithheldInvoiceCode(code: string | null): boolean {
+  return code !== null && code in WITHHELD_INVOICE_TEXTS;
+}
 
 const OUTPUT_ERROR_TEXTS: ErrorTexts = {
-  invoiceWithheld: WITHHELD_INVOICE_TEXT,
+  ...WITHHELD_INVOICE_TEXTS,
   invalidJsonOutput: 'The result is not valid JSON. Check the quotes, commas and brackets.',
   outputTooLarge: 'This layout produces a file that is too large.',
   invalidInvoiceMapping: 'The template no longer has one of the chosen fields. Choose it again.',
@@ -30,8 +38,9 @@ export function getOutputErrorTexts(error: unknown): ErrorTexts {
 
 /** Whether the cause is a custom layout or a withheld invoice, so that trying again cannot help. */
 export function isPermanentOutputError(error: unknown): boolean {
-  const codes = ['invalidOutputTemplate', 'invalidJsonOutput', 'outputTooLarge', 'invoiceWithheld'];
-  return codes.includes(getErrorCode(error) ?? '');
+  const codes = ['invalidOutputTemplate', 'invalidJsonOutput', 'outputTooLarge'];
+  const code = getErrorCode(error);
+  return isWithheldInvoiceCode(code) || codes.includes(code ?? '');
 }
 
 export function describeOutputError(error: unknown): string {

@@ -19,6 +19,9 @@ export function getOutputTitle({ formatName, revision, invoiceNumber }: StoredOu
 }
 
 export function describeStoredOutput(output: StoredOutput): string {
+  if (output.status === 'failed' && output.kind === 'invoice' && output.invoiceNumber === null) {
+    return 'Withheld. Open to see why.';
+  }
   if (output.status !== 'ready') {
     return output.status === 'pending' ? 'Being prepared…' : 'Could not be created. Open to retry.';
   }

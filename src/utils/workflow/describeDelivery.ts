@@ -2,7 +2,7 @@ import type { StatusAppearance } from '../../config/labels';
 import type { Schemas } from '../../services/api/apiTypes';
 import { getFormHeading } from '../describeForm';
 import { formatCount, formatRelativeDateTime, joinDetails } from '../format';
-import { WITHHELD_INVOICE_TEXT } from '../outputs/describeOutputError';
+import { isWithheldInvoiceCode, WITHHELD_INVOICE_TEXTS } from '../outputs/describeOutputError';
 
 export type DeliveryJob = Schemas['DeliveryJob'];
 
@@ -14,7 +14,7 @@ export const DELIVERY_FAILURE_TEXTS: Record<Schemas['DeliveryFailure']['code'], 
   connectionFailed: 'The server could not be reached.',
   hostNotFound: 'No server has this name. Check the spelling.',
   invalidRecipient: 'The email address is missing or not valid. Choose Resend to enter it.',
-  invoiceWithheld: `Not invoiced. ${WITHHELD_INVOICE_TEXT}`,
+  ...WITHHELD_INVOICE_TEXTS,
   rateLimited: 'The service asked us to slow down.',
   reconnectRequired: 'The drive is not connected. Open the target and choose Connect.',
   redirected: 'The web address has moved. Enter its new address.',
@@ -31,6 +31,9 @@ export const DELIVERY_FAILURE_TEXTS: Record<Schemas['DeliveryFailure']['code'], 
 export function getDeliveryAppearance({ status, lastErrorCode }: DeliveryJob): StatusAppearance {
   if (status === 'sent') {
     return { label: 'Sent', tone: 'success', icon: 'check' };
+  }
+  if (isWithheldInvoiceCode(lastErrorCode)) {
+    return { label: 'Withheld', tone: 'danger', icon: 'error-outline' };
   }
   if (status === 'failed') {
     return { label: 'Failed', tone: 'danger', icon: 'error-outline' };
@@ -49,6 +52,9 @@ export function getDeliveryFormHeading({
 }
 
 export function describeDestination(job: DeliveryJob): string {
+  if (isWithheldInvoiceCode(job.lastErrorCode)) {
+    return `${job.formatName} not issued`;
+  }
   return `${job.formatName} to ${job.recipientAddress || job.targetName || 'the archive'}`;
 }
 

@@ -8,7 +8,9 @@ import type { OutputForm } from '../rendering/types';
 import { calculateAmounts, type BilledItem } from './calculateAmounts';
 import type { InvoiceContent } from './types';
 
-type FindAnswer = (fieldId: string | null) => Answer | undefined;
+function findAnswer(answers: Answer[], fieldId: string | null): Answer | undefined {
+  return answers.find(answer => answer.field.id === fieldId);
+}
 
 /** Returns null for an empty value, and for a formula that yields text. */
 function toDecimal(value: Answer['value'] | undefined): string | null {
@@ -24,16 +26,16 @@ function createItems(
   return quantity === null || unitPrice === null ? [] : [{ description, quantity, unitPrice }];
 }
 
-function getBilledItems(source: InvoiceLineSource, findAnswer: FindAnswer): BilledItem[] {
+export function getBilledItems(source: InvoiceLineSource, answers: Answer[]): BilledItem[] {
   if (source.kind === 'field') {
     const { description, quantityFieldId, unitPriceFieldId, fixedUnitPrice } = source;
     return createItems(
       description,
-      quantityFieldId === null ? '1' : toDecimal(findAnswer(quantityFieldId)?.value),
-      fixedUnitPrice ?? toDecimal(findAnswer(unitPriceFieldId)?.value),
+      quantityFieldId === null ? '1' : toDecimal(findAnswer(answers, quantityFieldId)?.value),
+      fixedUnitPrice ?? toDecimal(findAnswer(answers, unitPriceFieldId)?.value),
     );
   }
-  return (findAnswer(source.tableFieldId)?.table?.rows ?? []).flatMap(({ cells }) => {
+  return (findAnswer(answers, source.tableFieldId)?.table?.rows ?? []).flatMap(({ cells }) => {
     const findCell = (columnId: string): (typeof cells)[number] | undefined =>
       cells.find(cell => cell.column.id === columnId);
     return createItems(
@@ -52,14 +54,17 @@ export function buildInvoiceContent(
   issuedAt: Date,
 ): InvoiceContent {
   const answers = resolveSections(form, regional).flatMap(section => section.answers);
-  const findAnswer: FindAnswer = fieldId => answers.find(answer => answer.field.id === fieldId);
-  const items = mapping.lineSources.flatMap(source => getBilledItems(source, findAnswer));
+  const items = mapping.lineSources.flatMap(source => getBilledItems(source, answers));
   const issueDate = toZonedDate(issuedAt, regional.timeZone);
   const { paymentTermDays, taxLabel, taxRate, paymentNote } = mapping;
   return {
-    ...calculateAmounts(items, toDecimal(findAnswer(mapping.totalFieldId)?.value), mapping),
-    customerName: findAnswer(mapping.customerNameFieldId)?.text ?? '',
-    customerAddress: findAnswer(mapping.customerAddressFieldId)?.text ?? '',
+    ...calculateAmounts(
+      items,
+      toDecimal(findAnswer(answers, mapping.totalFieldId)?.value),
+      mapping,
+    ),
+    customerName: findAnswer(answers, mapping.customerNameFieldId)?.text ?? '',
+    customerAddress: findAnswer(answers, mapping.customerAddressFieldId)?.text ?? '',
     currency: mapping.currency ?? regional.currency,
     taxLabel,
     taxRate,

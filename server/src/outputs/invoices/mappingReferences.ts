@@ -1,4 +1,10 @@
-import { getFields, type FieldType, type TemplateDefinition } from '@triplicate/form-engine';
+import {
+  getFields,
+  type Field,
+  type FieldType,
+  type TableColumn,
+  type TemplateDefinition,
+} from '@triplicate/form-engine';
 
 import type { InvoiceLineSource, InvoiceMapping } from '../formatSchemas';
 
@@ -45,13 +51,17 @@ export function getMappingReferences(mapping: InvoiceMapping): MappingReference[
   ];
 }
 
-export function hasReference(
+export function findReferencedInput(
   definition: TemplateDefinition,
   { fieldId, columnId, acceptedTypes }: MappingReference,
-): boolean {
+): Field | TableColumn | undefined {
   const field = getFields(definition).find(candidate => candidate.id === fieldId);
   const input = columnId ? field?.columns?.find(column => column.id === columnId) : field;
-  return input !== undefined && acceptedTypes.includes(input.type);
+  return input && acceptedTypes.includes(input.type) ? input : undefined;
+}
+
+export function hasReference(definition: TemplateDefinition, reference: MappingReference): boolean {
+  return findReferencedInput(definition, reference) !== undefined;
 }
 
 /** Lists the references of `mapping` that `definition` lacks or has with another type. */
