@@ -69,6 +69,7 @@ export function AssignDialog({
         name="note"
         label="Note (optional)"
         multiline
+        readOnly={isSending}
         maxLength={MAX_NOTE_LENGTH}
       />
     </ConfirmDialog>

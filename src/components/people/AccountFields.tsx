@@ -9,7 +9,7 @@ import { ControlledTextField, type TextFieldProps } from '../base';
 
 type AccountFieldProps<Values extends FieldValues> = Pick<
   TextFieldProps,
-  'label' | 'hint' | 'autoFocus' | 'autoComplete' | 'onSubmitEditing'
+  'label' | 'hint' | 'autoFocus' | 'autoComplete' | 'onSubmitEditing' | 'readOnly'
 > & {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;

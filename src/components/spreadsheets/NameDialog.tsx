@@ -38,6 +38,7 @@ export function NameDialog({
         label="Name"
         rules={{ validate: name => name.trim() !== '' || 'Enter a name.' }}
         maxLength={MAX_NAME_LENGTH}
+        readOnly={isSaving}
         autoFocus
         onSubmitEditing={() => saveName()}
       />

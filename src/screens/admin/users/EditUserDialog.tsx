@@ -44,6 +44,7 @@ export function EditUserDialog({ user, candidates, onClose }: UserDialogProps): 
         label="Name"
         hint={`Signs in as ${user.email}`}
         autoComplete="off"
+        readOnly={update.isPending}
       />
       <RoleField value={role} onChange={newRole => setValue('role', newRole)} />
       {isRoleChanged && isCurrentUser && !update.isError && (
