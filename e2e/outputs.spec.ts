@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { submitServiceReport } from '../dev/demo/serviceReports';
 import { publishTemplate } from '../dev/demo/templates';
 import type { Organisation } from '../dev/demo/organisation';
+import { restartApp, waitForStoredText } from './support/adminEditors';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import { ROUTINE_VISIT } from './support/routineVisit';
@@ -61,6 +62,54 @@ test('output formats: an invoice needs only its tax rate, since its fields are s
     lineSources: [
       { tableFieldId: 'parts', quantityColumnId: 'qty', unitPriceColumnId: 'unit_price' },
     ],
+  });
+});
+
+test('output formats: a restored invoice keeps its edited mapping', async ({
+  app,
+  page,
+  organisation,
+}) => {
+  await publishServiceReport(organisation);
+  await startFormat(app, organisation, /^Invoice/);
+  await app.pressButton(/^Total on the form/);
+  await page.getByRole('radio', { name: 'The form has no total' }).click();
+  await getTextbox(page, 'Tax rate (%)').fill('7.75');
+  await waitForStoredText(page, '7.75');
+  await restartApp(app, 'output-formats');
+  await app.pressButton('New format');
+  await app.pressButton(/^Invoice/);
+  await expect(getTextbox(page, 'Tax rate (%)')).toHaveValue('7.75');
+
+  await app.pressButton('Save');
+
+  await expect(page.getByText('Not in a workflow yet')).toBeVisible();
+  const [format] = await organisation.users.admin.api.get('/output-formats');
+  expect(format.invoiceMapping).toMatchObject({ taxRate: '7.75', totalFieldId: null });
+});
+
+test('output formats: discarding a restored invoice suggests its fields again', async ({
+  app,
+  page,
+  organisation,
+}) => {
+  await publishServiceReport(organisation);
+  await startFormat(app, organisation, /^Invoice/);
+  await getTextbox(page, 'Tax rate (%)').fill('7.75');
+  await waitForStoredText(page, '7.75');
+  await restartApp(app, 'output-formats');
+  await app.pressButton('New format');
+  await app.pressButton(/^Invoice/);
+
+  await app.pressButton('Discard changes');
+  await app.pressButton('Discard');
+  await app.pressButton('Save');
+
+  await expect(page.getByText('Not in a workflow yet')).toBeVisible();
+  const [format] = await organisation.users.admin.api.get('/output-formats');
+  expect(format.invoiceMapping).toMatchObject({
+    taxRate: '0',
+    lineSources: [{ tableFieldId: 'parts' }],
   });
 });
 

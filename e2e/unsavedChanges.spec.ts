@@ -1,56 +1,8 @@
 import type { Page } from '@playwright/test';
-import type { Organisation } from '../dev/demo/organisation';
-import type { AppDriver } from './support/AppDriver';
+import { EDITOR_CASES, openWithEdit } from './support/adminEditors';
 import { EditorDriver } from './support/EditorDriver';
 import { expect, test } from './support/fixtures';
 import { publishSiteVisit } from './support/workflowFixtures';
-
-interface EditorCase {
-  name: string;
-  menuItem: string;
-  savePathPrefix: string;
-  /** Opens the editor from its menu screen, and makes a valid edit. */
-  makeEdit(app: AppDriver): Promise<void>;
-  expectEdit(page: Page): Promise<void>;
-}
-
-const getTextbox = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-
-const EDITOR_CASES: EditorCase[] = [
-  {
-    name: 'workflow',
-    menuItem: 'Workflows',
-    savePathPrefix: '/templates',
-    async makeEdit(app) {
-      await app.pressButton(/^Site visit/);
-      await app.pressButton('Add route');
-    },
-    expectEdit: page => expect(page.getByRole('group', { name: /^Route 1/ })).toBeVisible(),
-  },
-  {
-    name: 'output format',
-    menuItem: 'Output formats',
-    savePathPrefix: '/output-formats',
-    async makeEdit(app) {
-      await app.page.getByRole('button', { name: 'New format' }).first().click();
-      await app.pressButton(/^PDF/);
-      await getTextbox(app.page, 'Format name').fill('Customer copy');
-    },
-    expectEdit: page => expect(getTextbox(page, 'Format name')).toHaveValue('Customer copy'),
-  },
-  {
-    name: 'delivery target',
-    menuItem: 'Delivery',
-    savePathPrefix: '/delivery-targets',
-    async makeEdit(app) {
-      await app.pressButton('Add target');
-      await app.pressButton(/^Email/);
-      await getTextbox(app.page, 'Name').fill('Accounts');
-      await getTextbox(app.page, 'Email addresses').fill('accounts@example.test');
-    },
-    expectEdit: page => expect(getTextbox(page, 'Name')).toHaveValue('Accounts'),
-  },
-];
 
 /** Closes the tab as its user would, and chooses to stay if the browser asks. */
 async function attemptTabClose(page: Page): Promise<'asked' | 'closed'> {
@@ -60,13 +12,6 @@ async function attemptTabClose(page: Page): Promise<'asked' | 'closed'> {
   });
   await page.close({ runBeforeUnload: true });
   return outcome;
-}
-
-async function openWithEdit(app: AppDriver, organisation: Organisation, editorCase: EditorCase) {
-  await publishSiteVisit(organisation);
-  await app.signIn(organisation.users.admin);
-  await app.pressButton(editorCase.menuItem);
-  await editorCase.makeEdit(app);
 }
 
 for (const editorCase of EDITOR_CASES) {

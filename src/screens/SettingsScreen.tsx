@@ -18,6 +18,7 @@ import { NotSavedBanner } from '../components/status/NotSavedBanner';
 import { OfflineBanner } from '../components/status/OfflineBanner';
 import { SyncButton } from '../components/status/SyncButton';
 import { ROLE_LABELS } from '../config/labels';
+import { useStoredDraftTitles } from '../hooks/drafts/useStoredDraft';
 import { useUnsavedTemplates } from '../hooks/templates/useTemplateQueries';
 import { useSession } from '../hooks/useSession';
 import { useWorkspace } from '../hooks/useWorkspace';
@@ -33,7 +34,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): React.J
   const { user, organisation } = useAccount();
   const lastSyncAt = useSyncStatus(status => status.lastSyncAt);
   const pendingCount = useSyncStatus(status => status.pendingCount);
-  const unsavedTemplateNames = useUnsavedTemplates().map(({ name }) => `“${name}”`);
+  const templateNames = useUnsavedTemplates().map(({ name }) => name);
+  const draftTitles = useStoredDraftTitles();
+  const unsavedNames = [...templateNames, ...draftTitles].map(name => `“${name}”`);
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   const signOut = useMutation({
     mutationFn: () => session.signOut(),
@@ -115,7 +118,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): React.J
             icon="logout"
             isLoading={signOut.isPending}
             onPress={() =>
-              unsavedTemplateNames.length > 0 ? setIsConfirmingSignOut(true) : signOut.mutate()
+              unsavedNames.length > 0 ? setIsConfirmingSignOut(true) : signOut.mutate()
             }
           />
         </Card>
@@ -123,7 +126,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): React.J
       {isConfirmingSignOut && (
         <ConfirmDialog
           title="Sign out without saving?"
-          message={`Your changes to ${unsavedTemplateNames.join(', ')} are only on this device. To keep them, open the template while you are online.`}
+          message={`Your changes to ${unsavedNames.join(', ')} are only on this device. To keep them, open and save them while you are online.`}
           cancelLabel="Stay signed in"
           confirmLabel="Discard and sign out"
           isDestructive

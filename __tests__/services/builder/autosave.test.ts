@@ -1,7 +1,6 @@
 import { ApiError } from '../../../src/services/api/ApiError';
-import { createAutosave, toDraft } from '../../../src/services/builder/autosave';
+import { createAutosave, toDraft, type WorkingCopy } from '../../../src/services/builder/autosave';
 import { createBuilderStore } from '../../../src/services/builder/builderStore';
-import type { WorkingCopy } from '../../../src/services/builder/unsavedEdits';
 import { timesheet } from '../../support/templateDrafts';
 
 /** A server with the real one's rule: a stale revision conflicts unless the content is stored already. */

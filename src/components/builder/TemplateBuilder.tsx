@@ -7,7 +7,7 @@ import { useTrial } from '../../hooks/templates/useTrial';
 import { useLayout } from '../../hooks/useLayout';
 import { useAccount } from '../../hooks/useWorkspaceState';
 import type { Schemas } from '../../services/api/apiTypes';
-import type { WorkingCopy } from '../../services/builder/unsavedEdits';
+import type { WorkingCopy } from '../../services/builder/autosave';
 import { describeError } from '../../utils/describeError';
 import { joinDetails } from '../../utils/format';
 import { Badge, Button, Dialog, IconButton, Screen, showToast } from '../base';

@@ -1,10 +1,19 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { useCloseConfirmation } from '../../hooks/useCloseConfirmation';
-import { ConfirmDialog } from '../base';
+import { DiscardDialog } from './DiscardDialog';
+
+interface UnsavedChangesGuardProps {
+  hasChanges: boolean;
+  /** Called before the screen closes, once the user has confirmed. */
+  onDiscard?: () => void;
+}
 
 /** Asks before the screen or the browser's tab closes while `hasChanges` is true. */
-export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): React.ReactNode {
+export function UnsavedChangesGuard({
+  hasChanges,
+  onDiscard,
+}: UnsavedChangesGuardProps): React.ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
@@ -12,15 +21,10 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): Re
 
   return (
     blockedAction && (
-      <ConfirmDialog
-        title="Discard your changes?"
-        message="They have not been saved."
-        cancelLabel="Keep editing"
-        confirmLabel="Discard"
-        isDestructive
+      <DiscardDialog
         onClose={() => setBlockedAction(null)}
-        onConfirm={() => {
-          setBlockedAction(null);
+        onDiscard={() => {
+          onDiscard?.();
           navigation.dispatch(blockedAction);
         }}
       />

@@ -4,7 +4,7 @@ import type { RouteChoices } from '../../hooks/workflow/useRouteChoices';
 import { toggleItem } from '../../utils/toggleItem';
 import type { Route } from '../../utils/workflow/routeDraft';
 import type { TargetKind } from '../../utils/workflow/targetKinds';
-import { AppText, Button, ConfirmDialog, OptionPicker, TextField } from '../base';
+import { AppText, Button, ConfirmDialog, OptionPicker, TextField, type Option } from '../base';
 import { ConditionEditor } from '../conditions';
 import { TargetKindSheet } from '../delivery/TargetKindSheet';
 import { NO_APPROVER_TEXT, type RoutePart } from './RouteSteps';
@@ -18,6 +18,11 @@ interface RoutePartDialogProps {
   onCreateFormat: () => void;
   onCreateTarget: (kind: TargetKind) => void;
   onClose: () => void;
+}
+
+/** Also drops ids that `options` lacks: a draft can outlive a format or target that it uses. */
+function toggleChoice(options: Option[], selectedIds: string[], toggledId: string): string[] {
+  return toggleItem(selectedIds, toggledId).filter(id => options.some(({ value }) => value === id));
 }
 
 function NameDialog({ route, onChange, onClose }: RoutePartDialogProps): React.JSX.Element {
@@ -120,7 +125,9 @@ export function RoutePartDialog(props: RoutePartDialogProps): React.JSX.Element 
           isMultiple
           options={choices.formats}
           selectedValues={route.outputFormatIds}
-          onSelect={id => onChange({ outputFormatIds: toggleItem(route.outputFormatIds, id) })}
+          onSelect={id =>
+            onChange({ outputFormatIds: toggleChoice(choices.formats, route.outputFormatIds, id) })
+          }
           onClose={onClose}
           emptyMessage="You have no output formats yet."
           footer={
@@ -140,7 +147,9 @@ export function RoutePartDialog(props: RoutePartDialogProps): React.JSX.Element 
           isMultiple
           options={choices.targets}
           selectedValues={route.targetIds}
-          onSelect={id => onChange({ targetIds: toggleItem(route.targetIds, id) })}
+          onSelect={id =>
+            onChange({ targetIds: toggleChoice(choices.targets, route.targetIds, id) })
+          }
           onClose={onClose}
           emptyMessage="You have no delivery targets yet. Add an email address, folder or system."
           footer={<NewTargetButton {...props} />}

@@ -1,9 +1,13 @@
 import type { TemplateDefinition } from '@triplicate/form-engine';
 import { useEffect, useRef } from 'react';
-import { set, useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
+import { set, type Resolver, type UseFormReturn } from 'react-hook-form';
+import type { Schemas } from '../../services/api/apiTypes';
 import { findDraftErrors } from '../../utils/outputs/findDraftErrors';
-import type { FormatDraft } from '../../utils/outputs/formatDraft';
+import { toFormatDraft, toFormatInput, type FormatDraft } from '../../utils/outputs/formatDraft';
 import { suggestInvoiceMapping } from '../../utils/outputs/suggestInvoiceMapping';
+import { useDraftForm, type DraftForm, type EditedRecord } from '../drafts/useDraftForm';
+import type { StoredDraft } from '../drafts/useStoredDraft';
+import { useOutputFormats, useSaveOutputFormat } from './useOutputFormats';
 
 const resolveDraft: Resolver<FormatDraft> = draft => {
   const draftErrors = findDraftErrors(draft);
@@ -15,20 +19,50 @@ const resolveDraft: Resolver<FormatDraft> = draft => {
   return { values: {}, errors };
 };
 
-export function useFormatForm(initialDraft: FormatDraft): UseFormReturn<FormatDraft> {
-  return useForm({ defaultValues: initialDraft, resolver: resolveDraft, mode: 'onTouched' });
+export function useFormatForm(
+  record: EditedRecord<FormatDraft>,
+  restoredDraft: StoredDraft<FormatDraft> | null,
+): DraftForm<FormatDraft> {
+  const { refetch: refetchFormats } = useOutputFormats();
+  const saving = useSaveOutputFormat();
+
+  function toRecord(format: Schemas['OutputFormat']): EditedRecord<FormatDraft> {
+    const draft = toFormatDraft(format);
+    // Only an invoice saves its template; other kinds keep the template of the preview.
+    const templateId = draft.templateId || record.values.templateId;
+    return { id: format.id, version: format.updatedAt, values: { ...draft, templateId } };
+  }
+
+  return useDraftForm({
+    record,
+    restoredDraft,
+    formOptions: { resolver: resolveDraft, mode: 'onTouched' },
+    async fetchRecord(id) {
+      const { data: formats } = await refetchFormats({ throwOnError: true });
+      const format = formats?.find(candidate => candidate.id === id);
+      return format && toRecord(format);
+    },
+    async saveRecord(id, draft) {
+      const format = await saving.mutateAsync({ id, body: toFormatInput(draft) });
+      return { id: format.id, version: format.updatedAt };
+    },
+  });
 }
 
 /**
- * Replaces an invoice's fields with a suggestion whenever another template has loaded.
- * `savedTemplateId` is the template whose mapping the draft already holds.
+ * Replaces an invoice's fields with a suggestion whenever another template has loaded. A mapping
+ * that arrives as the form's default values, saved or restored, is never replaced.
  */
 export function useSuggestedMapping(
-  { getValues, setValue }: UseFormReturn<FormatDraft>,
+  { getValues, setValue, formState: { defaultValues } }: UseFormReturn<FormatDraft>,
   definition: TemplateDefinition | undefined,
-  savedTemplateId: string | null,
 ): void {
-  const mappedTemplateId = useRef(savedTemplateId);
+  const mappedTemplateId = useRef<string>(undefined);
+  useEffect(() => {
+    const { templateId, invoice } = getValues();
+    mappedTemplateId.current = invoice.lines.length > 0 ? templateId : undefined;
+  }, [defaultValues, getValues]);
+
   useEffect(() => {
     const { kind, templateId, invoice } = getValues();
     if (kind === 'invoice' && definition && templateId !== mappedTemplateId.current) {
@@ -37,5 +71,5 @@ export function useSuggestedMapping(
       setValue('invoice', { ...invoice, ...fieldIds });
       setValue('invoice.lines', lines);
     }
-  }, [definition, getValues, setValue]);
+  }, [definition, defaultValues, getValues, setValue]);
 }

@@ -6,7 +6,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Schemas } from '../../services/api/apiTypes';
-import { useApi } from '../useWorkspace';
+import { writeUnsavedEdits } from '../../services/resources/unsavedEdits';
+import { useApi, useWorkspace } from '../useWorkspace';
 
 type OutputFormat = Schemas['OutputFormat'];
 
@@ -17,26 +18,29 @@ export function useOutputFormats(): UseQueryResult<OutputFormat[]> {
   return useQuery({ queryKey, queryFn: ({ signal }) => api.get('/output-formats', { signal }) });
 }
 
-/** Creates a format if `formatId` is null. */
-export function useSaveOutputFormat(
-  formatId: string | null,
-): UseMutationResult<OutputFormat, Error, Schemas['OutputFormatInput']> {
+/** Creates a format if `id` is null. */
+export function useSaveOutputFormat(): UseMutationResult<
+  OutputFormat,
+  Error,
+  { id: string | null; body: Schemas['OutputFormatInput'] }
+> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: body =>
-      formatId === null
+    mutationFn: ({ id, body }) =>
+      id === null
         ? api.post('/output-formats', { body })
-        : api.put('/output-formats/{id}', { path: { id: formatId }, body }),
+        : api.put('/output-formats/{id}', { path: { id }, body }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey }),
   });
 }
 
 export function useDeleteOutputFormat(): UseMutationResult<void, Error, string> {
-  const api = useApi();
+  const { api, resources } = useWorkspace();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: id => api.delete('/output-formats/{id}', { path: { id } }),
+    onSuccess: (_, id) => writeUnsavedEdits(resources, 'outputFormat', id, null),
     onSettled: () => queryClient.invalidateQueries({ queryKey }),
   });
 }

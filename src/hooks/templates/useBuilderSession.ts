@@ -8,9 +8,10 @@ import {
   toDraft,
   type Autosave,
   type SaveState,
+  type WorkingCopy,
 } from '../../services/builder/autosave';
 import { createBuilderStore, type BuilderStore } from '../../services/builder/builderStore';
-import { writeUnsavedEdits, type WorkingCopy } from '../../services/builder/unsavedEdits';
+import { writeUnsavedEdits } from '../../services/resources/unsavedEdits';
 import { useWorkspace } from '../useWorkspace';
 import { TEMPLATE_LIST_KEY } from './useTemplateQueries';
 
@@ -32,7 +33,7 @@ export function useBuilderSession(workingCopy: WorkingCopy): BuilderSession {
     return {
       store: builderStore,
       autosave: createAutosave(api, builderStore, workingCopy, edits =>
-        writeUnsavedEdits(resources, record.id, edits),
+        writeUnsavedEdits(resources, 'template', record.id, edits),
       ),
     };
   });

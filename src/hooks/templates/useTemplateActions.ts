@@ -9,7 +9,7 @@ import {
   TemplateFileError,
 } from '../../services/builder/templateFile';
 import { bundleTemplate, unbundleTemplate } from '../../services/builder/templateTransfer';
-import { writeUnsavedEdits } from '../../services/builder/unsavedEdits';
+import { writeUnsavedEdits } from '../../services/resources/unsavedEdits';
 import { usePlatform } from '../usePlatform';
 import { useApi, useWorkspace } from '../useWorkspace';
 import { TEMPLATE_LIST_KEY } from './useTemplateQueries';
@@ -53,7 +53,8 @@ export function useDeleteTemplate(): Mutation<void, string> {
   const { api, resources } = useWorkspace();
   return useTemplateMutation(async id => {
     await api.delete('/templates/{id}', { path: { id } });
-    writeUnsavedEdits(resources, id, null);
+    writeUnsavedEdits(resources, 'template', id, null);
+    writeUnsavedEdits(resources, 'workflow', id, null);
   });
 }
 

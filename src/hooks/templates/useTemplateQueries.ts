@@ -1,10 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Schemas } from '../../services/api/apiTypes';
-import {
-  listUnsavedTemplates,
-  readUnsavedEdits,
-  type WorkingCopy,
-} from '../../services/builder/unsavedEdits';
+import type { WorkingCopy } from '../../services/builder/autosave';
+import { listUnsavedEdits, readUnsavedEdits } from '../../services/resources/unsavedEdits';
 import { useApi, useWorkspace } from '../useWorkspace';
 
 export const TEMPLATE_LIST_KEY = ['templateList'];
@@ -22,9 +19,9 @@ export function useUnsavedTemplates(): Schemas['Template'][] {
   const { resources } = useWorkspace();
   const { data } = useQuery({
     queryKey: [...TEMPLATE_LIST_KEY, 'unsaved'],
-    queryFn: () => listUnsavedTemplates(resources),
+    queryFn: () => listUnsavedEdits<WorkingCopy>(resources, 'template'),
   });
-  return data ?? [];
+  return data?.map(({ record }) => record) ?? [];
 }
 
 /** Loaded once: the builder holds the edits from then on. Unsaved edits open without a request. */
@@ -33,7 +30,7 @@ export function useWorkingCopy(id: string): UseQueryResult<WorkingCopy> {
   return useQuery({
     queryKey: ['templateWorkingCopy', id],
     queryFn: async () =>
-      (await readUnsavedEdits(resources, id)) ?? {
+      (await readUnsavedEdits<WorkingCopy>(resources, 'template', id)) ?? {
         record: await api.get('/templates/{id}', { path: { id } }),
         draft: null,
         unconfirmedDraft: null,

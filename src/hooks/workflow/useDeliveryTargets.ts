@@ -7,7 +7,8 @@ import {
 } from '@tanstack/react-query';
 import { Linking } from 'react-native';
 import type { Schemas } from '../../services/api/apiTypes';
-import { useApi } from '../useWorkspace';
+import { writeUnsavedEdits } from '../../services/resources/unsavedEdits';
+import { useApi, useWorkspace } from '../useWorkspace';
 
 type Target = Schemas['DeliveryTarget'];
 
@@ -37,7 +38,7 @@ export function useRecipientFields(): UseQueryResult<Schemas['RecipientField'][]
 export function useSaveTarget(): UseMutationResult<
   Target,
   Error,
-  { id?: string; body: Schemas['DeliveryTargetInput'] }
+  { id: string | null; body: Schemas['DeliveryTargetInput'] }
 > {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -51,10 +52,11 @@ export function useSaveTarget(): UseMutationResult<
 }
 
 export function useDeleteTarget(): UseMutationResult<unknown, Error, string> {
-  const api = useApi();
+  const { api, resources } = useWorkspace();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: id => api.delete('/delivery-targets/{id}', { path: { id } }),
+    onSuccess: (_, id) => writeUnsavedEdits(resources, 'deliveryTarget', id, null),
     onSettled: () => queryClient.invalidateQueries({ queryKey: TARGETS_KEY }),
   });
 }

@@ -1,7 +1,6 @@
-import { useState } from 'react';
-import { useForm, type Control } from 'react-hook-form';
 import { hasErrorCode } from '../../services/api/ApiError';
 import { describeError } from '../../utils/describeError';
+import { getTargetVersion } from '../../utils/workflow/targetDraft';
 import {
   buildTargetInput,
   getInputErrors,
@@ -9,7 +8,9 @@ import {
   type TargetFormValues,
 } from '../../utils/workflow/targetForm';
 import type { Target, TargetKind } from '../../utils/workflow/targetKinds';
-import { useSaveTarget } from './useDeliveryTargets';
+import { useDraftForm, type DraftForm, type EditedRecord } from '../drafts/useDraftForm';
+import type { StoredDraft } from '../drafts/useStoredDraft';
+import { useDeliveryTargets, useSaveTarget } from './useDeliveryTargets';
 
 const ERROR_TEXTS = {
   recipientFieldMissing:
@@ -17,15 +18,8 @@ const ERROR_TEXTS = {
   signingSecretRequired: 'Enter a signing secret.',
 };
 
-export interface TargetEditor {
-  control: Control<TargetFormValues>;
-  /** Undefined until a new target has been saved. */
-  targetId: string | undefined;
-  hasChanges: boolean;
-  isSaving: boolean;
+export interface TargetEditor extends DraftForm<TargetFormValues> {
   errorText: string | null;
-  /** Saves any changes, and resolves with the target's id, or with null if that failed. */
-  saveTarget: () => Promise<string | null>;
 }
 
 function getIssuePaths(error: unknown): string[] {
@@ -36,42 +30,53 @@ function getIssuePaths(error: unknown): string[] {
   return issues.map(issue => issue.path);
 }
 
-export function useTargetEditor(kind: TargetKind, target?: Target): TargetEditor {
-  const [initialValues] = useState(() => getTargetFormValues(kind, target));
-  const form = useForm({ defaultValues: initialValues });
-  const [targetId, setTargetId] = useState(target?.id);
-  const saving = useSaveTarget();
-  const hasChanges = form.formState.isDirty;
+export function toTargetRecord(kind: TargetKind, target?: Target): EditedRecord<TargetFormValues> {
+  return {
+    id: target?.id ?? null,
+    version: target ? getTargetVersion(target) : null,
+    values: getTargetFormValues(kind, target),
+  };
+}
 
-  async function saveTarget(): Promise<string | null> {
-    if (targetId && !hasChanges) {
-      return targetId;
-    }
-    const values = form.getValues();
+export function useTargetEditor(
+  kind: TargetKind,
+  record: EditedRecord<TargetFormValues>,
+  restoredDraft: StoredDraft<Partial<TargetFormValues>> | null,
+): TargetEditor {
+  const { refetch: refetchTargets } = useDeliveryTargets();
+  const saving = useSaveTarget();
+  const draftForm = useDraftForm({ record, restoredDraft, fetchRecord, saveRecord });
+  const { form, base, hasChanges, saveError } = draftForm;
+
+  async function fetchRecord(id: string): Promise<EditedRecord<TargetFormValues> | undefined> {
+    const { data: targets } = await refetchTargets({ throwOnError: true });
+    const target = targets?.items.find(candidate => candidate.id === id);
+    return target && toTargetRecord(kind, target);
+  }
+
+  async function saveRecord(
+    id: string | null,
+    values: TargetFormValues,
+  ): Promise<{ id: string; version: string }> {
     form.clearErrors();
     try {
-      const { id } = await saving.mutateAsync({
-        id: targetId,
-        body: buildTargetInput(kind, values),
-      });
-      setTargetId(id);
-      form.reset(values, { keepValues: true });
-      return id;
+      const target = await saving.mutateAsync({ id, body: buildTargetInput(kind, values) });
+      return { id: target.id, version: getTargetVersion(target) };
     } catch (error) {
       getInputErrors(getIssuePaths(error)).forEach(([name, message], index) =>
         form.setError(name, { message }, { shouldFocus: index === 0 }),
       );
-      return null;
+      throw error;
     }
   }
 
-  const isErrorAtInput = getInputErrors(getIssuePaths(saving.error)).length > 0;
+  const isErrorAtInput = getInputErrors(getIssuePaths(saveError)).length > 0;
   return {
-    control: form.control,
-    targetId,
-    hasChanges,
-    isSaving: saving.isPending,
-    errorText: saving.error && !isErrorAtInput ? describeError(saving.error, ERROR_TEXTS) : null,
-    saveTarget,
+    ...draftForm,
+    errorText: saveError && !isErrorAtInput ? describeError(saveError, ERROR_TEXTS) : null,
+    saveForm: onSaved =>
+      base.id && !hasChanges
+        ? onSaved({ id: base.id, hasNewerEdits: false })
+        : draftForm.saveForm(onSaved),
   };
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
 import {
   Banner,
   Button,
@@ -9,23 +10,29 @@ import {
   QueryView,
   Screen,
   ScreenScroll,
-  showToast,
 } from '../../components/base';
 import { DriveTargetFields } from '../../components/delivery/DriveTargetFields';
 import { EmailTargetFields } from '../../components/delivery/EmailTargetFields';
 import { FtpTargetFields, WebhookTargetFields } from '../../components/delivery/ServerTargetFields';
 import { TestResultBanner } from '../../components/delivery/TestResultBanner';
+import { ConflictDialog } from '../../components/drafts/ConflictDialog';
+import { DraftGuard } from '../../components/drafts/DraftGuard';
+import { DraftLoader } from '../../components/drafts/DraftLoader';
 import { OfflineBanner } from '../../components/status/OfflineBanner';
+import { useCloseAfterSave } from '../../hooks/drafts/useCloseAfterSave';
+import type { EditedRecord } from '../../hooks/drafts/useDraftForm';
+import type { DraftKey, StoredDraft } from '../../hooks/drafts/useStoredDraft';
 import { useLayout } from '../../hooks/useLayout';
-import { UnsavedChangesGuard } from '../../components/status/UnsavedChangesGuard';
 import {
   useConnectTarget,
   useDeliveryTargets,
   useTestTarget,
 } from '../../hooks/workflow/useDeliveryTargets';
-import { useTargetEditor } from '../../hooks/workflow/useTargetEditor';
+import { toTargetRecord, useTargetEditor } from '../../hooks/workflow/useTargetEditor';
 import type { ScreenProps } from '../../navigation/types';
 import { describeError } from '../../utils/describeError';
+import { pickStorableValues, RESTORE_MESSAGES } from '../../utils/workflow/targetDraft';
+import type { TargetFormValues } from '../../utils/workflow/targetForm';
 import {
   isCloudDrive,
   isTargetKind,
@@ -36,38 +43,46 @@ import {
 
 interface TargetFormProps {
   kind: TargetKind;
-  initialTarget?: Target;
+  record: EditedRecord<TargetFormValues>;
+  restoredDraft: StoredDraft<Partial<TargetFormValues>> | null;
   templateId?: string;
 }
 
-function TargetForm({ kind, initialTarget, templateId }: TargetFormProps): React.JSX.Element {
+function getDraftKey(kind: TargetKind, targetId: string | null): DraftKey {
+  return { kind: 'deliveryTarget', id: targetId ?? `new/${kind}` };
+}
+
+function TargetForm({
+  kind,
+  record,
+  restoredDraft,
+  templateId,
+}: TargetFormProps): React.JSX.Element {
   const { goBack } = useNavigation();
-  const { control, ...editor } = useTargetEditor(kind, initialTarget);
+  const { form, base, conflict, ...editor } = useTargetEditor(kind, record, restoredDraft);
+  const { control } = form;
+  // The default values are complete, so the watched values are never partial.
+  const values = useWatch({ control }) as TargetFormValues;
   const testing = useTestTarget();
   const connecting = useConnectTarget();
   const { data: targets } = useDeliveryTargets(connecting.isSuccess);
   const { isPhone } = useLayout();
-  const [isFinished, setIsFinished] = useState(false);
-  const target = targets?.items.find(({ id }) => id === editor.targetId);
+  const closeAfterSave = useCloseAfterSave('Target saved', editor.hasChanges);
+  const target = targets?.items.find(({ id }) => id === base.id);
   const storedSecretNames = target?.storedSecretNames ?? [];
   const requestError = testing.error ?? connecting.error;
   const errorText = editor.errorText ?? (requestError && describeError(requestError));
 
-  // The screen closes one render after saving, once the guard no longer sees changes.
-  useEffect(() => {
-    if (isFinished) {
-      showToast('success', 'Target saved');
-      goBack();
-    }
-  }, [isFinished, goBack]);
+  const draft = {
+    title: values.name || 'New target',
+    baseVersion: base.version,
+    values: pickStorableValues(values),
+  };
 
-  async function runAfterSave(action: (targetId: string) => void): Promise<void> {
+  const saveTarget: typeof editor.saveForm = onSaved => {
     testing.reset();
-    const targetId = await editor.saveTarget();
-    if (targetId) {
-      action(targetId);
-    }
-  }
+    editor.saveForm(onSaved);
+  };
 
   const buttons = (
     <>
@@ -77,13 +92,9 @@ function TargetForm({ kind, initialTarget, templateId }: TargetFormProps): React
         variant="secondary"
         isLoading={testing.isPending}
         disabled={editor.isSaving}
-        onPress={() => runAfterSave(testing.mutate)}
+        onPress={() => saveTarget(({ id }) => testing.mutate(id))}
       />
-      <Button
-        label="Save"
-        isLoading={editor.isSaving}
-        onPress={() => runAfterSave(() => setIsFinished(true))}
-      />
+      <Button label="Save" isLoading={editor.isSaving} onPress={() => saveTarget(closeAfterSave)} />
     </>
   );
 
@@ -96,6 +107,13 @@ function TargetForm({ kind, initialTarget, templateId }: TargetFormProps): React
         <>
           <OfflineBanner message="Saving needs a connection." />
           {errorText !== null && <Banner tone="danger" message={errorText} />}
+          <DraftGuard
+            draftKey={getDraftKey(kind, base.id)}
+            draft={editor.hasChanges ? draft : null}
+            isRestored={editor.isRestored}
+            restoreMessage={RESTORE_MESSAGES[kind]}
+            onDiscard={editor.discardChanges}
+          />
           {testing.data && !editor.hasChanges && (
             <TestResultBanner kind={kind} result={testing.data} />
           )}
@@ -125,12 +143,31 @@ function TargetForm({ kind, initialTarget, templateId }: TargetFormProps): React
             isAvailable={targets?.availableDriveKinds.some(driveKind => driveKind === kind) ?? true}
             isConnected={storedSecretNames.includes('tokens')}
             isConnecting={connecting.isPending}
-            onConnect={() => runAfterSave(connecting.mutate)}
+            onConnect={() => saveTarget(({ id }) => connecting.mutate(id))}
           />
         )}
       </ScreenScroll>
-      <UnsavedChangesGuard hasChanges={editor.hasChanges && !isFinished} />
+      {conflict && <ConflictDialog subject="target" {...conflict} />}
     </Screen>
+  );
+}
+
+interface TargetFormLoaderProps {
+  kind: TargetKind;
+  target?: Target;
+  templateId?: string;
+}
+
+function TargetFormLoader({ kind, target, templateId }: TargetFormLoaderProps): React.JSX.Element {
+  const record = useMemo(() => toTargetRecord(kind, target), [kind, target]);
+  return (
+    <DraftLoader
+      draftKey={getDraftKey(kind, record.id)}
+      screenTitle="Delivery target"
+      savedValues={pickStorableValues(record.values)}
+    >
+      {restoredDraft => <TargetForm {...{ kind, record, restoredDraft, templateId }} />}
+    </DraftLoader>
   );
 }
 
@@ -138,7 +175,7 @@ export function NewDeliveryTargetScreen({
   route,
 }: ScreenProps<'NewDeliveryTarget'>): React.JSX.Element {
   const { kind, templateId } = route.params;
-  return <TargetForm kind={isTargetKind(kind) ? kind : 'email'} templateId={templateId} />;
+  return <TargetFormLoader kind={isTargetKind(kind) ? kind : 'email'} templateId={templateId} />;
 }
 
 export function DeliveryTargetScreen({
@@ -148,7 +185,7 @@ export function DeliveryTargetScreen({
   const targets = useDeliveryTargets();
   const target = targets.data?.items.find(({ id }) => id === route.params.targetId);
   if (target) {
-    return <TargetForm key={target.id} kind={target.config.kind} initialTarget={target} />;
+    return <TargetFormLoader key={target.id} kind={target.config.kind} target={target} />;
   }
   return (
     <Screen title="Delivery target" onBack={navigation.goBack}>

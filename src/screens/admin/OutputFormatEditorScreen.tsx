@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { EmptyState, QueryView, Screen, ScreenScroll } from '../../components/base';
+import { DraftLoader } from '../../components/drafts/DraftLoader';
 import { OutputKindList } from '../../components/outputs/OutputKindList';
 import type { OutputKind } from '../../config/outputKinds';
 import { useFormatTemplates } from '../../hooks/outputs/useFormatSources';
@@ -56,16 +57,28 @@ export function OutputFormatEditorScreen({
   const defaultTemplate =
     templates.find(template => template.id === templateId) ??
     (canPreselect ? templates[0] : undefined);
+  const values = {
+    ...draft,
+    name: copiedFormatId ? `${draft.name} copy` : draft.name,
+    templateId: draft.templateId || (defaultTemplate?.id ?? ''),
+  };
+  const record =
+    formatId && sourceFormat
+      ? { id: formatId, version: sourceFormat.updatedAt, values }
+      : { id: null, version: null, values };
+  const draftId = formatId ?? `new/${copiedFormatId ?? draft.kind}`;
   return (
-    <FormatEditor
-      formatId={formatId ?? null}
-      initialDraft={{
-        ...draft,
-        name: copiedFormatId ? `${draft.name} copy` : draft.name,
-        templateId: draft.templateId || (defaultTemplate?.id ?? ''),
-      }}
-      templates={templates}
-      onClose={navigation.goBack}
-    />
+    <DraftLoader
+      draftKey={{ kind: 'outputFormat', id: draftId }}
+      screenTitle="Output format"
+      savedValues={values}
+    >
+      {restoredDraft => (
+        <FormatEditor
+          {...{ record, draftId, restoredDraft, templates }}
+          onClose={navigation.goBack}
+        />
+      )}
+    </DraftLoader>
   );
 }

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { compileDraftTemplate } from '@triplicate/form-engine';
 import { useMemo, useState } from 'react';
-import { Banner, Button, Dialog, QueryView, Screen, showToast } from '../../components/base';
+import { Banner, Button, QueryView, Screen, showToast } from '../../components/base';
+import { ConflictDialog } from '../../components/drafts/ConflictDialog';
+import { DraftGuard } from '../../components/drafts/DraftGuard';
+import { DraftLoader } from '../../components/drafts/DraftLoader';
 import { OfflineBanner } from '../../components/status/OfflineBanner';
-import { UnsavedChangesGuard } from '../../components/status/UnsavedChangesGuard';
 import { RouteEditor } from '../../components/workflow/RouteEditor';
 import { RouteTestBanner } from '../../components/workflow/RouteTestBanner';
 import { RouteTestDialog } from '../../components/workflow/RouteTestDialog';
+import type { StoredDraft } from '../../hooks/drafts/useStoredDraft';
 import { useLayout } from '../../hooks/useLayout';
 import { useRouteChoices } from '../../hooks/workflow/useRouteChoices';
 import { useWorkflowDraft } from '../../hooks/workflow/useWorkflowDraft';
@@ -14,7 +17,7 @@ import { useRouteTest, useWorkflow, type TestSubject } from '../../hooks/workflo
 import type { ScreenProps } from '../../navigation/types';
 import type { Schemas } from '../../services/api/apiTypes';
 import { describeError, getErrorCode } from '../../utils/describeError';
-import { findRouteProblem } from '../../utils/workflow/routeDraft';
+import { findRouteProblem, type Route } from '../../utils/workflow/routeDraft';
 
 const ERROR_TEXTS = {
   routeInvoiceRepeated: 'A form has only one invoice. Keep one invoice format in each route.',
@@ -26,16 +29,22 @@ const ERROR_TEXTS = {
 
 interface WorkflowBuilderProps {
   workflow: Schemas['Workflow'];
+  restoredDraft: StoredDraft<Route[]> | null;
   reloadWorkflow: () => Promise<Schemas['Workflow'] | undefined>;
 }
 
-function WorkflowBuilder({ workflow, reloadWorkflow }: WorkflowBuilderProps): React.JSX.Element {
+function WorkflowBuilder({
+  workflow,
+  restoredDraft,
+  reloadWorkflow,
+}: WorkflowBuilderProps): React.JSX.Element {
   const { templateId, templateName, definition } = workflow;
   const navigation = useNavigation();
   const { isPhone } = useLayout();
   const template = useMemo(() => compileDraftTemplate(definition), [definition]);
-  const draft = useWorkflowDraft(workflow);
+  const draft = useWorkflowDraft(workflow, restoredDraft);
   const { routes, saving } = draft;
+  const title = `${templateName} workflow`;
   const choices = useRouteChoices(templateId, template);
   const [isChoosingSubject, setIsChoosingSubject] = useState(false);
   const [subject, setSubject] = useState<TestSubject | null>(null);
@@ -73,7 +82,7 @@ function WorkflowBuilder({ workflow, reloadWorkflow }: WorkflowBuilderProps): Re
 
   return (
     <Screen
-      title={isPhone ? templateName : `${templateName} workflow`}
+      title={isPhone ? templateName : title}
       subtitle={
         draft.hasChanges
           ? 'Changes not saved yet'
@@ -93,6 +102,14 @@ function WorkflowBuilder({ workflow, reloadWorkflow }: WorkflowBuilderProps): Re
               message={describeError(saving.error, ERROR_TEXTS)}
             />
           )}
+          <DraftGuard
+            draftKey={{ kind: 'workflow', id: templateId }}
+            draft={
+              draft.hasChanges ? { title, baseVersion: draft.baseRevision, values: routes } : null
+            }
+            isRestored={draft.isRestored}
+            onDiscard={() => draft.resetDraft(workflow)}
+          />
           {subject && (
             <RouteTestBanner
               subjectLabel={subject.label}
@@ -132,23 +149,13 @@ function WorkflowBuilder({ workflow, reloadWorkflow }: WorkflowBuilderProps): Re
         />
       )}
       {hasConflict && (
-        <Dialog
-          title="Someone else changed this workflow"
-          message="It was saved by another administrator, or on another device, while you were editing."
+        <ConflictDialog
+          subject="workflow"
+          onLoadTheirs={() => reloadWorkflow().then(latest => latest && draft.resetDraft(latest))}
+          onOverwrite={() => saveRoutes(true)}
           onClose={saving.reset}
-          actions={
-            <>
-              <Button
-                label="Use their version"
-                variant="secondary"
-                onPress={() => reloadWorkflow().then(latest => latest && draft.resetDraft(latest))}
-              />
-              <Button label="Replace it with mine" onPress={() => saveRoutes(true)} />
-            </>
-          }
         />
       )}
-      <UnsavedChangesGuard hasChanges={draft.hasChanges} />
     </Screen>
   );
 }
@@ -158,13 +165,23 @@ export function WorkflowBuilderScreen({
   route,
 }: ScreenProps<'WorkflowBuilder'>): React.JSX.Element {
   const query = useWorkflow(route.params.templateId);
-  if (query.data) {
+  const workflow = query.data;
+  if (workflow) {
     return (
-      <WorkflowBuilder
-        key={query.data.templateId}
-        workflow={query.data}
-        reloadWorkflow={async () => (await query.refetch()).data}
-      />
+      <DraftLoader
+        key={workflow.templateId}
+        draftKey={{ kind: 'workflow', id: workflow.templateId }}
+        screenTitle="Workflow"
+        savedValues={workflow.routes}
+      >
+        {restoredDraft => (
+          <WorkflowBuilder
+            workflow={workflow}
+            restoredDraft={restoredDraft}
+            reloadWorkflow={async () => (await query.refetch()).data}
+          />
+        )}
+      </DraftLoader>
     );
   }
   return (

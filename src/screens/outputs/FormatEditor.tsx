@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import {
@@ -9,22 +9,24 @@ import {
   QueryView,
   Screen,
   ScreenScroll,
-  showToast,
 } from '../../components/base';
+import { ConflictDialog } from '../../components/drafts/ConflictDialog';
+import { DraftGuard } from '../../components/drafts/DraftGuard';
 import { ContentSettings, PageSettings } from '../../components/outputs/ContentSettings';
 import { CustomLayoutSettings } from '../../components/outputs/CustomLayoutSettings';
 import { DraftSelect, DraftText } from '../../components/outputs/DraftControls';
 import { ExtraDataSettings } from '../../components/outputs/ExtraDataSettings';
 import { InvoiceSettings } from '../../components/outputs/InvoiceSettings';
-import { UnsavedChangesGuard } from '../../components/status/UnsavedChangesGuard';
 import { OUTPUT_KIND_APPEARANCES } from '../../config/outputKinds';
+import { useCloseAfterSave } from '../../hooks/drafts/useCloseAfterSave';
+import type { EditedRecord } from '../../hooks/drafts/useDraftForm';
+import type { StoredDraft } from '../../hooks/drafts/useStoredDraft';
 import { useFormatForm, useSuggestedMapping } from '../../hooks/outputs/useFormatForm';
 import { useTemplateDefinition, type FormatTemplate } from '../../hooks/outputs/useFormatSources';
-import { useSaveOutputFormat } from '../../hooks/outputs/useOutputFormats';
 import { useLayout } from '../../hooks/useLayout';
 import { useAccount } from '../../hooks/useWorkspaceState';
 import { describeOutputError } from '../../utils/outputs/describeOutputError';
-import { toFormatInput, type FormatDraft } from '../../utils/outputs/formatDraft';
+import type { FormatDraft } from '../../utils/outputs/formatDraft';
 import { styles } from './FormatEditor.styles';
 import { FormatPreviewPane } from './FormatPreviewPane';
 
@@ -34,65 +36,66 @@ const TAB_OPTIONS = [
 ] as const;
 
 interface FormatEditorProps {
-  /** Null for a new format. */
-  formatId: string | null;
-  initialDraft: FormatDraft;
+  record: EditedRecord<FormatDraft>;
+  /** Identifies the stored draft until the format has an id. */
+  draftId: string;
+  restoredDraft: StoredDraft<FormatDraft> | null;
   templates: FormatTemplate[];
   onClose: () => void;
 }
 
 /** The settings of one format beside its live preview; on a phone they are two tabs. */
 export function FormatEditor({
-  formatId,
-  initialDraft,
+  record,
+  draftId,
+  restoredDraft,
   templates,
   onClose,
 }: FormatEditorProps): React.JSX.Element {
   const { isPhone } = useLayout();
   const { organisation } = useAccount();
   const [tab, setTab] = useState<'settings' | 'preview'>('settings');
-  const form = useFormatForm(initialDraft);
-  const templateId = useWatch({ control: form.control, name: 'templateId' });
+  const { form, base, hasChanges, conflict, ...editor } = useFormatForm(record, restoredDraft);
+  // The default values are complete, so the watched draft is never partial.
+  const values = useWatch({ control: form.control }) as FormatDraft;
+  const { kind, templateId } = values;
   const definitionQuery = useTemplateDefinition(templates.find(({ id }) => id === templateId));
-  useSuggestedMapping(
-    form,
-    definitionQuery.data,
-    initialDraft.invoice.lines.length > 0 ? initialDraft.templateId : null,
-  );
-  const save = useSaveOutputFormat(formatId);
-  const { isDirty, isSubmitted, errors } = form.formState;
-  const { kind } = initialDraft;
+  useSuggestedMapping(form, definitionQuery.data);
+  const closeAfterSave = useCloseAfterSave('Format saved', hasChanges);
+  const { isSubmitted, errors } = form.formState;
   const { label, description } = OUTPUT_KIND_APPEARANCES[kind];
   const templateOptions = templates.map(({ id, name }) => ({ value: id, label: name }));
-
-  // Closing waits for the render in which the guard no longer asks about changes.
-  useEffect(() => {
-    if (save.isSuccess) {
-      onClose();
-    }
-  }, [save.isSuccess, onClose]);
 
   const hasInvalidSettings = isSubmitted && Object.keys(errors).length > 0;
   const saveErrorText = hasInvalidSettings
     ? 'Check the settings that are marked in red.'
-    : save.error && describeOutputError(save.error);
+    : editor.saveError && describeOutputError(editor.saveError);
   const submitDraft = form.handleSubmit(
-    draft =>
-      save.mutate(toFormatInput(draft), {
-        onSuccess: format => showToast('success', 'Format saved', format.name),
-      }),
+    () => editor.saveForm(closeAfterSave),
     () => setTab('settings'),
   );
 
   return (
     <Screen
-      title={formatId === null ? label : initialDraft.name}
-      subtitle={isPhone ? formatId === null && 'New format' : description}
+      title={record.id === null ? label : record.values.name}
+      subtitle={isPhone ? base.id === null && 'New format' : description}
       onBack={onClose}
-      actions={<Button label="Save" isLoading={save.isPending} onPress={submitDraft} />}
-      banner={saveErrorText && <Banner tone="danger" title="Not saved." message={saveErrorText} />}
+      actions={<Button label="Save" isLoading={editor.isSaving} onPress={submitDraft} />}
+      banner={
+        <>
+          {saveErrorText && <Banner tone="danger" title="Not saved." message={saveErrorText} />}
+          <DraftGuard
+            draftKey={{ kind: 'outputFormat', id: base.id ?? draftId }}
+            draft={
+              hasChanges ? { title: values.name || label, baseVersion: base.version, values } : null
+            }
+            isRestored={editor.isRestored}
+            onDiscard={editor.discardChanges}
+          />
+        </>
+      }
     >
-      <UnsavedChangesGuard hasChanges={isDirty && !save.isSuccess} />
+      {conflict && <ConflictDialog subject="format" {...conflict} />}
       {isPhone && (
         <View style={styles.tabs}>
           <PillGroup label="View" options={TAB_OPTIONS} value={tab} onChange={setTab} />
@@ -137,7 +140,7 @@ export function FormatEditor({
             </ScreenScroll>
           </View>
           <FormatPreviewPane
-            formatId={formatId}
+            formatId={base.id}
             templateOptions={templateOptions}
             isVisible={!isPhone || tab === 'preview'}
           />

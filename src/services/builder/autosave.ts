@@ -3,7 +3,6 @@ import type { ApiClient } from '../api/ApiClient';
 import { hasErrorCode, isConnectionError } from '../api/ApiError';
 import type { Schemas } from '../api/apiTypes';
 import type { BuilderStore, TemplateDraft } from './builderStore';
-import type { WorkingCopy } from './unsavedEdits';
 
 const SAVE_DELAY_MS = 700;
 const RETRY_DELAY_MS = 5000;
@@ -14,6 +13,16 @@ type Template = Schemas['Template'];
 export interface SaveConflict {
   revision: number;
   updatedByName: string;
+}
+
+/** What the builder opens with. The device stores it for as long as the server lacks `draft`. */
+export interface WorkingCopy {
+  /** The template as the server last returned it. */
+  record: Template;
+  /** Null if there are no edits since `record`. */
+  draft: TemplateDraft | null;
+  /** A draft whose request got no response. It is repeated first, to learn its revision. */
+  unconfirmedDraft: TemplateDraft | null;
 }
 
 export interface SaveState {
