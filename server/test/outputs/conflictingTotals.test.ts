@@ -67,6 +67,8 @@ function findLabel(fields: TestField[], options: Options = {}) {
 }
 
 const billLines = (...lineSources: object[]) => ({ mapping: { lineSources } });
+const buildRateLine = (quantityFieldId: string) =>
+  buildLine({ quantityFieldId, unitPriceFieldId: 'labour' });
 const WITH_TAX = { mapping: { taxRate: '20' } };
 
 describe('finds a conflicting total', () => {
@@ -92,6 +94,24 @@ describe('finds a conflicting total', () => {
     [
       'that subtracts a discount and a deposit',
       [SUBTOTAL, buildFormula('Balance due', 'subtotal - discount - deposit')],
+    ],
+    ['that is still to be paid', [SUBTOTAL, buildFormula('Amount to be paid', 'subtotal * 0.4')]],
+    [
+      'whose label mentions the deposit',
+      [SUBTOTAL, buildFormula('Total after deposit', 'subtotal - discount - deposit')],
+    ],
+    [
+      'with a billed quantity that is labelled as paid',
+      [buildNumber('Paid hours'), buildFormula('Total', 'paid_hours * labour * 0.9')],
+      {
+        ...billLines(buildRateLine('paid_hours')),
+        values: { paid_hours: '2' },
+      },
+    ],
+    [
+      'that reads another quantity than the billed one',
+      [buildNumber('Visits'), buildFormula('Total', 'visits * labour')],
+      { ...billLines(buildRateLine('hours')), values: { visits: '3' } },
     ],
     [
       'that a margin reads',
@@ -146,11 +166,34 @@ describe('finds no conflict', () => {
     ['with a cost from other prices', [TOTAL, buildFormula('Total cost', 'SUM(parts.outlay)')]],
     ['with a cost from the total', [TOTAL, buildFormula('Our cost', 'total * 0.7')]],
     ['with a small derived number', [TOTAL, buildFormula('Loyalty points', 'total / 10')]],
+    ['with a percentage', [buildFormula('Score (%)', 'hours * 45')], billLines(HOURS_LINE)],
     ['with a total quantity', [buildFormula('Total', 'hours + 1')], billLines(HOURS_LINE)],
     [
       'with a total for each charge',
       [buildFormula('Parts total', 'SUM(parts.amount)'), buildFormula('Labour total', 'labour')],
       billLines(PARTS_LINE, LABOUR_LINE),
+    ],
+    [
+      'with a total for each of two charges at one rate',
+      [
+        buildNumber('Travel'),
+        buildFormula('Labour total', 'hours * labour'),
+        buildFormula('Travel total', 'travel * labour'),
+      ],
+      { ...billLines(buildRateLine('hours'), buildRateLine('travel')), values: { travel: '1' } },
+    ],
+    [
+      'with a balance whose label mentions the deposit',
+      [TOTAL, buildFormula('Balance after deposit', 'total - deposit')],
+    ],
+    [
+      'with a deposit whose label starts with a qualifier',
+      [TOTAL, buildNumber('Less deposit'), buildFormula('Amount due', 'total - less_deposit')],
+      { values: { less_deposit: '30' } },
+    ],
+    [
+      'with a deposit that is still to be paid',
+      [TOTAL, buildFormula('Deposit to be paid', 'total * 0.3')],
     ],
     [
       'if the format adds a fixed charge',

@@ -19,6 +19,14 @@ import type { InvoiceAmounts } from './types';
 
 type Form = Pick<OutputForm, 'definition' | 'values'>;
 
+interface Charge {
+  source: InvoiceLineSource;
+  amountInput: Input | undefined;
+  quantityField: Input | undefined;
+  /** `amountInput` and every input that it reads. */
+  dependencies: Input[];
+}
+
 const ROUNDING_TOLERANCE_PER_LINE = '0.01';
 
 /** The line's price input, or its quantity if the price is fixed. Undefined for a fixed charge. */
@@ -30,10 +38,26 @@ function findAmountInput(
   return reference && findReferencedInput(definition, reference);
 }
 
+/** Of the charges that share a price, those whose quantity is in `dependencies` take precedence. */
+function selectReadCharges(charges: Charge[], dependencies: Set<Input>): Charge[] {
+  const readCharges = charges.filter(charge => {
+    const enteredInputs = charge.dependencies.filter(({ type }) => type !== 'calculated');
+    return enteredInputs.length > 0 && enteredInputs.every(input => dependencies.has(input));
+  });
+  const isQuantityRead = ({ quantityField }: Charge): boolean =>
+    !quantityField || dependencies.has(quantityField);
+  return readCharges.filter(
+    charge =>
+      isQuantityRead(charge) ||
+      !readCharges.some(other => other.amountInput === charge.amountInput && isQuantityRead(other)),
+  );
+}
+
 /** Sets the entered payments to zero, so that a balance equals the total that it is based on. */
-function clearPayments({ definition, values }: Form, billedInputs: Set<Input>): FormValues {
+function clearPayments({ definition, values }: Form, charges: Charge[]): FormValues {
+  const lineInputs = charges.flatMap(charge => [charge.quantityField, ...charge.dependencies]);
   const payments = getFields(definition).filter(
-    field => field.type === 'number' && isPaymentLabel(field.label) && !billedInputs.has(field),
+    field => field.type === 'number' && isPaymentLabel(field.label) && !lineInputs.includes(field),
   );
   return { ...values, ...Object.fromEntries(payments.map(field => [field.id, '0'])) };
 }
@@ -65,18 +89,20 @@ export function findConflictingTotal(
 ): CalculatedAmount | undefined {
   const { definition } = form;
   const getDependencies = createDependencyLookup(definition);
-  const charges = mapping.lineSources.map(source => {
-    const input = findAmountInput(definition, source);
-    const dependencies = input ? [...getDependencies(input)] : [];
-    const enteredInputs = dependencies.filter(({ type }) => type !== 'calculated');
-    return { source, dependencies, enteredInputs };
+  const charges = mapping.lineSources.map((source): Charge => {
+    const amountInput = findAmountInput(definition, source);
+    const quantityField = getFields(definition).find(
+      field => source.kind === 'field' && field.id === source.quantityFieldId,
+    );
+    const dependencies = amountInput ? [...getDependencies(amountInput)] : [];
+    return { source, amountInput, quantityField, dependencies };
   });
   const billedInputs = new Set(charges.flatMap(charge => charge.dependencies));
-  const values = clearPayments(form, billedInputs);
+  const values = clearPayments(form, charges);
   const answers = resolveSections({ definition, values }, regional).flatMap(
     section => section.answers,
   );
-  const sumCharges = (selectedCharges: typeof charges): InvoiceAmounts => {
+  const sumCharges = (selectedCharges: Charge[]): InvoiceAmounts => {
     const items = selectedCharges.flatMap(({ source }) => getBilledItems(source, answers));
     return calculateAmounts(items, null, mapping);
   };
@@ -86,10 +112,7 @@ export function findConflictingTotal(
   const totals = listCalculatedAmounts(answers).flatMap(amount => {
     const { input, value } = amount;
     const dependencies = getDependencies(input);
-    const readCharges = charges.filter(
-      ({ enteredInputs }) =>
-        enteredInputs.length > 0 && enteredInputs.every(other => dependencies.has(other)),
-    );
+    const readCharges = selectReadCharges(charges, dependencies);
     if (
       readCharges.length === 0 ||
       billedInputs.has(input) ||
