@@ -221,6 +221,51 @@ for (const { kind, secretLabels } of [
   });
 }
 
+test.describe('the draft of a saved webhook target', () => {
+  const buildBody = (token: string) => ({
+    name: 'Original',
+    config: { kind: 'webhook' as const, url: `https://example.test/hook?token=${token}` },
+    secrets: { signingSecret: 'a-secret-of-16-characters' },
+  });
+  let editorPath: string;
+  let changeUrl: () => Promise<unknown>;
+
+  test.beforeEach(async ({ app, page, organisation }) => {
+    const { admin } = organisation.users;
+    const { id } = await admin.api.post('/delivery-targets', { body: buildBody('1111') });
+    editorPath = `delivery/targets/${id}`;
+    changeUrl = () =>
+      admin.api.put('/delivery-targets/{id}', { path: { id }, body: buildBody('2222') });
+    await app.signIn(admin, editorPath);
+    await getTextbox(page, 'Name').fill('Local edit');
+    await waitForStoredText(page, 'Local edit');
+  });
+
+  test('stores a baseVersion that is independent of the URL', async ({ app, page }) => {
+    const readBaseVersion = async () =>
+      (await readDeviceStorage(page)).match(/baseVersion\W+([\w/]+)/)?.[1];
+    const firstVersion = await readBaseVersion();
+    await app.pressButton('Back');
+    await app.pressButton('Discard');
+    await expectNoStoredDraft(page);
+    await changeUrl();
+    await restartApp(app, editorPath);
+
+    await getTextbox(page, 'Name').fill('Second edit');
+
+    await waitForStoredText(page, 'Second edit');
+    expect(await readBaseVersion()).toBe(firstVersion);
+  });
+
+  test('conflicts with a URL that was saved while the editor is open', async ({ app, page }) => {
+    await changeUrl();
+
+    await app.pressButton('Save');
+
+    await expect(page.getByText('Someone else changed this target')).toBeVisible();
+  });
+});
+
 test('a deleted format in a restored workflow draft can be replaced', async ({
   app,
   page,

@@ -1,6 +1,6 @@
 import { hasErrorCode } from '../../services/api/ApiError';
 import { describeError } from '../../utils/describeError';
-import { getTargetVersion } from '../../utils/workflow/targetDraft';
+import { getTargetVersion, toStorableVersion } from '../../utils/workflow/targetDraft';
 import {
   buildTargetInput,
   getInputErrors,
@@ -45,7 +45,16 @@ export function useTargetEditor(
 ): TargetEditor {
   const { refetch: refetchTargets } = useDeliveryTargets();
   const saving = useSaveTarget();
-  const draftForm = useDraftForm({ record, restoredDraft, fetchRecord, saveRecord });
+  // The inputs that a draft omits come from `record`, so only the stored ones can be outdated.
+  const isDraftCurrent = restoredDraft?.baseVersion === toStorableVersion(record.version);
+  const draftForm = useDraftForm({
+    record,
+    restoredDraft: isDraftCurrent
+      ? { ...restoredDraft, baseVersion: record.version }
+      : restoredDraft,
+    fetchRecord,
+    saveRecord,
+  });
   const { form, base, hasChanges, saveError } = draftForm;
 
   async function fetchRecord(id: string): Promise<EditedRecord<TargetFormValues> | undefined> {

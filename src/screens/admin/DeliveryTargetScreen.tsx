@@ -31,7 +31,11 @@ import {
 import { toTargetRecord, useTargetEditor } from '../../hooks/workflow/useTargetEditor';
 import type { ScreenProps } from '../../navigation/types';
 import { describeError } from '../../utils/describeError';
-import { pickStorableValues, RESTORE_MESSAGES } from '../../utils/workflow/targetDraft';
+import {
+  pickStorableValues,
+  RESTORE_MESSAGES,
+  toStorableVersion,
+} from '../../utils/workflow/targetDraft';
 import type { TargetFormValues } from '../../utils/workflow/targetForm';
 import {
   isCloudDrive,
@@ -75,7 +79,7 @@ function TargetForm({
 
   const draft = {
     title: values.name || 'New target',
-    baseVersion: base.version,
+    baseVersion: toStorableVersion(base.version),
     values: pickStorableValues(values),
   };
 

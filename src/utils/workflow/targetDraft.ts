@@ -30,8 +30,17 @@ export function pickStorableValues(values: TargetFormValues): Partial<TargetForm
   return Object.fromEntries(STORABLE_INPUT_NAMES.map(name => [name, values[name]]));
 }
 
-/** The API has no revision for a target. This hash of its settings is safe to store. */
+function hashValues(values: Partial<TargetFormValues>): string {
+  return bytesToHex(sha256(utf8ToBytes(JSON.stringify(values))));
+}
+
+/** The API has no revision for a target, so this hashes its storable settings, then all of them. */
 export function getTargetVersion(target: Target): string {
   const values = getTargetFormValues(target.config.kind, target);
-  return bytesToHex(sha256(utf8ToBytes(JSON.stringify(values))));
+  return `${hashValues(pickStorableValues(values))}/${hashValues(values)}`;
+}
+
+/** Drops the second hash of `version`, against which guesses of a token in `url` could be tested. */
+export function toStorableVersion(version: string | number | null): string | null {
+  return version === null ? null : String(version).split('/')[0];
 }
