@@ -57,10 +57,12 @@ export function definePreparedQuery<Query>(
 const getClientDatabase = memoizeByIdentity<PoolClient, Database>(createDatabase);
 
 export interface LazyTransaction {
+  pool: Pool;
   /** Until `beginTransaction` is called, each statement commits by itself and keeps no lock. */
   db: Database;
   /** Call it before taking a lock, and before the first of several writes. It may be repeated. */
   beginTransaction(): Promise<Transaction>;
+  hasBegun(): boolean;
 }
 
 async function attemptTransaction<Result>(
@@ -73,8 +75,10 @@ async function attemptTransaction<Result>(
   let isConnectionBroken = false;
   try {
     const result = await runQueries({
+      pool,
       db,
       beginTransaction: () => (pendingBegin ??= client.query('begin').then(() => db)),
+      hasBegun: () => pendingBegin !== undefined,
     });
     if (pendingBegin) {
       await client.query('commit');

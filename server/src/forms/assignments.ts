@@ -101,10 +101,10 @@ export async function createAssignedForms(
   const newRows = rows.filter(row => insertedIds.delete(row.id));
   await insertAuditEntries(
     transaction,
-    actor.id,
     newRows.map(row => ({
       formId: row.id,
       syncRev: 1,
+      userId: actor.id,
       entries: createServerEntries(diffFormValues({}, row.values)),
     })),
   );

@@ -22,6 +22,7 @@ export type NewAuditEntry = Omit<AuditEntryInput, 'kind' | 'sequence'> & {
 export interface AuditBatch {
   formId: string;
   syncRev: number;
+  userId: string;
   /** Stored in this order. */
   entries: NewAuditEntry[];
 }
@@ -117,9 +118,10 @@ export async function omitKnownEntries(
 /** Entries become arrays, which PostgreSQL parses twice as fast as objects. */
 export function serializeAuditBatches(batches: AuditBatch[]): string {
   return JSON.stringify(
-    batches.map(({ formId, syncRev, entries }) => ({
+    batches.map(({ formId, syncRev, userId, entries }) => ({
       formId,
       syncRev,
+      userId,
       entries: entries.map(entry => [
         entry.id,
         entry.kind,
@@ -139,28 +141,21 @@ export function serializeAuditBatches(batches: AuditBatch[]): string {
  * Inserts the result of `serializeAuditBatches`. It is one parameter, because building a multi-row
  * insert costs Node more than PostgreSQL needs to run it.
  */
-export function buildAuditInsert(
-  userId: string | Placeholder,
-  batchesJson: string | Placeholder,
-): SQL {
+export function buildAuditInsert(batchesJson: string | Placeholder): SQL {
   return sql`insert into ${auditEntries} (form_id, sync_rev, sequence, user_id,
       id, kind, field_id, at,
       lat, lon, accuracy_m,
       old_value, new_value)
-    select batch."formId", batch."syncRev", sequence, ${userId}::uuid,
+    select batch."formId", batch."syncRev", sequence, batch."userId",
       (entry ->> 0)::uuid, entry ->> 1, entry ->> 2, (entry ->> 3)::timestamptz,
       (entry ->> 4)::float8, (entry ->> 5)::float8, (entry ->> 6)::float8,
       nullif(entry -> 7, 'null'), nullif(entry -> 8, 'null')
-    from jsonb_to_recordset(${batchesJson}) as batch("formId" uuid, "syncRev" integer, entries jsonb),
+    from jsonb_to_recordset(${batchesJson}) as batch("formId" uuid, "syncRev" integer, "userId" uuid, entries jsonb),
       jsonb_array_elements(batch.entries) with ordinality as elements(entry, sequence)`;
 }
 
-export async function insertAuditEntries(
-  db: Database,
-  userId: string,
-  batches: AuditBatch[],
-): Promise<void> {
+export async function insertAuditEntries(db: Database, batches: AuditBatch[]): Promise<void> {
   if (batches.some(batch => batch.entries.length > 0)) {
-    await db.execute(buildAuditInsert(userId, serializeAuditBatches(batches)));
+    await db.execute(buildAuditInsert(serializeAuditBatches(batches)));
   }
 }

@@ -1,12 +1,8 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { defineBatchedWrite } from '../database/batchedWrite';
 import { definePreparedQuery, type Database, type Transaction } from '../database/connection';
-import { createPlaceholders } from '../database/placeholders';
-import {
-  buildAuditInsert,
-  serializeAuditBatches,
-  type AuditBatch,
-  type NewAuditEntry,
-} from './auditTrail';
+import { buildAuditInsert, serializeAuditBatches, type NewAuditEntry } from './auditTrail';
 import { buildEventInsert, serializeEvents } from './events';
 import { formOperations, formParticipants, forms, type FormRow, type NewFormEvent } from './tables';
 
@@ -47,10 +43,11 @@ const MUTABLE_COLUMNS = [
 ] as const;
 
 /** The columns that a device's write can set. */
-export type WritableForm = Pick<
-  FormRow,
-  (typeof CREATION_COLUMNS)[number] | (typeof MUTABLE_COLUMNS)[number]
->;
+const WRITABLE_COLUMNS = [...CREATION_COLUMNS, ...MUTABLE_COLUMNS];
+
+type ColumnName = (typeof WRITABLE_COLUMNS)[number];
+
+export type WritableForm = Pick<FormRow, ColumnName>;
 
 const isThisForm = eq(forms.id, sql.placeholder('id'));
 
@@ -89,23 +86,8 @@ export async function findOperationRevision(
   return row?.syncRev;
 }
 
-const parameters = createPlaceholders([
-  'id',
-  'operationId',
-  'userId',
-  'syncRev',
-  'ownerId',
-  'isSubmit',
-  'submittedAt',
-  'templateId',
-  'orgId',
-  'title',
-  'workOrder',
-]);
-
 interface Revision {
   form: WritableForm;
-  isNew: boolean;
   isSubmit: boolean;
   operation: OperationKey;
   entries: NewAuditEntry[];
@@ -116,24 +98,38 @@ interface PreparedWrite {
   execute(parameters: Record<string, unknown>): Promise<unknown>;
 }
 
-/** One statement, because each round trip costs Node more than the rows cost PostgreSQL. */
+function joinColumns(names: readonly ColumnName[], format: (name: ColumnName) => string): SQL {
+  return sql.raw(names.map(format).join(', '));
+}
+
+function listColumns(names: readonly ColumnName[]): SQL {
+  return joinColumns(names, name => `"${toSnakeCase(name)}"`);
+}
+
+function listValues(names: readonly ColumnName[]): SQL {
+  return joinColumns(names, name => `revisions."${name}"`);
+}
+
+/**
+ * Stores forms with their history, the operation for a repeat, and the user as a handler. A submit
+ * lists the form in the archive of its owner and of everyone who has handled it. It is one
+ * statement, because each round trip costs Node more than the rows cost PostgreSQL.
+ */
 function prepareFormWrite(
   db: Database,
   name: string,
   formStatement: SQL,
   handlerIds: SQL,
 ): PreparedWrite {
-  const { id: formId, operationId, userId, syncRev, submittedAt, templateId, orgId } = parameters;
-  const searchText = sql`case when ${parameters.isSubmit}
-    then get_search_text(${parameters.title}, ${parameters.workOrder}) end`;
+  const formTypes = joinColumns(WRITABLE_COLUMNS, key => `"${key}" ${forms[key].getSQLType()}`);
   const statements = {
+    revisions: sql`select * from jsonb_to_recordset(${sql.placeholder('revisionsJson')})
+      as revision("isSubmit" boolean, "operationId" uuid, "userId" uuid, ${formTypes})`,
     form: formStatement,
-    entries: buildAuditInsert(sql.placeholder('userId'), sql.placeholder('batchesJson')),
+    entries: buildAuditInsert(sql.placeholder('batchesJson')),
     events: buildEventInsert(sql.placeholder('eventsJson')),
-    operation: db
-      .insert(formOperations)
-      .values({ formId, id: operationId, userId, syncRev })
-      .getSQL(),
+    operation: sql`insert into ${formOperations} (form_id, id, user_id, sync_rev)
+      select id, "operationId", "userId", "syncRev" from revisions`,
   };
   return db
     .with(
@@ -141,9 +137,9 @@ function prepareFormWrite(
     )
     .insert(formParticipants)
     .select(
-      sql`select ${formId}::uuid, user_id, true, ${submittedAt}::timestamptz, ${templateId}::uuid,
-            ${orgId}::uuid, ${searchText}
-          from (${handlerIds}) as handlers (user_id)`,
+      sql`select id, user_id, true, "submittedAt", "templateId", "orgId",
+            case when "isSubmit" then get_search_text(title, "workOrder") end
+          from revisions, lateral (${handlerIds}) as handlers (user_id)`,
     )
     .onConflictDoUpdate({
       target: [formParticipants.formId, formParticipants.userId],
@@ -158,38 +154,49 @@ function prepareFormWrite(
     .prepare(name);
 }
 
-const writeNewForm = definePreparedQuery(db => {
-  const columns = createPlaceholders([...CREATION_COLUMNS, ...MUTABLE_COLUMNS]);
-  const insert = db.insert(forms).values(columns);
-  const handlerIds = sql`select ${parameters.userId}::uuid`;
-  return prepareFormWrite(db, 'write_new_form', insert.getSQL(), handlerIds);
+const writeNewForms = definePreparedQuery(db => {
+  const insert = sql`insert into ${forms} (${listColumns(WRITABLE_COLUMNS)})
+    select ${listValues(WRITABLE_COLUMNS)} from revisions`;
+  return prepareFormWrite(db, 'write_new_forms', insert, sql`select "userId"`);
 });
 
 const writeStoredForm = definePreparedQuery(db => {
-  const { id, userId, ownerId, isSubmit } = parameters;
-  const update = db.update(forms).set(createPlaceholders(MUTABLE_COLUMNS)).where(isThisForm);
-  const handlerIds = sql`select ${userId}::uuid
-    union select ${ownerId}::uuid where ${isSubmit}
-    union select user_id from ${formParticipants} where ${isSubmit} and form_id = ${id} and has_handled`;
-  return prepareFormWrite(db, 'write_stored_form', update.getSQL(), handlerIds);
+  const update = sql`update ${forms} set (${listColumns(MUTABLE_COLUMNS)})
+    = (select ${listValues(MUTABLE_COLUMNS)} from revisions) where ${isThisForm}`;
+  const handlerIds = sql`select "userId"
+    union select "ownerId" where "isSubmit"
+    union select user_id from ${formParticipants}
+      where "isSubmit" and form_id = ${sql.placeholder('id')} and has_handled`;
+  return prepareFormWrite(db, 'write_stored_form', update, handlerIds);
 });
 
-/**
- * Stores a form with its history, the operation for a repeat, and its user as a handler. A submit
- * lists the form in the archive of its owner and of everyone who has handled it.
- */
-export async function storeRevision(
-  db: Database,
-  { form, isNew, isSubmit, operation, entries, events }: Revision,
-): Promise<void> {
-  const batch: AuditBatch = { formId: form.id, syncRev: form.syncRev, entries };
-  await (isNew ? writeNewForm : writeStoredForm)(db).execute({
-    isSubmit,
-    operationId: operation.id,
-    userId: operation.userId,
-    batchesJson: serializeAuditBatches([batch]),
-    eventsJson: serializeEvents(events),
-    // Last, because V8 is slow to add properties after a spread.
-    ...form,
-  });
+function serializeRevisions(revisions: Revision[]): Record<string, string> {
+  return {
+    revisionsJson: JSON.stringify(
+      revisions.map(({ form, isSubmit, operation }) => ({
+        isSubmit,
+        operationId: operation.id,
+        userId: operation.userId,
+        // Last, because V8 is slow to add properties after a spread.
+        ...form,
+      })),
+    ),
+    batchesJson: serializeAuditBatches(
+      revisions.map(({ form, operation, entries }) => ({
+        formId: form.id,
+        syncRev: form.syncRev,
+        userId: operation.userId,
+        entries,
+      })),
+    ),
+    eventsJson: serializeEvents(revisions.flatMap(revision => revision.events)),
+  };
+}
+
+export const insertForm = defineBatchedWrite<Revision>(async (db, revisions) => {
+  await writeNewForms(db).execute(serializeRevisions(revisions));
+});
+
+export async function updateForm(db: Database, revision: Revision): Promise<void> {
+  await writeStoredForm(db).execute({ id: revision.form.id, ...serializeRevisions([revision]) });
 }

@@ -29,7 +29,13 @@ import {
 } from './auditTrail';
 import { isPossibleDuplicate, resolveSource } from './conflictCopies';
 import type { FormWrite, FormWriteResult } from './schemas';
-import { findOperationRevision, lockForm, storeRevision, type WritableForm } from './statements';
+import {
+  findOperationRevision,
+  insertForm,
+  lockForm,
+  updateForm,
+  type WritableForm,
+} from './statements';
 import { assertFormCurrent } from './syncConflicts';
 import type { FormRow, NewFormEvent } from './tables';
 import {
@@ -240,14 +246,14 @@ async function applyWrite(write: Write): Promise<FormWriteResult> {
   if (createDependentRows) {
     await write.beginTransaction();
   }
-  await storeRevision(db, {
+  const revision = {
     form: { ...form, ...changes },
-    isNew: !storedForm,
     isSubmit: action.kind === 'submit',
     operation,
     entries,
     events,
-  });
+  };
+  await (storedForm ? updateForm(db, revision) : insertForm(write, revision));
   await createDependentRows?.(db);
   return { id: formId, syncRev: form.syncRev, status: changes.status };
 }

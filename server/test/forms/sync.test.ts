@@ -142,6 +142,12 @@ describe('a hand-over', () => {
     });
   });
 
+  test('drops half an emoji from its note', async () => {
+    const { sender } = await getForm(coworker, await handOver('Thanks \ud83d'));
+
+    expect(sender.note).toBe('Thanks ');
+  });
+
   test('is recorded in the history', async () => {
     const { events } = await getForm(field, await handOver());
 
