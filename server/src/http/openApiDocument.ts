@@ -7,6 +7,6 @@ export function createOpenApiDocument(app: App): ReturnType<App['getOpenAPI31Doc
   });
   return app.getOpenAPI31Document({
     openapi: '3.1.0',
-    info: { title: 'Triplicate API', version: '1.1.0' },
+    info: { title: 'Triplicate API', version: '1.2.0' },
   });
 }
